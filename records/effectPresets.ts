@@ -1,0 +1,72 @@
+import {cleanParams, type EffectSlot} from './effectSlot';
+import type {EffectKind, ParamsOf} from './effectTable';
+
+export interface Preset<Params = Partial<Record<string, number>>> {
+  name: string;
+  /** What differs from the defaults. */
+  params: Params;
+  /** Left out, the slot keeps its own. */
+  bpmSync?: boolean;
+}
+
+export const EFFECT_PRESETS: {[Kind in EffectKind]: Preset<Partial<ParamsOf<Kind>>>[]} = {
+  reverb: [
+    {name: 'Room', params: {decaySec: 0.6, preDelayMs: 8, dampingHz: 4500}},
+    {name: 'Club', params: {decaySec: 1.1, preDelayMs: 18, dampingHz: 3500, mixPct: 32}},
+    {name: 'Plate', params: {decaySec: 1.8, preDelayMs: 0, dampingHz: 11000, mixPct: 32}},
+    {name: 'Hall', params: {decaySec: 2.6, preDelayMs: 45, mixPct: 40}},
+  ],
+  delay: [
+    {name: 'Slapback', params: {timeMs: 100, feedbackPct: 5, mixPct: 40}, bpmSync: false},
+    {name: 'Quarter', params: {}, bpmSync: true},
+    {name: 'Dotted', params: {beats: 3 / 4, feedbackPct: 40, mixPct: 35}, bpmSync: true},
+    {
+      name: 'Dub',
+      params: {beats: 3 / 4, feedbackPct: 72, toneHz: 1800, lowCutHz: 250, mixPct: 55},
+      bpmSync: true,
+    },
+  ],
+  flanger: [
+    {name: 'Gentle', params: {rateHz: 0.15, delayMs: 2, feedbackPct: 15, mixPct: 45}},
+    {name: 'Jet', params: {rateHz: 0.12, delayMs: 0.5, depthMs: 4, feedbackPct: 70}},
+    {name: 'Hollow', params: {rateHz: 0.4, delayMs: 1.5, depthMs: 1.5, feedbackPct: -60}},
+  ],
+  eq: [
+    {name: 'Flat', params: {}},
+    {name: 'Bass forward', params: {gain80Db: 5, gain250Db: 2, gain2500Db: -2, outputDb: -2}},
+    {name: 'Make room', params: {gain80Db: -10, gain250Db: -5, outputDb: 2}},
+    {name: 'Phone speaker', params: {gain80Db: -9, gain250Db: 4, gain800Db: 3, outputDb: -1}},
+  ],
+  filter: [
+    {name: 'Hear the bass', params: {cutoffHz: 300}},
+    {name: 'Reduce the bass', params: {highPass: 1, cutoffHz: 220}},
+    {name: 'Rumble cut', params: {highPass: 1, cutoffHz: 35}},
+  ],
+  chorus: [
+    {name: 'Subtle', params: {rateHz: 0.5, depthMs: 1.5, widthPct: 50, mixPct: 30}},
+    {name: 'Wide', params: {rateHz: 0.35, delayMs: 22, depthMs: 4, widthPct: 100, mixPct: 60}},
+    {name: 'Eighties', params: {rateHz: 1.1, delayMs: 10, depthMs: 3.5, widthPct: 90, mixPct: 80}},
+  ],
+  compressor: [
+    {name: 'Gentle', params: {thresholdDb: -22, ratio: 2, kneeDb: 12, makeupDb: 2}},
+    {
+      name: 'Punch',
+      params: {thresholdDb: -24, ratio: 4, attackMs: 35, releaseMs: 100, makeupDb: 5},
+    },
+    {name: 'Level out', params: {thresholdDb: -32, releaseMs: 600, kneeDb: 12, makeupDb: 10}},
+    {
+      name: 'Squash',
+      params: {thresholdDb: -36, ratio: 12, attackMs: 2, releaseMs: 90, makeupDb: 18},
+    },
+  ],
+};
+
+/** Choosing a preset also switches the effect on: it is chosen to be heard. */
+export function withPreset(slot: EffectSlot, preset: Preset): EffectSlot {
+  return {
+    kind: slot.kind,
+    enabled: true,
+    params: cleanParams(slot.kind, preset.params),
+    bpmSync: preset.bpmSync ?? slot.bpmSync,
+  };
+}
