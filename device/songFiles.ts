@@ -1,0 +1,71 @@
+import {errorCodes, isErrorWithCode} from '@react-native-documents/picker';
+import {androidSongSource} from './androidSongSource';
+import type {SongFiles, SongPick} from './contract';
+import {iosSongSource} from './iosSongSource';
+import type {ChosenFile} from './songSource';
+import FileGrants from './specs/NativeFileGrantsAndroid';
+import {discard, makeWorkingCopy} from './workingCopies';
+
+const source = FileGrants ? androidSongSource(FileGrants) : iosSongSource;
+
+/** The user backed out, or tapped twice. */
+const NOTHING_CHOSEN: string[] = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+/** The system has no picker, or will not show it. */
+const PICKER_REFUSED = [errorCodes.UNABLE_TO_OPEN_FILE_TYPE, 'OTHER_PRESENTING_ERROR'];
+
+/** Without the scheme, Android release builds take a path for a bundled resource. */
+function fileUrl(path: string): string {
+  return `file://${encodeURI(path)}`;
+}
+
+function nameOf({name, uri}: ChosenFile['file']): string {
+  return name ?? decodeURIComponent(uri).replace(/^.*[/:]/, '');
+}
+
+function sortOut(chosen: ChosenFile[]): SongPick {
+  const result: SongPick = {songs: [], failures: [], denied: false};
+  for (const {file, kept} of chosen) {
+    const fileName = nameOf(file);
+    if ('libraryRef' in kept) {
+      result.songs.push({libraryRef: kept.libraryRef, fileName, fileSize: file.size ?? 0});
+    } else {
+      result.failures.push({fileName, message: kept.message});
+      result.denied ||= kept.denied;
+    }
+  }
+  return result;
+}
+
+export const songFiles: SongFiles = {
+  async pick() {
+    try {
+      return sortOut(await source.choose());
+    } catch (error) {
+      const code = isErrorWithCode(error) ? error.code : '';
+      const denied = PICKER_REFUSED.includes(code);
+      if (denied || NOTHING_CHOSEN.includes(code)) {
+        return {songs: [], failures: [], denied};
+      }
+      throw error;
+    }
+  },
+
+  async open(libraryRef, fileName) {
+    if (!(await source.owns(libraryRef))) {
+      return null;
+    }
+    try {
+      const path = await makeWorkingCopy(libraryRef, fileName);
+      return {url: fileUrl(path), close: () => discard(path)};
+    } catch (error) {
+      if (isErrorWithCode(error) && source.isGone(error)) {
+        return null;
+      }
+      throw error;
+    }
+  },
+
+  release: source.release,
+
+  bundledUrl: async fileName => fileUrl(await source.bundledPath(fileName)),
+};

@@ -1,0 +1,76 @@
+/// <reference types="vite/client" />
+import {createStore, del, get, set} from 'idb-keyval';
+import type {SongFiles, SongPick} from './contract';
+
+const BUNDLED = import.meta.glob<string>('../loops/audio/*.mp3', {
+  query: '?url&no-inline',
+  import: 'default',
+  eager: true,
+});
+
+// A page cannot keep a reference to a file, so it keeps the bytes.
+const store = createStore('song-files', 'files');
+
+function chooseFiles(): Promise<File[]> {
+  const input = document.createElement('input');
+  input.type = 'file';
+  input.multiple = true;
+  input.accept = 'audio/*,.aac,.aif,.aiff,.flac,.m4a,.mp3,.ogg,.opus,.wav';
+  input.hidden = true;
+  // Safari sends no events to a detached input.
+  document.body.append(input);
+  return new Promise(resolve => {
+    const finish = (): void => {
+      input.remove();
+      resolve(Array.from(input.files ?? []));
+    };
+    input.addEventListener('change', finish);
+    input.addEventListener('cancel', finish);
+    input.click();
+  });
+}
+
+function whyNotKept(error: unknown): string {
+  const {name, message} = error as Error;
+  return name === 'QuotaExceededError'
+    ? 'The browser has no room left for this file. Remove a song to make room.'
+    : `The browser could not keep this file: ${message}`;
+}
+
+export const songFiles: SongFiles = {
+  async pick() {
+    const result: SongPick = {songs: [], failures: [], denied: false};
+    for (const file of await chooseFiles()) {
+      // As on Android, the same file gets the same reference.
+      const libraryRef = `browser:${file.size}:${file.name}`;
+      try {
+        // A stored File may only point at the original, which can then change or go.
+        await set(libraryRef, {bytes: await file.arrayBuffer(), type: file.type}, store);
+        result.songs.push({libraryRef, fileName: file.name, fileSize: file.size});
+      } catch (error) {
+        result.failures.push({fileName: file.name, message: whyNotKept(error)});
+        result.denied ||= (error as Error).name === 'SecurityError';
+      }
+    }
+    return result;
+  },
+
+  async open(libraryRef) {
+    const kept = await get<{bytes: ArrayBuffer; type: string}>(libraryRef, store);
+    if (!kept) {
+      return null;
+    }
+    const url = URL.createObjectURL(new Blob([kept.bytes], {type: kept.type}));
+    return {url, close: () => URL.revokeObjectURL(url)};
+  },
+
+  release: libraryRef => del(libraryRef, store),
+
+  async bundledUrl(fileName) {
+    const url = BUNDLED[`../loops/audio/${fileName}`];
+    if (!url) {
+      throw new Error(`${fileName} is not among the bundled loops.`);
+    }
+    return url;
+  },
+};

@@ -1,0 +1,53 @@
+import {
+  CachesDirectoryPath,
+  copyFile,
+  mkdir,
+  moveFile,
+  read,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+
+const FOLDER = `${CachesDirectoryPath}/working-copies`;
+
+let lastRunCleared: Promise<void> | undefined;
+let copies = 0;
+
+/** What cannot be removed now, or is gone already, is left to the next launch. */
+export function discard(path: string): Promise<void> {
+  return unlink(path).catch(() => {});
+}
+
+export async function workingPath(name: string): Promise<string> {
+  lastRunCleared ??= discard(FOLDER);
+  await lastRunCleared;
+  // Every time, since the system may empty the cache while the app runs.
+  await mkdir(FOLDER);
+  return `${FOLDER}/${name}`;
+}
+
+export function freshWorkingPath(extension: string): Promise<string> {
+  return workingPath(`copy-${++copies}${extension}`);
+}
+
+async function isMp4(path: string): Promise<boolean> {
+  // Android fails to read past the end of an empty file.
+  const boxType = await read(path, 4, 4, 'ascii').catch(() => '');
+  return boxType === 'ftyp';
+}
+
+/** Copies a song to a path of our own, with the extension by which the decoder will be chosen. */
+export async function makeWorkingCopy(source: string, fileName: string): Promise<string> {
+  const extension = /\.[a-z0-9]{1,5}$/.exec(fileName.toLowerCase())?.[0] ?? '';
+  const path = await freshWorkingPath(extension);
+  try {
+    await copyFile(source, path);
+    if (extension === '.m4a' || !(await isMp4(path))) {
+      return path;
+    }
+    await moveFile(path, `${path}.m4a`);
+    return `${path}.m4a`;
+  } catch (error) {
+    await discard(path);
+    throw error;
+  }
+}
