@@ -1,0 +1,16 @@
+import {closeChromium} from '../../../tools/engine/scene';
+import {after, describe} from 'node:test';
+import type {Engine} from '../../../tools/engine/rig';
+
+export {fileUrl, playScene} from '../../../tools/engine/scene';
+
+export const ENGINES: Engine[] = ['phone', 'chromium'];
+
+after(closeChromium);
+
+/** One suite per engine. ENGINE=phone or ENGINE=chromium runs only that one. */
+export function describeOnEngines(title: string, suite: (engine: Engine) => void) {
+  for (const engine of ENGINES.filter(each => each === (process.env.ENGINE ?? each))) {
+    describe(`${title} (${engine})`, () => suite(engine));
+  }
+}

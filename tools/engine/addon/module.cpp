@@ -1,0 +1,93 @@
+// The addon's entry: installs the library's globals and exports what ../phoneLibrary.ts declares.
+#include <audioapi/AudioAPIModuleInstaller.h>
+
+#include "NodeRuntime.h"
+#include "Speaker.h"
+
+namespace engine {
+namespace {
+
+using audioapi::AudioEvent;
+
+/// Lets the rig wait for events, which reach JavaScript by way of a thread of the library's.
+class FlushableEvents : public audioapi::AudioEventHandlerRegistry {
+ public:
+  using AudioEventHandlerRegistry::AudioEventHandlerRegistry;
+
+  bool dispatchEventFromAudioThread(
+      AudioEvent event,
+      uint64_t listener,
+      audioapi::AudioEventPayload &&payload) noexcept override {
+    sentSinceFlush_ = true;
+    return AudioEventHandlerRegistry::dispatchEventFromAudioThread(event, listener, std::move(payload));
+  }
+
+  /// Queues `done` behind the events sent since the last flush; false if there were none.
+  bool flush(jsi::Function done) {
+    if (!sentSinceFlush_.exchange(false)) {
+      return false;
+    }
+    const auto listener =
+        registerHandler(AudioEvent::ENDED, std::make_shared<jsi::Function>(std::move(done)));
+    while (!AudioEventHandlerRegistry::dispatchEventFromAudioThread(
+        AudioEvent::ENDED, listener, audioapi::EmptyPayload{})) {
+      std::this_thread::yield();
+    }
+    unregisterHandler(AudioEvent::ENDED, std::exchange(lastListener_, listener));
+    return true;
+  }
+
+ private:
+  std::atomic<bool> sentSinceFlush_{false};
+  uint64_t lastListener_ = 0;
+};
+
+template <class Number>
+std::span<Number> numbersIn(jsi::Runtime &runtime, const jsi::Value &arrayBuffer) {
+  const auto buffer = arrayBuffer.asObject(runtime).getArrayBuffer(runtime);
+  return {reinterpret_cast<Number *>(buffer.data(runtime)), buffer.size(runtime) / sizeof(Number)};
+}
+
+void install(NodeRuntime &runtime, const jsi::Object &exports) {
+  const auto invoker = std::make_shared<Invoker>(&runtime);
+  const auto events = std::make_shared<FlushableEvents>(&runtime, invoker);
+  audioapi::AudioAPIModuleInstaller::injectJSIBindings(&runtime, invoker, events);
+
+  const auto exportFunction = [&](const char *name, auto body) {
+    const auto call = [body](jsi::Runtime &, const jsi::Value &, const jsi::Value *args, size_t) {
+      return body(args);
+    };
+    const auto id = jsi::PropNameID::forAscii(runtime, name);
+    exports.setProperty(runtime, id, jsi::Function::createFromHostFunction(runtime, id, 0, call));
+  };
+  exportFunction("render", [&runtime](const jsi::Value *args) {
+    Speaker(runtime, args[0])
+        .render(
+            numbersIn<float>(runtime, args[1]),
+            numbersIn<float>(runtime, args[2]),
+            numbersIn<double>(runtime, args[3]));
+    return jsi::Value();
+  });
+  exportFunction("countNodes", [&runtime](const jsi::Value *args) {
+    return jsi::Value(static_cast<double>(Speaker(runtime, args[0]).countNodes()));
+  });
+  exportFunction("flushEvents", [&runtime, events](const jsi::Value *args) {
+    return jsi::Value(events->flush(args[0].asObject(runtime).asFunction(runtime)));
+  });
+  exportFunction("watchPromises", [&runtime](const jsi::Value *args) {
+    runtime.onPromise = args[0].asObject(runtime).asFunction(runtime);
+    return jsi::Value();
+  });
+}
+
+} // namespace
+} // namespace engine
+
+NAPI_MODULE_INIT() {
+  // Never freed: the library's threads may let go of JSI values until the process ends.
+  auto *runtime = new NodeRuntime(env);
+  return runtime->guard([&] {
+    engine::install(*runtime, runtime->val(exports).getObject(*runtime));
+    return exports;
+  });
+}
