@@ -1,11 +1,15 @@
 import type {ParamsOf} from '../../records/effectTable';
 
+/** A half note at 40 BPM and half speed. */
+export const MAX_DELAY_MS = 6000;
+
 /** `bpm` is the song's tempo times the speed, or null with sync off or no tempo known. */
 export function delayTimeMs(params: ParamsOf<'delay'>, bpm: number | null): number {
-  return bpm === null ? params.timeMs : (60_000 / bpm) * params.beats;
+  return bpm === null ? params.timeMs : Math.min(MAX_DELAY_MS, (60_000 / bpm) * params.beats);
 }
 
-/** A synced flanger sweeps once in four beats. */
+export const BEATS_PER_SWEEP = 4;
+
 export function flangerRateHz(params: ParamsOf<'flanger'>, bpm: number | null): number {
-  return bpm === null ? params.rateHz : bpm / 60 / 4;
+  return bpm === null ? params.rateHz : bpm / 60 / BEATS_PER_SWEEP;
 }

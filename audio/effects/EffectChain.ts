@@ -1,0 +1,123 @@
+import type {AudioContext, AudioNode} from 'react-native-audio-api';
+import {cleanParams, type EffectSlot} from '../../records/effectSlot';
+import type {EffectKind, ParamsOf} from '../../records/effectTable';
+import type {Agenda} from '../Agenda';
+import type {Meters} from '../contract';
+import {buildChorus} from './chorus';
+import {buildDelay} from './delay';
+import type {Effect, Pulse} from './effect';
+import {buildFlanger} from './flanger';
+import {Nodes} from './Nodes';
+import {buildReverb} from './reverb';
+import {Stage, type StageOptions} from './Stage';
+
+interface Link {
+  kind: EffectKind;
+  apply(slot: EffectSlot | undefined): void;
+  running(): Omit<Effect<never>, 'update'> | undefined;
+}
+
+const mix = ({mixPct}: {mixPct: number}): number => mixPct / 100;
+
+/** The seven effects in their order, then the limiter. */
+export class EffectChain {
+  readonly input: AudioNode;
+  private readonly nodes: Nodes;
+  private readonly links: Link[] = [];
+  private end: AudioNode;
+  private slots: readonly EffectSlot[] = [];
+  private pulse: Pulse | null = null;
+  private keepAlive: AudioNode | null = null;
+
+  constructor(context: AudioContext, agenda: Agenda, destination: AudioNode) {
+    this.nodes = new Nodes(context, agenda);
+    this.input = this.end = this.nodes.bus();
+    this.add('chorus', {build: buildChorus, mix});
+    this.add('flanger', {build: buildFlanger, mix});
+    this.add('delay', {build: buildDelay, mix});
+    this.add('reverb', {build: buildReverb, mix});
+    this.end.connect(destination);
+  }
+
+  /** A kind that is left out is off. A slot that is the same object as before costs nothing. */
+  setSlots(slots: readonly EffectSlot[]): void {
+    const before = this.slots;
+    this.slots = slots;
+    this.apply(slot => !slot || !before.includes(slot));
+  }
+
+  /** The song's tempo times the rate really used. */
+  setTempo(bpm: number | null): void {
+    const {pulse} = this;
+    const atSec = this.nodes.context.currentTime;
+    if (bpm === null || !Number.isFinite(bpm) || bpm <= 0) {
+      this.setPulse(null);
+    } else if (bpm !== pulse?.bpm) {
+      const beat = pulse ? pulse.beat + ((atSec - pulse.atSec) * pulse.bpm) / 60 : 0;
+      this.setPulse({bpm, beat, atSec});
+    }
+  }
+
+  /** The song is at `beat` at that time. Call it after `setTempo`, and at every start of play. */
+  align(beat: number, atContextSec: number): void {
+    if (this.pulse && Number.isFinite(beat)) {
+      this.setPulse({bpm: this.pulse.bpm, beat, atSec: atContextSec});
+    }
+    if (this.nodes.isUnheard) {
+      this.links.forEach(link => link.running()?.finish?.());
+    }
+  }
+
+  clearTails(): void {
+    this.links.forEach(link => link.running()?.clearTail?.());
+  }
+
+  reapply(): void {
+    this.apply(() => true);
+  }
+
+  /** How long sound may ring on after the input stops. */
+  tailSec(): number {
+    return this.links.reduce((sum, link) => sum + (link.running()?.tailSec?.() ?? 0), 0);
+  }
+
+  openMeters(): Meters {
+    throw new Error('The meters are not wired in yet.');
+  }
+
+  private setPulse(pulse: Pulse | null): void {
+    this.pulse = pulse;
+    this.apply(slot => slot?.bpmSync === true);
+  }
+
+  private apply(isDue: (slot: EffectSlot | undefined) => boolean): void {
+    for (const link of this.links) {
+      const slot = this.slots.find(each => each.kind === link.kind);
+      if (isDue(slot)) {
+        link.apply(slot);
+      }
+    }
+  }
+
+  private add<Kind extends EffectKind, Built extends Effect<ParamsOf<Kind>>>(
+    kind: Kind,
+    options: StageOptions<ParamsOf<Kind>, Built>,
+  ): Stage<ParamsOf<Kind>, Built> {
+    const stage = new Stage(this.nodes, this.end, options);
+    this.end = stage.output;
+    this.links.push({
+      kind,
+      running: () => stage.running,
+      apply: slot => {
+        if (!slot?.enabled) {
+          stage.turnOff();
+          return;
+        }
+        // Without a source that never ends, the phone stops a line or convolver between songs.
+        this.keepAlive ??= this.nodes.wire(this.nodes.constant(), this.input);
+        stage.turnOn(cleanParams(kind, slot.params), slot.bpmSync ? this.pulse : null);
+      },
+    });
+    return stage;
+  }
+}

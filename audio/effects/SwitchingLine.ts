@@ -1,0 +1,81 @@
+import type {AudioNode, DelayNode, GainNode} from 'react-native-audio-api';
+import {LEAD_SEC, type Nodes, SETTLE_SEC} from './Nodes';
+
+interface Tap {
+  line: DelayNode;
+  level: GainNode;
+}
+
+/**
+ * A delay line whose time changes without bending pitch. Two lines hold the same signal; the
+ * unheard one jumps to the new time and is crossfaded in.
+ */
+export class SwitchingLine {
+  readonly output: AudioNode;
+  private taps: Tap[];
+  private wantedSec = 0;
+  private heardSec: number | null = null;
+  private isFading = false;
+  /** What was written before this moment must not be heard. */
+  private cleanFromSec = -Infinity;
+
+  constructor(
+    private readonly nodes: Nodes,
+    input: AudioNode,
+    maxSec: number,
+  ) {
+    this.output = nodes.bus();
+    this.taps = [0, 1].map(() => {
+      const [line, level] = [nodes.line(maxSec), nodes.bus()];
+      nodes.set(level.gain, 0);
+      nodes.wire(input, nodes.bus(), line, level, this.output);
+      return {line, level};
+    });
+  }
+
+  setTime(seconds: number): void {
+    // Between two samples a line interpolates, which would dull every repeat.
+    const {sampleRate} = this.nodes.context;
+    this.wantedSec = Math.round(seconds * sampleRate) / sampleRate;
+    this.switchTaps();
+  }
+
+  /** A line cannot be emptied, so it stays muted until what it holds has passed. */
+  clear(): void {
+    if (this.nodes.isUnheard) {
+      return;
+    }
+    this.cleanFromSec = this.nodes.context.currentTime + SETTLE_SEC;
+    this.heardSec = null;
+    this.nodes.glide(this.taps[0].level.gain, 0);
+    this.waitForFade();
+  }
+
+  private cancelWait = (): void => {};
+
+  private waitForFade(): void {
+    this.cancelWait();
+    this.isFading = true;
+    this.cancelWait = this.nodes.agenda.after(SETTLE_SEC, () => {
+      this.isFading = false;
+      this.switchTaps();
+    });
+  }
+
+  private switchTaps(): void {
+    const {nodes, wantedSec} = this;
+    if (this.isFading || wantedSec === this.heardSec) {
+      return;
+    }
+    const [leaving, coming] = this.taps;
+    const cleanInSec = this.cleanFromSec + wantedSec - nodes.context.currentTime - LEAD_SEC;
+    nodes.set(coming.line.delayTime, wantedSec);
+    nodes.glide(coming.level.gain, 1, {afterSec: Math.max(0, cleanInSec)});
+    nodes.glide(leaving.level.gain, 0);
+    this.taps = [coming, leaving];
+    this.heardSec = wantedSec;
+    if (!nodes.isUnheard) {
+      this.waitForFade();
+    }
+  }
+}
