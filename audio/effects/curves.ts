@@ -12,6 +12,9 @@ interface Section {
 
 const USUAL_SAMPLE_RATE = 48000;
 
+export const fromDb = (db: number): number => 10 ** (db / 20);
+export const toDb = (level: number): number => 20 * Math.log10(level);
+
 export const EQ_BANDS = [
   {param: 'gain80Db', type: 'lowshelf', hz: 80, q: Math.SQRT1_2},
   {param: 'gain250Db', type: 'peaking', hz: 250, q: 1},
@@ -32,9 +35,8 @@ export function resonantQ({q, slopeDb}: ParamsOf<'filter'>): number {
 function sectionDb({type, hz, q, gainDb}: Section, atHz: number, sampleRate: number): number {
   const warp = (each: number): number => Math.tan(Math.PI * Math.min(each / sampleRate, 0.49999));
   const w = warp(atHz) / warp(hz);
-  const a = 10 ** (gainDb / 40);
-  const db = (real: number, imaginary: number): number =>
-    10 * Math.log10(real * real + imaginary * imaginary);
+  const a = fromDb(gainDb / 2);
+  const db = (real: number, imaginary: number): number => toDb(Math.hypot(real, imaginary));
   const shelf = (Math.sqrt(a) * w) / Math.SQRT1_2;
   switch (type) {
     case 'lowpass':
