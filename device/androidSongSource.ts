@@ -41,9 +41,12 @@ export function androidSongSource(grants: FileGrants): SongSource {
       return chosen;
     },
     owns: async libraryRef => (await grants.held()).includes(libraryRef),
-    // Providers report a deleted file in several ways, and the file library has a code for one.
-    isGone: ({code, message}) =>
-      code === 'ENOENT' || /FileNotFound|Permission Denial|has no access/.test(message),
+    // Providers report a deleted file in several ways. The file library has a code for one, which
+    // it also gives when the copy cannot be created, so the path in the message decides.
+    isGone: ({code, message}, libraryRef) =>
+      code === 'ENOENT'
+        ? message.includes(libraryRef)
+        : /FileNotFound|Permission Denial|has no access/.test(message),
     release: libraryRef => grants.release(libraryRef),
     async bundledPath(fileName) {
       // Copied aside and renamed, so that a decoder never meets a half-written file.

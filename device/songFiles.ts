@@ -58,7 +58,7 @@ export const songFiles: SongFiles = {
       const path = await makeWorkingCopy(libraryRef, fileName);
       return {url: fileUrl(path), close: () => discard(path)};
     } catch (error) {
-      if (isErrorWithCode(error) && source.isGone(error)) {
+      if (isErrorWithCode(error) && source.isGone(error, libraryRef)) {
         return null;
       }
       throw error;

@@ -14,7 +14,7 @@ export interface SongSource {
   /** False for anything that the picker did not give us, such as a path from a backup. */
   owns(libraryRef: string): Promise<boolean>;
   /** Whether a failed copy means that the original is out of reach. */
-  isGone(error: {code: string; message: string}): boolean;
+  isGone(error: {code: string; message: string}, libraryRef: string): boolean;
   release(libraryRef: string): Promise<void>;
   bundledPath(fileName: string): Promise<string>;
 }

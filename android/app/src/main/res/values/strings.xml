@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Bass Scale Trainer</string>
+</resources>
