@@ -4,9 +4,14 @@ import type {EffectKind, ParamsOf} from '../../records/effectTable';
 import type {Agenda} from '../Agenda';
 import type {Meters} from '../contract';
 import {buildChorus} from './chorus';
+import {buildCompressor} from './compressor';
 import {buildDelay} from './delay';
 import type {Effect, Pulse} from './effect';
+import {buildEq} from './eq';
+import {buildFilter} from './filter';
 import {buildFlanger} from './flanger';
+import {buildLimiter} from './limiter';
+import {MeterBridge} from './meters';
 import {Nodes} from './Nodes';
 import {buildReverb} from './reverb';
 import {Stage, type StageOptions} from './Stage';
@@ -17,6 +22,7 @@ interface Link {
   running(): Omit<Effect<never>, 'update'> | undefined;
 }
 
+const AT_ONCE = {overSec: 0.001};
 const mix = ({mixPct}: {mixPct: number}): number => mixPct / 100;
 
 /** The seven effects in their order, then the limiter. */
@@ -24,6 +30,8 @@ export class EffectChain {
   readonly input: AudioNode;
   private readonly nodes: Nodes;
   private readonly links: Link[] = [];
+  private readonly limiter: Stage<unknown>;
+  private readonly meters: MeterBridge;
   private end: AudioNode;
   private slots: readonly EffectSlot[] = [];
   private pulse: Pulse | null = null;
@@ -32,11 +40,17 @@ export class EffectChain {
   constructor(context: AudioContext, agenda: Agenda, destination: AudioNode) {
     this.nodes = new Nodes(context, agenda);
     this.input = this.end = this.nodes.bus();
+    this.add('filter', {build: buildFilter});
+    this.add('eq', {build: buildEq});
+    const compressor = this.add('compressor', {build: buildCompressor});
     this.add('chorus', {build: buildChorus, mix});
     this.add('flanger', {build: buildFlanger, mix});
     this.add('delay', {build: buildDelay, mix});
     this.add('reverb', {build: buildReverb, mix});
-    this.end.connect(destination);
+    this.limiter = new Stage(this.nodes, this.end, {build: buildLimiter, entry: AT_ONCE});
+    const {output} = this.limiter;
+    output.connect(destination);
+    this.meters = new MeterBridge(this.nodes, output, destination, () => compressor.running);
   }
 
   /** A kind that is left out is off. A slot that is the same object as before costs nothing. */
@@ -82,7 +96,7 @@ export class EffectChain {
   }
 
   openMeters(): Meters {
-    throw new Error('The meters are not wired in yet.');
+    return this.meters.open();
   }
 
   private setPulse(pulse: Pulse | null): void {
@@ -99,11 +113,17 @@ export class EffectChain {
     }
   }
 
+  private restLimiter(): void {
+    if (!this.links.some(link => link.running())) {
+      this.limiter.turnOff();
+    }
+  }
+
   private add<Kind extends EffectKind, Built extends Effect<ParamsOf<Kind>>>(
     kind: Kind,
     options: StageOptions<ParamsOf<Kind>, Built>,
   ): Stage<ParamsOf<Kind>, Built> {
-    const stage = new Stage(this.nodes, this.end, options);
+    const stage = new Stage(this.nodes, this.end, {...options, onSleep: () => this.restLimiter()});
     this.end = stage.output;
     this.links.push({
       kind,
@@ -115,6 +135,7 @@ export class EffectChain {
         }
         // Without a source that never ends, the phone stops a line or convolver between songs.
         this.keepAlive ??= this.nodes.wire(this.nodes.constant(), this.input);
+        this.limiter.turnOn(null, null);
         stage.turnOn(cleanParams(kind, slot.params), slot.bpmSync ? this.pulse : null);
       },
     });

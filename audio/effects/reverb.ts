@@ -155,13 +155,12 @@ class Reverb implements Effect<Params> {
           }
         }
       }
-      while (spare.isSounding) {
+      // After a clear, the old song is still fading out of the pre-delay.
+      while (spare.isSounding || (this.isCleared && heard.isSounding)) {
         yield SETTLE_SEC / 4;
       }
       spare.open(response);
-      if (!this.isCleared) {
-        heard.ringOut();
-      }
+      heard.ringOut();
       this.chambers = [spare, heard];
       this.made = {room, response};
       this.isCleared = false;

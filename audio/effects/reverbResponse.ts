@@ -46,7 +46,7 @@ export function* writeResponse(
   early.forEach((gain, frame) => (samples[frame] = gain));
 
   let seed = SEEDS[side];
-  let [last, once, twice] = [0, 0, 0];
+  let [last, halfway, once, nearly, twice] = [0, 0, 0, 0, 0];
   for (let start = 0; start < samples.length; start += STEP_FRAMES) {
     const [directGain, onceGain, twiceGain] = tailGains(decaySec, start / sampleRate);
     const noiseGain = tailScale * (1 - Math.exp(-swell * start));
@@ -58,8 +58,10 @@ export function* writeResponse(
       const next = samples[i] + seed * noiseGain;
       const direct = (next + last) / 2; // nothing at half the sample rate, where the engines differ
       last = next;
-      once += pole * (direct - once);
-      twice += pole * (once - twice);
+      halfway += pole * (direct - halfway);
+      once += pole * (halfway - once);
+      nearly += pole * (once - nearly);
+      twice += pole * (nearly - twice);
       samples[i] = directGain * direct + onceGain * once + twiceGain * twice;
     }
     if (end % PIECE_FRAMES === 0) {

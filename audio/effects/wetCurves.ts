@@ -10,9 +10,12 @@ export function passesToFade(feedbackPct: number): number {
   return 1 + Math.ceil(FLOOR_DB / (20 * Math.log10(feedbackPct / 100)));
 }
 
-/** Keeps the flanger equally loud at any feedback. */
+/**
+ * Keeps the flanger equally loud at any feedback. Negative feedback also inverts the wet signal, so
+ * that peaks and notches change places instead of cancelling.
+ */
 export function flangerWetGain({feedbackPct}: ParamsOf<'flanger'>): number {
-  return Math.sqrt(1 - (feedbackPct / 100) ** 2);
+  return (feedbackPct < 0 ? -1 : 1) * Math.sqrt(1 - (feedbackPct / 100) ** 2);
 }
 
 type Complex = [re: number, im: number];
@@ -35,11 +38,11 @@ export function flangerResponseDb(params: ParamsOf<'flanger'>, sweep: number, hz
   return toDb([1 + mix * re, mix * im]);
 }
 
-/** Two one-pole filters at this multiple of the damping frequency are 3 dB down at it. */
+/** A damping filter is two poles at this multiple of its frequency, where it is 3 dB down. */
 export const DAMPING_POLE = 1.55;
 
 /**
- * The reverb's tail is noise in three bands, split by two one-pole filters in a row. These are the
+ * The reverb's tail is noise in three bands, split by two damping filters in a row. These are the
  * gains, `sec` into the tail, of the noise itself and of the noise after one and after both filters.
  */
 export function tailGains(decaySec: number, sec: number): [number, number, number] {
@@ -56,6 +59,7 @@ export function reverbEnvelopeDb(params: ParamsOf<'reverb'>, atSec: number, hz =
   }
   const [direct, once, twice] = tailGains(params.decaySec, sec);
   const pole = inverse([1, hz / (DAMPING_POLE * params.dampingHz)]);
-  const [re, im] = times(pole, [once + twice * pole[0], twice * pole[1]]);
+  const filter = times(pole, pole);
+  const [re, im] = times(filter, [once + twice * filter[0], twice * filter[1]]);
   return toDb([direct + re, im]);
 }
