@@ -1,0 +1,52 @@
+import {configureStore, type Store} from '@reduxjs/toolkit';
+import type {Deck, DeckListener} from './audio/contract';
+import {syncDeck} from './flows/deckSync';
+import type {Dispatch, Services} from './flows/flow';
+import {loadSong} from './flows/loadSong';
+import {Archive, type KeyValueStore} from './flows/storage/Archive';
+import {keepSaving, readSaved} from './flows/storage/saving';
+import {pause, rememberPosition} from './flows/transport';
+import {rootReducer, type State} from './slices/root';
+
+/** Everything outside the app, so that tests can stand in for the device. */
+export interface Edge extends Omit<Services, 'deck' | 'archive'> {
+  openDeck(listener: DeckListener): Deck;
+  storage: KeyValueStore;
+  onLeaving(listener: () => void): void;
+}
+
+export interface RunningApp {
+  store: Store<State> & {dispatch: Dispatch};
+  deck: Deck;
+}
+
+/** Resolves once saved data is in the store. The last song goes on loading after that. */
+export async function startApp({
+  openDeck,
+  storage,
+  onLeaving,
+  ...device
+}: Edge): Promise<RunningApp> {
+  const deck = openDeck({onEnded: () => store.dispatch(pause())});
+  const services: Services = {...device, deck, archive: new Archive(storage)};
+  const store: RunningApp['store'] = configureStore({
+    reducer: rootReducer,
+    middleware: defaults =>
+      // The checks walk every song on every action, which a development build cannot afford.
+      defaults({thunk: {extraArgument: services}, immutableCheck: false, serializableCheck: false}),
+  });
+
+  await store.dispatch(readSaved());
+  const saveNow = keepSaving(store, services.archive);
+  onLeaving(() => {
+    store.dispatch(rememberPosition());
+    saveNow();
+  });
+  syncDeck(store, services);
+
+  const {songs, transport} = store.getState();
+  if (transport.lastSongId !== null && songs[transport.lastSongId]) {
+    void store.dispatch(loadSong(transport.lastSongId, {autoplay: false}));
+  }
+  return {store, deck};
+}

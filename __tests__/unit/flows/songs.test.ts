@@ -1,0 +1,106 @@
+import fc from 'fast-check';
+import {importSongs} from '../../../flows/importSongs';
+import {loadSong} from '../../../flows/loadSong';
+import {namesFromFile} from '../../../records/song';
+import {selectSong} from '../../../slices/selectors';
+import {launch, settle} from '../support/fakeEdge';
+
+jest.useFakeTimers();
+
+async function withImports(disk) {
+  const app = await launch({disk});
+  app.songFiles.nextPick = Object.keys(disk);
+  await app.run(importSongs());
+  return app;
+}
+const choose = (app, title) => app.run(loadSong(app.song(title).id, {autoplay: true}));
+
+test.each([
+  ['The Band - First Song.mp3', {artist: 'The Band', title: 'First Song'}],
+  ['A - B - C.FLAC', {artist: 'A', title: 'B - C'}],
+  ['03 - Intro.m4a', {title: 'Intro'}],
+  ['03 - Band - Intro.m4a', {artist: 'Band', title: 'Intro'}],
+  ['100% #1 <b>練習</b>.wav', {title: '100% #1 <b>練習</b>'}],
+  ['Mr. Big-Time', {title: 'Mr. Big-Time'}],
+  ['.mp3', {title: '.mp3'}],
+])('the file %s is named %j', (fileName, names) => {
+  expect(namesFromFile(fileName)).toEqual(names);
+});
+
+test('an undecodable import is marked, and one over 15 minutes is refused with the limit', async () => {
+  const app = await withImports({
+    'good.mp3': {},
+    'drm.m4p': {reason: 'undecodable'},
+    'set.mp3': {reason: 'tooLong'},
+  });
+  expect(app.song('good').availability).toBe('available');
+  expect(app.song('drm').availability).toBe('unplayable');
+  expect(app.song('set')).toBeUndefined();
+  expect(app.state().toast.detail).toMatch(/drm.m4p: Cannot be played.*\nset.mp3: .*15 minutes/);
+  expect(app.songFiles).toMatchObject({released: ['ref:set.mp3'], openCopies: 0});
+});
+
+test.each([
+  ['unplayable', {reason: 'undecodable'}],
+  ['unavailable', undefined],
+])('a song that turns out %s leaves the one before playing', async (availability, file) => {
+  const app = await withImports({'a.mp3': {}, 'b.mp3': {}});
+  await choose(app, 'a');
+  app.disk['b.mp3'] = file;
+  await choose(app, 'b');
+  expect(app.song('b').availability).toBe(availability);
+  expect(app.deck).toMatchObject({url: 'a.mp3', playing: true});
+  expect(app.state().transport).toMatchObject({
+    songId: app.song('a').id,
+    playing: true,
+    loadingId: null,
+  });
+});
+
+test('importing a file again revives its entry', async () => {
+  const app = await withImports({'a.mp3': {}});
+  const {id} = app.song('a');
+  delete app.disk['a.mp3'];
+  await choose(app, 'a');
+  app.disk['a.mp3'] = {};
+  await app.run(importSongs());
+  expect(Object.values(app.state().songs).filter(song => song.title === 'a')).toMatchObject([
+    {id, availability: 'available'},
+  ]);
+  expect(app.songFiles.released).toEqual([]);
+});
+
+test('of songs tapped in quick succession, the last plays, however long each takes', async () => {
+  const delay = fc.integer({min: 0, max: 60});
+  const taps = fc.array(fc.record({copyMs: delay, decodeMs: delay, gapMs: delay}), {
+    minLength: 2,
+    maxLength: 5,
+  });
+  await fc.assert(
+    fc.asyncProperty(taps, async files => {
+      const app = await withImports(Object.fromEntries(files.map((file, i) => [`${i}.mp3`, file])));
+      for (const [i, {gapMs}] of files.entries()) {
+        app.store.dispatch(loadSong(app.song(`${i}`).id, {autoplay: true}));
+        await settle(gapMs);
+      }
+      await settle();
+      expect(app.deck).toMatchObject({url: `${files.length - 1}.mp3`, playing: true});
+      expect(selectSong(app.state()).fileName).toBe(app.deck.url);
+      expect(app.songFiles.openCopies).toBe(0);
+      jest.clearAllTimers();
+    }),
+    {seed: 11, numRuns: 60},
+  );
+});
+
+test('a call pauses, the lock screen resumes, and the end of a song stops', async () => {
+  const app = await withImports({'Band - a.mp3': {}});
+  await choose(app, 'a');
+  app.system.onPause();
+  expect(app.deck.playing).toBe(false);
+  expect(app.system.now).toEqual({title: 'a', artist: 'Band', playing: false});
+  app.system.onPlay();
+  expect(app.deck.playing).toBe(true);
+  app.deck.finish();
+  expect(app.state().transport.playing).toBe(false);
+});

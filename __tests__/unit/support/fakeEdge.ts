@@ -1,0 +1,142 @@
+// The device's edge, for tests of flows. Sound itself is tested on the engines, in __tests__/audio.
+import {startApp} from '../../../Store';
+
+export function fakeStorage(initial = {}) {
+  const storage = {
+    data: {...initial},
+    writes: [],
+    /** Names of the methods that reject. */
+    broken: [],
+  };
+  const method = (name, body) => async arg => {
+    if (storage.broken.includes(name)) {
+      throw new Error('The disk is full.');
+    }
+    return body(arg);
+  };
+  return Object.assign(storage, {
+    getAllKeys: method('getAllKeys', () => Object.keys(storage.data)),
+    getMany: method('getMany', keys =>
+      Object.fromEntries(keys.map(key => [key, storage.data[key] ?? null])),
+    ),
+    setMany: method('setMany', entries => {
+      storage.writes.push(Object.keys(entries));
+      Object.assign(storage.data, entries);
+    }),
+    removeMany: method('removeMany', keys => keys.forEach(key => delete storage.data[key])),
+  });
+}
+
+const wait = ms => new Promise(resolve => setTimeout(resolve, ms));
+
+/** `disk` maps a file's name to `{durationMs}` or `{reason}`, and optionally `decodeMs`. */
+function fakeDeck(disk) {
+  let loads = 0;
+  const measure = url => {
+    const {durationMs = 32000, reason} = disk[url] ?? {};
+    return reason ? {ok: false, reason} : {ok: true, durationMs};
+  };
+  const deck = {
+    url: null,
+    playing: false,
+    position: 0,
+    range: null,
+    measure: async url => measure(url),
+    async load({url}) {
+      const turn = ++loads;
+      await wait(disk[url]?.decodeMs ?? 10);
+      const result = turn === loads ? measure(url) : {ok: false, reason: 'superseded'};
+      if (result.ok) {
+        Object.assign(deck, {url, playing: false, position: 0, range: null});
+      }
+      return result;
+    },
+    unload() {
+      loads++;
+      Object.assign(deck, {url: null, playing: false});
+    },
+    play: () => (deck.playing = true),
+    pause: () => (deck.playing = false),
+    seek: ms => (deck.position = ms),
+    positionMs: () => deck.position,
+    samples: () => disk[deck.url]?.samples ?? null,
+    setRange: range => (deck.range = range),
+    setPlayback: playback => (deck.playback = playback),
+    setEffects: effects => (deck.effects = effects),
+    setTempo: bpm => (deck.bpm = bpm),
+    /** The song plays to its end. */
+    finish() {
+      Object.assign(deck, {playing: false, position: 0});
+      deck.listener.onEnded();
+    },
+  };
+  return deck;
+}
+
+function fakeSongFiles(disk) {
+  const files = {
+    nextPick: [],
+    denied: false,
+    released: [],
+    openCopies: 0,
+    pick: async () => ({
+      songs: files.nextPick.map(fileName => ({
+        fileName,
+        fileSize: 1000,
+        libraryRef: `ref:${fileName}`,
+      })),
+      failures: [],
+      denied: files.denied,
+    }),
+    async open(ref) {
+      const url = ref.slice('ref:'.length);
+      await wait(disk[url]?.copyMs ?? 1);
+      if (!disk[url]) {
+        return null;
+      }
+      files.openCopies++;
+      return {url, close: () => files.openCopies--};
+    },
+    release: async ref => files.released.push(ref),
+    bundledUrl: async name => name,
+  };
+  return files;
+}
+
+/** Lets timers and promises run. Needs Jest's fake timers. */
+export const settle = (ms = 1000) => jest.advanceTimersByTimeAsync(ms);
+
+/** Starts the real app on a fake device. */
+export async function launch({storage = fakeStorage(), disk = {}} = {}) {
+  const deck = fakeDeck(disk);
+  const songFiles = fakeSongFiles(disk);
+  const system = {};
+  const {store} = await startApp({
+    openDeck: listener => Object.assign(deck, {listener}),
+    storage,
+    songFiles,
+    audioSession: {
+      start: listener => Object.assign(system, listener),
+      show: now => (system.now = now),
+    },
+    onLeaving: listener => (system.leave = listener),
+  });
+  await settle();
+  return {
+    store,
+    deck,
+    songFiles,
+    system,
+    storage,
+    disk,
+    state: store.getState,
+    /** Dispatches, and waits until all that follows from it is over. */
+    async run(action) {
+      const result = store.dispatch(action);
+      await settle();
+      return result;
+    },
+    song: title => Object.values(store.getState().songs).find(song => song.title === title),
+    relaunch: () => launch({storage: fakeStorage(storage.data), disk}),
+  };
+}

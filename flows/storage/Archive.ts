@@ -1,0 +1,83 @@
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import * as v from 'valibot';
+
+const STORAGE_VERSION = 1;
+const SET_ASIDE = 'set-aside/';
+
+const envelopeSchema = v.object({version: v.literal(STORAGE_VERSION), value: v.unknown()});
+
+export type KeyValueStore = Pick<AsyncStorage, 'getAllKeys' | 'getMany' | 'setMany' | 'removeMany'>;
+export type Entries = ReadonlyMap<string, unknown>;
+
+/** Versioned records in a key-value store. It never writes over what it could not read. */
+export class Archive {
+  /** Keys whose stored text has been read or written here. */
+  private readonly understood = new Set<string>();
+  /** Values are immutable, so identity shows what has changed since. */
+  private saved = new Map<string, unknown>();
+  private queue: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly store: KeyValueStore) {}
+
+  /** Hands each record to `accept`. One that it throws on is set aside; resolves to how many were. */
+  async read(accept: (key: string, value: unknown) => void): Promise<number> {
+    const keys = (await this.store.getAllKeys()).filter(key => !key.startsWith(SET_ASIDE));
+    const unreadable: string[] = [];
+    for (const [key, text] of Object.entries(await this.store.getMany(keys))) {
+      try {
+        accept(key, v.parse(envelopeSchema, JSON.parse(text ?? '')).value);
+        this.understood.add(key);
+      } catch {
+        unreadable.push(key);
+      }
+    }
+    // Should this fail, a write to one of these keys tries it again first.
+    await this.setAside(unreadable).catch(() => {});
+    return unreadable.length;
+  }
+
+  /** Declares that `entries` need no writing until they change. */
+  startFrom(entries: Entries): void {
+    this.saved = new Map(entries);
+  }
+
+  /** Makes the store hold `entries`. Everything that changed is written in one transaction. */
+  write(entries: Entries): Promise<void> {
+    const done = this.queue.then(() => this.writeNow(entries));
+    this.queue = done.catch(() => {});
+    return done;
+  }
+
+  private async writeNow(entries: Entries): Promise<void> {
+    const changed = [...entries].filter(([key, value]) => this.saved.get(key) !== value);
+    const removed = [...this.saved.keys()].filter(key => !entries.has(key));
+    if (changed.length > 0) {
+      await this.setAside(changed.map(([key]) => key).filter(key => !this.understood.has(key)));
+      await this.store.setMany(
+        Object.fromEntries(
+          changed.map(([key, value]) => [key, JSON.stringify({version: STORAGE_VERSION, value})]),
+        ),
+      );
+      for (const [key, value] of changed) {
+        this.saved.set(key, value);
+        this.understood.add(key);
+      }
+    }
+    if (removed.length > 0) {
+      await this.store.removeMany(removed);
+      removed.forEach(key => this.saved.delete(key));
+    }
+  }
+
+  private async setAside(keys: string[]): Promise<void> {
+    const found = keys.length > 0 ? await this.store.getMany(keys) : {};
+    const present = keys.filter(key => found[key] !== null);
+    if (present.length > 0) {
+      const folder = `${SET_ASIDE}${Date.now()}/`;
+      await this.store.setMany(
+        Object.fromEntries(present.map(key => [folder + key, found[key] ?? ''])),
+      );
+      await this.store.removeMany(present);
+    }
+  }
+}

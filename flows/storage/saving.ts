@@ -1,0 +1,79 @@
+import {countLabel} from '../../labels/units';
+import {withLoops} from '../../loops/songs';
+import {stateReplaced} from '../../slices/root';
+import {errorShown} from '../../slices/toast';
+import type {Flow, FlowStore} from '../flow';
+import type {Archive} from './Archive';
+import {entriesOf, placeEntry} from './layout';
+
+const GATHER_MS = 300;
+const RETRY_MS = 5000;
+
+export const readSaved =
+  (): Flow<Promise<void>> =>
+  async (dispatch, getState, {archive}) => {
+    const draft = {...getState(), songs: {}};
+    const problem = await archive
+      .read((key, value) => placeEntry(draft, key, value))
+      .then(
+        count =>
+          count > 0 &&
+          errorShown(
+            'Some saved data could not be read',
+            `${countLabel(count, 'record')} set aside, not deleted.`,
+          ),
+        error => errorShown('Saved data could not be read', error),
+      );
+    dispatch(stateReplaced({...draft, songs: withLoops(draft.songs)}));
+    archive.startFrom(entriesOf(getState()));
+    if (problem) {
+      dispatch(problem);
+    }
+  };
+
+/**
+ * Saves a change at once, then gathers those that follow, so that a single edit survives an
+ * immediate close and a slider drag is a few writes. Returns a function that saves now.
+ */
+export function keepSaving(store: FlowStore, archive: Archive): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let dirty = false;
+  let failing = false;
+
+  function wait(ms: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => {
+      timer = undefined;
+      if (dirty) {
+        save();
+      }
+    }, ms);
+  }
+
+  function save(): void {
+    dirty = false;
+    wait(GATHER_MS);
+    archive.write(entriesOf(store.getState())).then(
+      () => {
+        failing = false;
+      },
+      error => {
+        dirty = true;
+        wait(RETRY_MS);
+        if (!failing) {
+          failing = true;
+          store.dispatch(errorShown('Could not save your changes. Trying again.', error));
+        }
+      },
+    );
+  }
+
+  store.subscribe(() => {
+    dirty = true;
+    if (timer === undefined) {
+      // A moment later, so that all the actions of one tap are one write, after its paint.
+      wait(0);
+    }
+  });
+  return save;
+}

@@ -1,0 +1,26 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+interface Toast {
+  text: string;
+  /** A second line, such as the cause of an error. */
+  detail?: string;
+  isError?: boolean;
+}
+
+export const toastSlice = createSlice({
+  name: 'toast',
+  initialState: null as Toast | null,
+  reducers: {
+    toastShown: (_, {payload}: PayloadAction<Toast>) => payload,
+    toastDismissed: () => null,
+  },
+});
+
+export const {toastShown, toastDismissed} = toastSlice.actions;
+
+/** `cause` is a sentence or whatever was thrown. */
+export function errorShown(text: string, cause?: unknown): PayloadAction<Toast> {
+  const detail =
+    cause instanceof Error ? cause.message : cause === undefined ? cause : String(cause);
+  return toastShown({text, detail, isError: true});
+}
