@@ -13,7 +13,7 @@ function latencySec(pace: Pace): number {
 }
 
 export function createSources(context: AudioContext): Sources {
-  // The engine rounds times down to frames.
+  // The engine rounds times down to frames, and blends a seam only if `loopStart` is above 0.
   const secondsOf = (frame: number): number => (frame + 0.25) / context.sampleRate;
 
   return {

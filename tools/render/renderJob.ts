@@ -1,0 +1,61 @@
+import {openPhoneRig} from '../engine/phone';
+import {existsSync} from 'node:fs';
+import {join, resolve} from 'node:path';
+import {pathToFileURL} from 'node:url';
+import type {Track} from '../../audio/contract';
+import {createDeck} from '../../audio/createDeck';
+import {LOOPS} from '../../loops/catalogue';
+import {cutOf, stemFile} from '../../loops/loop';
+import {MAX_SONG_MINUTES} from '../../records/songLimits';
+import {ROOT} from '../engine/paths';
+import {SAMPLE_RATE, type Stereo} from '../engine/rig';
+import type {Job} from './job';
+
+function findSong(song: string, folders: string[]): {track: Track; bpm: number | null} {
+  const loop = LOOPS.find(each => each.id === song);
+  if (loop) {
+    const [url, bassUrl] = (['band', 'bass'] as const).map(
+      stem => pathToFileURL(join(ROOT, 'loops/audio', stemFile(loop, stem))).href,
+    );
+    return {track: {url, bassUrl, cut: cutOf(loop)}, bpm: loop.bpm};
+  }
+  const path = folders.map(folder => resolve(folder, song)).find(existsSync);
+  if (!path) {
+    throw new Error(`"${song}" is neither a loop's id nor a file in ${folders[0]}.`);
+  }
+  return {track: {url: pathToFileURL(path).href}, bpm: null};
+}
+
+/** Plays `job` through the app's deck. A relative song path is looked for in each of `folders`. */
+export async function renderJob(job: Job, folders: string[]): Promise<Stereo> {
+  const {track, bpm} = findSong(job.song, folders);
+  const rig = await openPhoneRig();
+  try {
+    const deck = createDeck(rig.context, rig.agenda, {onEnded: () => {}});
+    const loaded = await deck.load(track);
+    if (!loaded.ok) {
+      const cause =
+        loaded.reason === 'tooLong'
+          ? `it is longer than the limit of ${MAX_SONG_MINUTES} minutes`
+          : 'it is not WAV, AIFF, FLAC or MP3 audio, which is what this build decodes';
+      throw new Error(`"${job.song}" cannot be played: ${cause}.`);
+    }
+    const {aMs, bMs, enabled} = job.abLoop;
+    const range = enabled && bMs !== undefined ? {aMs, bMs} : null;
+    if (Math.max(job.startMs, range?.aMs ?? 0) > loaded.durationMs) {
+      throw new Error(`startMs and aMs must lie within the song's ${loaded.durationMs} ms.`);
+    }
+    deck.setPlayback(job.playback);
+    deck.setTempo(job.bpm === undefined ? bpm : job.bpm);
+    deck.setEffects(job.effects);
+    deck.setRange(range);
+    deck.seek(job.startMs);
+    deck.play();
+    await rig.advance(job.seconds);
+    const [left, right] = rig.output();
+    const frames = Math.round(job.seconds * SAMPLE_RATE);
+    return [left.subarray(0, frames), right.subarray(0, frames)];
+  } finally {
+    await rig.close();
+  }
+}
