@@ -1,6 +1,6 @@
 import type {AudioNode, GainNode} from 'react-native-audio-api';
 import type {ParamsOf} from '../../records/effectTable';
-import {fromDb} from './curves';
+import {fromDb, softRamp} from './curves';
 import {
   decibelsOver,
   Follower,
@@ -74,7 +74,7 @@ export function buildCompressor(nodes: Nodes, input: AudioNode): Compressor {
 
   // With v the way through a knee of width w, the excess over the threshold is w (v − bow(v)).
   const [perWidth, lessWidth, excess] = [nodes.mono(), nodes.mono(), nodes.mono()];
-  const bow = shaper(nodes, v => (v > 0 ? v - (v * v) / 2 : 0), 129);
+  const bow = shaper(nodes, v => Math.max(0, v) - softRamp(v, 1), 129);
   nodes.wire(intoKnee, excess);
   nodes.wire(intoKnee, perWidth, bow, lessWidth, excess);
 

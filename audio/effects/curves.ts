@@ -74,10 +74,17 @@ export function filterResponseDb(
   return withQ(resonantQ(params)) + (params.slopeDb === 24 ? withQ(STEEPENING_Q) : 0);
 }
 
+/** 0 up to 0, then a parabola for `width`, then a line of slope 1. */
+export function softRamp(x: number, width: number): number {
+  if (x <= 0) {
+    return 0;
+  }
+  return x < width ? (x * x) / (2 * width) : x - width / 2;
+}
+
 /** Peak level out for a peak level in, make-up included. The knee is centred on the threshold. */
 export function compressorOutputDb(params: ParamsOf<'compressor'>, inputDb: number): number {
   const {thresholdDb, ratio, kneeDb, makeupDb} = params;
-  const intoKnee = Math.max(0, inputDb - thresholdDb + kneeDb / 2);
-  const excess = intoKnee < kneeDb ? intoKnee ** 2 / (2 * kneeDb) : intoKnee - kneeDb / 2;
+  const excess = softRamp(inputDb - thresholdDb + kneeDb / 2, kneeDb);
   return inputDb - excess * (1 - 1 / ratio) + makeupDb;
 }

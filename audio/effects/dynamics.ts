@@ -10,7 +10,7 @@ export const TABLE_SPAN = 256;
 /** Decibels travel as fractions of this, because a curve takes nothing outside ±1. */
 export const FULL_DB = 2 * toDb(TABLE_SPAN);
 
-const TABLE_POINTS = 2049;
+export const TABLE_POINTS = 2049;
 const CYCLE_FRAMES = 128;
 const SMOOTHING_MS = 0.65;
 
@@ -91,8 +91,8 @@ export class Follower {
 
   private shareFor(ms: number): number {
     const passMs = (1000 * CYCLE_FRAMES) / this.nodes.context.sampleRate + SMOOTHING_MS;
-    // The first step comes at once, which puts the steps half a pass ahead of a smooth curve.
-    const passes = (ms - SMOOTHING_MS) / passMs + 0.5;
+    // The first step comes at once, which puts the steps nearly half a pass ahead of a smooth curve.
+    const passes = (ms - SMOOTHING_MS) / passMs + 0.4;
     return 1 - Math.exp(-1 / passes);
   }
 }

@@ -1,5 +1,14 @@
 import type {AudioNode} from 'react-native-audio-api';
-import {decibelsOver, Follower, louderSide, shaper, TABLE_SPAN, turnDown} from './dynamics';
+import {softRamp} from './curves';
+import {
+  decibelsOver,
+  Follower,
+  louderSide,
+  shaper,
+  TABLE_POINTS,
+  TABLE_SPAN,
+  turnDown,
+} from './dynamics';
 import type {Effect} from './effect';
 import type {Nodes} from './Nodes';
 
@@ -11,9 +20,21 @@ const RELEASE_MS = 500;
 /** Once at work it aims this far under full scale, so that the next crests are not clipped. */
 const MARGIN_DB = 1;
 
+/** A rounded crest bends from this level, and flattens out at full scale. */
+const ROUND_FROM = 0.8;
+const ROUNDING_HEADROOM = 4;
+/** Any control has finished gliding by then. */
+const ROUNDING_SEC = 0.4;
+
+/** What to add to a sample to round off its approach to ±1. */
+function rounding(sample: number): number {
+  return -Math.sign(sample) * softRamp(Math.abs(sample) - ROUND_FROM, 2 * (1 - ROUND_FROM));
+}
+
 /**
  * Keeps the output within ±1, and leaves alone whatever already is. It does not look ahead, which
  * would delay the song, so the first crest to pass full scale is clipped while the gain comes down.
+ * That corner would be a click when a control causes it, so crests are rounded just after an update.
  */
 export function buildLimiter(nodes: Nodes, input: AudioNode): Effect<unknown> {
   const scaled = nodes.bus(1 / (THRESHOLD * TABLE_SPAN));
@@ -22,11 +43,24 @@ export function buildLimiter(nodes: Nodes, input: AudioNode): Effect<unknown> {
   follower.setTimes(ATTACK_MS, RELEASE_MS);
   const withMargin = (db: number): number => db + Math.min(3 * db, MARGIN_DB);
   const limited = turnDown(nodes, input, follower.output, withMargin);
+
+  const [rounded, sum] = [nodes.bus(), nodes.bus()];
+  const rounder = shaper(nodes, x => rounding(x * ROUNDING_HEADROOM), TABLE_POINTS);
+  nodes.set(rounded.gain, 0);
+  nodes.wire(limited, nodes.bus(1 / ROUNDING_HEADROOM), rounder, rounded, sum);
   const clipper = shaper(nodes, x => x);
+  let cancelUnrounding = (): void => {};
 
   return {
-    output: nodes.wire(limited, clipper),
+    output: nodes.wire(limited, sum, clipper),
     wake: () => follower.forget(),
-    update(): void {},
+    update(): void {
+      if (nodes.isUnheard) {
+        return;
+      }
+      cancelUnrounding();
+      nodes.glide(rounded.gain, 1, {overSec: 0.001});
+      cancelUnrounding = nodes.agenda.after(ROUNDING_SEC, () => nodes.glide(rounded.gain, 0));
+    },
   };
 }
