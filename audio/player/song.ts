@@ -1,4 +1,4 @@
-import {type AudioBuffer, type AudioContext, getAudioDuration} from 'react-native-audio-api';
+import {type AudioBuffer, type AudioContext, decodeAudioData, getAudioDuration} from 'react-native-audio-api';
 import {MAX_SONG_MS} from '../../records/songLimits';
 import type {Measured, Refusal, Samples, Track} from '../contract';
 
@@ -31,9 +31,9 @@ function checkLength(seconds: number): Measured {
     : {ok: true, durationMs: Math.min(MAX_SONG_MS, Math.round(seconds * 1000))};
 }
 
-/** The length that the file states. The phone's Ogg decoder can give 0 for a good file. */
+/** The length that the file states, or 0. A good file may state none, so decoding has the last word. */
 function probe(url: string): Promise<Measured> {
-  return getAudioDuration(url).then(checkLength, () => UNDECODABLE);
+  return getAudioDuration(url).then(checkLength, () => checkLength(0));
 }
 
 /** One buffer, because two stretched sources would drift apart. */
@@ -68,7 +68,7 @@ export async function decodeSong(context: AudioContext, track: Track): Promise<D
     return stated;
   }
   const urls = track.bassUrl === undefined ? [track.url] : [track.url, track.bassUrl];
-  const stems = await Promise.all(urls.map(url => context.decodeAudioData(url))).catch(() => null);
+  const stems = await Promise.all(urls.map(url => decodeAudioData(url, context.sampleRate))).catch(() => null);
   if (!stems) {
     return UNDECODABLE;
   }
