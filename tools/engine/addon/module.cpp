@@ -1,46 +1,13 @@
 // The addon's entry: installs the library's globals and exports what ../phoneLibrary.ts declares.
 #include <audioapi/AudioAPIModuleInstaller.h>
 
+#include "FlushableEvents.h"
+#include "NodeCallInvoker.h"
 #include "NodeRuntime.h"
 #include "Speaker.h"
 
 namespace engine {
 namespace {
-
-using audioapi::AudioEvent;
-
-/// Lets the rig wait for events, which reach JavaScript by way of a thread of the library's.
-class FlushableEvents : public audioapi::AudioEventHandlerRegistry {
- public:
-  using AudioEventHandlerRegistry::AudioEventHandlerRegistry;
-
-  bool dispatchEventFromAudioThread(
-      AudioEvent event,
-      uint64_t listener,
-      audioapi::AudioEventPayload &&payload) noexcept override {
-    sentSinceFlush_ = true;
-    return AudioEventHandlerRegistry::dispatchEventFromAudioThread(event, listener, std::move(payload));
-  }
-
-  /// Queues `done` behind the events sent since the last flush; false if there were none.
-  bool flush(jsi::Function done) {
-    if (!sentSinceFlush_.exchange(false)) {
-      return false;
-    }
-    const auto listener =
-        registerHandler(AudioEvent::ENDED, std::make_shared<jsi::Function>(std::move(done)));
-    while (!AudioEventHandlerRegistry::dispatchEventFromAudioThread(
-        AudioEvent::ENDED, listener, audioapi::EmptyPayload{})) {
-      std::this_thread::yield();
-    }
-    unregisterHandler(AudioEvent::ENDED, std::exchange(lastListener_, listener));
-    return true;
-  }
-
- private:
-  std::atomic<bool> sentSinceFlush_{false};
-  uint64_t lastListener_ = 0;
-};
 
 template <class Number>
 std::span<Number> numbersIn(jsi::Runtime &runtime, const jsi::Value &arrayBuffer) {
@@ -49,7 +16,8 @@ std::span<Number> numbersIn(jsi::Runtime &runtime, const jsi::Value &arrayBuffer
 }
 
 void install(NodeRuntime &runtime, const jsi::Object &exports) {
-  const auto invoker = std::make_shared<Invoker>(&runtime);
+  // Never freed, like the runtime.
+  const auto &invoker = *new std::shared_ptr(std::make_shared<NodeCallInvoker>(runtime));
   const auto events = std::make_shared<FlushableEvents>(&runtime, invoker);
   audioapi::AudioAPIModuleInstaller::injectJSIBindings(&runtime, invoker, events);
 
@@ -75,7 +43,7 @@ void install(NodeRuntime &runtime, const jsi::Object &exports) {
     return jsi::Value(events->flush(args[0].asObject(runtime).asFunction(runtime)));
   });
   exportFunction("watchPromises", [&runtime](const jsi::Value *args) {
-    runtime.onPromise = args[0].asObject(runtime).asFunction(runtime);
+    runtime.promiseWatcher = args[0].asObject(runtime).asFunction(runtime);
     return jsi::Value();
   });
 }
@@ -85,9 +53,9 @@ void install(NodeRuntime &runtime, const jsi::Object &exports) {
 
 NAPI_MODULE_INIT() {
   // Never freed: the library's threads may let go of JSI values until the process ends.
-  auto *runtime = new NodeRuntime(env);
-  return runtime->guard([&] {
-    engine::install(*runtime, runtime->val(exports).getObject(*runtime));
+  auto *runtime = new engine::NodeRuntime(env);
+  return runtime->enter([&] {
+    engine::install(*runtime, runtime->fromNode(exports).getObject(*runtime));
     return exports;
   });
 }
