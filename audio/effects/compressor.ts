@@ -23,7 +23,10 @@ export interface Compressor extends Effect<ParamsOf<'compressor'>> {
 const HEADROOM = 128;
 const HARD_KNEE_DB = 0.05;
 /** Make-up must not arrive before the reduction that it makes up for. */
-const MAKEUP_GLIDE = {overSec: 0.05};
+const MAKEUP_GLIDE_SEC = 0.06;
+const WARM_UP_SEC = 0.08;
+/** More than this is too big a step for the stage's fade, so the rest follows by gliding. */
+const ENTRY_MAKEUP_DB = 12;
 
 /** Two runs of all-passes whose outputs are 90° apart, within 2.4° from 28 Hz to 16 kHz. */
 const QUADRATURE = [
@@ -83,11 +86,16 @@ export function buildCompressor(nodes: Nodes, input: AudioNode): Compressor {
   nodes.wire(follower.output, reduction);
   nodes.wire(turnDown(nodes, input, reduction), output);
 
+  let isWaking = false;
+
   return {
     output,
     reductionTap: new Tap(nodes, reduction, output, {fftSize: 32}),
-    warmUpSec: 0.08,
-    wake: () => follower.forget(),
+    warmUpSec: WARM_UP_SEC,
+    wake(): void {
+      follower.forget();
+      isWaking = true;
+    },
     update(params): void {
       const kneeDb = Math.max(HARD_KNEE_DB, params.kneeDb);
       const kneeStart = fromDb(params.thresholdDb - kneeDb / 2);
@@ -96,7 +104,12 @@ export function buildCompressor(nodes: Nodes, input: AudioNode): Compressor {
       nodes.glide(lessWidth.gain, -kneeDb / FULL_DB);
       follower.setTimes(params.attackMs, params.releaseMs);
       nodes.glide(reduction.gain, 1 - 1 / params.ratio);
-      nodes.glide(output.gain, fromDb(params.makeupDb), MAKEUP_GLIDE);
+      if (isWaking) {
+        nodes.set(output.gain, fromDb(Math.min(params.makeupDb, ENTRY_MAKEUP_DB)));
+      }
+      const afterSec = isWaking ? WARM_UP_SEC : 0;
+      nodes.glide(output.gain, fromDb(params.makeupDb), {overSec: MAKEUP_GLIDE_SEC, afterSec});
+      isWaking = false;
     },
   };
 }

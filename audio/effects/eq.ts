@@ -4,8 +4,8 @@ import {EQ_BANDS, fromDb} from './curves';
 import type {Effect} from './effect';
 import type {Nodes} from './Nodes';
 
-/** The phone's biquads move once a block, so they need a slower glide than a gain does. */
-const BAND_GLIDE = {overSec: 0.025};
+/** Slow enough for the phone, whose biquads move once a block, and for the limiter to keep up. */
+const BAND_GLIDE = {overSec: 0.06};
 
 export function buildEq(nodes: Nodes, input: AudioNode): Effect<ParamsOf<'eq'>> {
   const bands = EQ_BANDS.map(({type, hz, q}) => {
@@ -19,7 +19,11 @@ export function buildEq(nodes: Nodes, input: AudioNode): Effect<ParamsOf<'eq'>> 
 
   return {
     output,
-    warmUpSec: 0.02,
+    // Starting from flat brings a big boost in more gently than the stage's fade would.
+    wake(): void {
+      bands.forEach(band => nodes.set(band.gain, 0));
+      nodes.set(output.gain, 1);
+    },
     update(params): void {
       EQ_BANDS.forEach(({param}, i) => nodes.glide(bands[i].gain, params[param], BAND_GLIDE));
       nodes.glide(output.gain, fromDb(params.outputDb), BAND_GLIDE);

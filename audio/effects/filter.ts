@@ -10,13 +10,13 @@ type Params = ParamsOf<'filter'>;
 const CENTRE_HZ = 640;
 const SWEEP = {overSec: 0.03};
 
-/** Two sections of one type, with an outlet after each. Returns its update. */
+/** Two sections of one type, with an outlet after each. */
 function buildPath(
   nodes: Nodes,
   input: AudioNode,
   output: AudioNode,
   type: 'lowpass' | 'highpass',
-): (params: Params, isChosen: boolean) => void {
+): {calm(): void; update(params: Params): void} {
   const [resonant, steepening] = [nodes.biquad(type), nodes.biquad(type)];
   const [gentle, steep] = [nodes.bus(), nodes.bus()];
   const between = nodes.wire(input, nodes.bus(), resonant, nodes.bus());
@@ -26,28 +26,32 @@ function buildPath(
   nodes.set(steepening.frequency, CENTRE_HZ);
   nodes.set(steepening.Q, toDb(STEEPENING_Q)); // these two types take Q in decibels
 
-  return (params, isChosen) => {
-    const cents = 1200 * Math.log2(params.cutoffHz / CENTRE_HZ);
-    nodes.glide(resonant.detune, cents, SWEEP);
-    nodes.glide(steepening.detune, cents, SWEEP);
-    nodes.glide(resonant.Q, toDb(resonantQ(params)), SWEEP);
-    nodes.glide(gentle.gain, isChosen && params.slopeDb === 12 ? 1 : 0);
-    nodes.glide(steep.gain, isChosen && params.slopeDb === 24 ? 1 : 0);
+  return {
+    calm: () => nodes.set(resonant.Q, toDb(STEEPENING_Q)),
+    update(params): void {
+      const isChosen = (type === 'highpass') === (params.highPass === 1);
+      const cents = 1200 * Math.log2(params.cutoffHz / CENTRE_HZ);
+      nodes.glide(resonant.detune, cents, SWEEP);
+      nodes.glide(steepening.detune, cents, SWEEP);
+      nodes.glide(resonant.Q, toDb(resonantQ(params)), SWEEP);
+      nodes.glide(gentle.gain, isChosen && params.slopeDb === 12 ? 1 : 0);
+      nodes.glide(steep.gain, isChosen && params.slopeDb === 24 ? 1 : 0);
+    },
   };
 }
 
 /** Changing a running biquad's type clicks, so both types run and the choice is a crossfade. */
 export function buildFilter(nodes: Nodes, input: AudioNode): Effect<Params> {
   const output = nodes.bus();
-  const updateLowPass = buildPath(nodes, input, output, 'lowpass');
-  const updateHighPass = buildPath(nodes, input, output, 'highpass');
+  const paths = (['lowpass', 'highpass'] as const).map(type =>
+    buildPath(nodes, input, output, type),
+  );
 
   return {
     output,
     warmUpSec: 0.04,
-    update(params): void {
-      updateLowPass(params, params.highPass === 0);
-      updateHighPass(params, params.highPass === 1);
-    },
+    // Resonance glides up from none, which also damps the ringing that froze at switch-off.
+    wake: () => paths.forEach(path => path.calm()),
+    update: params => paths.forEach(path => path.update(params)),
   };
 }

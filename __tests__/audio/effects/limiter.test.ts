@@ -1,0 +1,96 @@
+import {describeOnEngines} from '../support/engines';
+import assert from 'node:assert/strict';
+import {it} from 'node:test';
+import {between, differenceDb, fromDb, peak, toneLevelDb} from '../support/measure';
+import {channelsOf} from './inserts.sounds';
+import {distortionPct, through} from './inserts.support';
+import {assertAbove, assertBelow, assertNear, assertNoClicks, playChain} from './playChain';
+import {on} from './script';
+
+describeOnEngines('limiter', engine => {
+  const limit = (sound, seconds, changes = {}) =>
+    through(engine, 'limiter', changes, sound, seconds);
+
+  it('keeps any level within full scale, from the first sample', async () => {
+    for (const sound of [
+      {wave: 'noise', db: 80},
+      {wave: 'impulse', db: 40},
+      {wave: [31, 440, 9000], db: -20, steps: [[0.1, 30]], sides: [0.1, -1]},
+    ]) {
+      // With an update on the way, so that rounded crests are covered too.
+      const {left, right} = await limit(sound, 0.3, [
+        [0, {}],
+        [0.15, {}],
+      ]);
+      assertNear(Math.max(peak(left), peak(right)), 0.95, 0.05 + 1e-9, 'peak');
+    }
+  });
+
+  it('changes nothing up to full scale', async () => {
+    for (const sound of [
+      {wave: 'noise', db: 0, sides: [1, -1]},
+      {wave: 55, db: 0},
+    ]) {
+      const {left, right} = await limit(sound, 0.5);
+      const dry = channelsOf(sound, 0.5);
+      assertBelow(
+        Math.max(differenceDb(left, dry[0]), differenceDb(right, dry[1])),
+        -120,
+        'change',
+      );
+    }
+  });
+
+  it('changes nothing again half a second after a control has moved', async () => {
+    const sound = {wave: 55, db: 0};
+    const {left} = await limit(sound, 1, [
+      [0, {}],
+      [0.1, {}],
+    ]);
+    assertBelow(differenceDb(between(left, 0.65), between(channelsOf(sound, 1)[0], 0.65)), -120);
+  });
+
+  it('distorts a -1 dB tone boosted 12 dB by under 1 %, and keeps it loud', async () => {
+    // 375 Hz repeats exactly once in the side chain's cycle.
+    for (const hz of [55, 82, 188, 375, 1000, 5000]) {
+      const input = {sound: hz, seconds: 1.6, level: fromDb(-1)};
+      const {left} = await playChain(engine, input, {slots: [on('eq', {outputDb: 12})]});
+      const settled = between(left, 0.5, 1.5);
+      assertBelow(distortionPct(settled, hz), 1, `distortion at ${hz} Hz`);
+      assertAbove(toneLevelDb(settled, hz), -1.5, 'level');
+    }
+  });
+
+  it('turns both channels down alike when one is over', async () => {
+    for (const sides of [
+      [1, 0.1],
+      [0.1, -1],
+    ]) {
+      const {left, right} = await limit({wave: 220, db: 12, sides}, 0.5);
+      const [leftDb, rightDb] = [left, right].map(side => toneLevelDb(between(side, 0.3), 220));
+      assertNear(Math.abs(leftDb - rightDb), 20, 0.1, 'balance');
+    }
+  });
+
+  it('lets go after an overload', async () => {
+    const {left} = await limit({wave: 220, db: 12, steps: [[0.2, -12]]}, 3);
+    assertNear(toneLevelDb(between(left, 2.8), 220), -12, 0.3, 'afterwards');
+  });
+
+  it('does not click when a control drives the song into it', async () => {
+    const loud = [
+      on('eq', {gain250Db: 15, outputDb: 12}),
+      on('compressor', {ratio: 1, makeupDb: 24}),
+    ];
+    for (const slot of loud) {
+      for (const start of [[], [on(slot.kind, {ratio: 1})]]) {
+        for (const sound of [82, 293]) {
+          const steps = [{atSec: 0.2, slots: [slot]}];
+          const played = await playChain(engine, {sound, seconds: 0.9}, {slots: start}, {steps});
+          assertNoClicks(played);
+          assert.ok(peak(played.left) > 0.85);
+        }
+      }
+    }
+  });
+});
