@@ -48,15 +48,18 @@ export const EFFECT_PRESETS: {[Kind in EffectKind]: Preset<Partial<ParamsOf<Kind
     {name: 'Eighties', params: {rateHz: 1.1, delayMs: 10, depthMs: 3.5, widthPct: 90, mixPct: 80}},
   ],
   compressor: [
-    {name: 'Gentle', params: {thresholdDb: -22, ratio: 2, kneeDb: 12, makeupDb: 2}},
+    {name: 'Gentle', params: {thresholdDb: -20, ratio: 2, kneeDb: 12, makeupDb: 4}},
     {
       name: 'Punch',
-      params: {thresholdDb: -24, ratio: 4, attackMs: 35, releaseMs: 100, makeupDb: 5},
+      params: {thresholdDb: -20, ratio: 3, attackMs: 35, releaseMs: 100, makeupDb: 4.5},
     },
-    {name: 'Level out', params: {thresholdDb: -32, releaseMs: 600, kneeDb: 12, makeupDb: 10}},
+    {
+      name: 'Level out',
+      params: {thresholdDb: -30, ratio: 2.5, releaseMs: 600, kneeDb: 12, makeupDb: 12},
+    },
     {
       name: 'Squash',
-      params: {thresholdDb: -36, ratio: 12, attackMs: 2, releaseMs: 90, makeupDb: 18},
+      params: {thresholdDb: -20, ratio: 10, attackMs: 2, releaseMs: 90, makeupDb: 9},
     },
   ],
 };

@@ -31,7 +31,7 @@ export interface Glide {
 export class Nodes {
   private held: AudioNode[] = [];
   private drives: [AudioNode, AudioParam][] = [];
-  private readonly targets = new Map<AudioParam, number>();
+  private readonly targets = new Map<AudioParam, {value: number; fromSec: number}>();
 
   constructor(
     readonly context: AudioContext,
@@ -119,14 +119,14 @@ export class Nodes {
   /** Jumps: for a parameter that is not being heard. */
   set(param: AudioParam, value: number): void {
     const now = this.context.currentTime;
-    param.cancelScheduledValues(now);
+    this.cancelFrom(param, now);
     param.setValueAtTime(value, now);
-    this.targets.set(param, value);
+    this.targets.set(param, {value, fromSec: now});
   }
 
   /** Moves without a click. A parameter's first value is a jump, and an unchanged one is free. */
   glide(param: AudioParam, value: number, {overSec = GLIDE_SEC, afterSec = 0}: Glide = {}): void {
-    const before = this.targets.get(param);
+    const before = this.targets.get(param)?.value;
     if (before === value) {
       return;
     }
@@ -135,10 +135,9 @@ export class Nodes {
       return;
     }
     const soon = this.context.currentTime + LEAD_SEC;
-    // Cancelling also keeps the phone's queue of 64 events from filling while the clock stands still.
-    param.cancelScheduledValues(soon);
+    this.cancelFrom(param, soon);
     param.setTargetAtTime(value, soon + afterSec, overSec);
-    this.targets.set(param, value);
+    this.targets.set(param, {value, fromSec: soon + afterSec});
   }
 
   /** Cuts every connection out of the group. Those into it are the caller's to cut. */
@@ -149,5 +148,15 @@ export class Nodes {
     this.drives = [];
     this.held = [];
     this.targets.clear();
+  }
+
+  /**
+   * Keeps a parameter's queue of 64 events on the phone from filling while the clock stands still.
+   * It is sent only when needed, as the phone also drops all past 1,024 messages between two renders.
+   */
+  private cancelFrom(param: AudioParam, timeSec: number): void {
+    if ((this.targets.get(param)?.fromSec ?? -1) >= timeSec) {
+      param.cancelScheduledValues(timeSec);
+    }
   }
 }

@@ -16,6 +16,7 @@ export class SwitchingLine {
   private wantedSec = 0;
   private heardSec: number | null = null;
   private isFading = false;
+  private cancelWait = (): void => {};
   /** What was written before this moment must not be heard. */
   private cleanFromSec = -Infinity;
 
@@ -51,7 +52,10 @@ export class SwitchingLine {
     this.waitForFade();
   }
 
-  private cancelWait = (): void => {};
+  /** After a time unrendered: the tail has ended, but a longer time would reach what came before. */
+  wake(): void {
+    this.cleanFromSec = this.nodes.context.currentTime;
+  }
 
   private waitForFade(): void {
     this.cancelWait();

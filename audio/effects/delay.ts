@@ -33,7 +33,7 @@ export function buildDelay(nodes: Nodes, input: AudioNode): Effect<ParamsOf<'del
       tailSec = seconds * passesToFade(params.feedbackPct);
     },
     tailSec: () => tailSec,
-    wake: () => line.clear(),
+    wake: () => line.wake(),
     clearTail: () => line.clear(),
   };
 }
