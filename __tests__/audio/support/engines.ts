@@ -10,7 +10,8 @@ after(closeChromium);
 
 /** One suite per engine. ENGINE=phone or ENGINE=chromium runs only that one. */
 export function describeOnEngines(title: string, suite: (engine: Engine) => void) {
-  for (const engine of ENGINES.filter(each => each === (process.env.ENGINE ?? each))) {
+  const chosen = ENGINES.find(each => each === process.env.ENGINE);
+  for (const engine of chosen ? [chosen] : ENGINES) {
     describe(`${title} (${engine})`, () => suite(engine));
   }
 }
