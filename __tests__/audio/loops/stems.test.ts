@@ -43,7 +43,9 @@ for (const loop of LOOPS) {
         file.subarray(samplesIn(startSec), samplesIn(startSec + lengthSec)),
       );
     });
-    after(() => (band = bass = undefined));
+    after(() => {
+      band = bass = undefined;
+    });
 
     function monoOf(stem, fromBeat, beats) {
       const from = samplesIn((fromBeat * 60) / loop.bpm);
