@@ -1,7 +1,7 @@
 import {delayTimeMs, flangerRateHz} from '../audio/effects/sync';
 import {EFFECT_PRESETS, type Preset, withPreset} from '../records/effectPresets';
 import {cleanParams, type EffectSlot} from '../records/effectSlot';
-import {EFFECT_PARAMS, type EffectKind} from '../records/effectTable';
+import {EFFECT_PARAMS, type EffectKind, paramsOf} from '../records/effectTable';
 import {hertzLabel, signedLabel, UNIT_LABELS} from './units';
 
 const {sec, ms, pct, db, ratio} = UNIT_LABELS;
@@ -33,7 +33,10 @@ const SUMMARIES: Record<
     bpm === null ? undefined : '1 bar',
     hertzLabel(flangerRateHz(cleanParams('flanger', stored), bpm)),
   ],
-  eq: ({outputDb: _, ...bands}) => [`${Object.values(bands).map(signedLabel).join(' ')} dB`],
+  eq: stored =>
+    paramsOf('eq')
+      .filter(([name]) => stored[name] !== 0)
+      .map(([name, {label}]) => `${label} ${signedLabel(stored[name])}`),
   filter: stored => [stored.highPass ? 'High-pass' : 'Low-pass', hertzLabel(stored.cutoffHz)],
   chorus: stored => [hertzLabel(stored.rateHz), pct(stored.mixPct)],
   compressor: stored => [db(stored.thresholdDb), ratio(stored.ratio)],

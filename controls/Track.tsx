@@ -1,0 +1,44 @@
+import Slider from '@react-native-community/slider';
+import {type ReactElement, useState} from 'react';
+import {View} from 'react-native';
+import {useTheme} from 'styled-components/native';
+import {TARGET} from '../Primitives';
+import {adjustable} from './assistive';
+import type {Adjustment} from './assistiveTypes';
+
+interface TrackProps extends Adjustment {
+  /** How many steps the range has. */
+  steps: number;
+  /** The finger is moving. */
+  onDrag(fraction: number): void;
+  onRelease(fraction: number): void;
+}
+
+/** A slider over 0 to 1. It works in whole steps, which every platform's slider keeps exact. */
+export function Track({steps, onDrag, onRelease, ...adjustment}: TrackProps): ReactElement {
+  const theme = useTheme();
+  // Feeding values back during a drag makes a native thumb stutter.
+  const [heldAt, setHeldAt] = useState<number | null>(null);
+  const step = Math.round(adjustment.fraction * steps);
+  return (
+    <View {...adjustable(adjustment)}>
+      <Slider
+        aria-hidden
+        tapToSeek
+        step={1}
+        maximumValue={steps}
+        value={heldAt ?? step}
+        onSlidingStart={() => setHeldAt(step)}
+        onValueChange={value => onDrag(value / steps)}
+        onSlidingComplete={value => {
+          setHeldAt(null);
+          onRelease(value / steps);
+        }}
+        minimumTrackTintColor={theme.accent}
+        maximumTrackTintColor={theme.track}
+        thumbTintColor={theme.ink}
+        style={{height: TARGET}}
+      />
+    </View>
+  );
+}

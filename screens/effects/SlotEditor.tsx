@@ -1,0 +1,95 @@
+import {type ComponentType, memo, type ReactElement} from 'react';
+import {Button} from '../../controls/Button';
+import {Measured} from '../../controls/Measured';
+import {Segments} from '../../controls/Segments';
+import {presetOf} from '../../labels/effects';
+import {GAP, Stack} from '../../Primitives';
+import {EFFECT_PRESETS, type Preset, withPreset} from '../../records/effectPresets';
+import {defaultSlot} from '../../records/effectSlot';
+import {EFFECT_NAMES, type EffectKind, paramsOf} from '../../records/effectTable';
+import {effectChanged} from '../../slices/effects';
+import {useAppDispatch, useIsLandscape} from '../hooks';
+import {ChorusPicture} from './ChorusPicture';
+import {CompressorPicture} from './CompressorPicture';
+import {DelayPicture} from './DelayPicture';
+import {FlangerPicture} from './FlangerPicture';
+import {ParamField} from './ParamField';
+import type {PictureProps} from './Plot';
+import {ResponsePicture} from './ResponsePicture';
+import {ReverbPicture} from './ReverbPicture';
+import {SyncControls} from './SyncControls';
+
+const PICTURES: Record<EffectKind, ComponentType<PictureProps>> = {
+  reverb: ReverbPicture,
+  delay: DelayPicture,
+  flanger: FlangerPicture,
+  eq: ResponsePicture,
+  filter: ResponsePicture,
+  chorus: ChorusPicture,
+  compressor: CompressorPicture,
+};
+
+/** For the effects that can sync, the parameter that has no say in each case. */
+const OUT_OF_PLAY: Partial<Record<EffectKind, {synced: string; manual?: string}>> = {
+  delay: {synced: 'timeMs', manual: 'beats'},
+  flanger: {synced: 'rateHz'},
+};
+
+const Presets = memo(function PresetsView({
+  kind,
+  bpmSync,
+  chosen,
+}: {
+  kind: EffectKind;
+  bpmSync: boolean;
+  chosen?: string;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const presets: Preset[] = EFFECT_PRESETS[kind];
+  return (
+    <Segments
+      label="Presets"
+      textSize={15}
+      segments={presets.map(({name}, value) => ({value, label: name}))}
+      value={presets.findIndex(({name}) => name === chosen)}
+      onChange={index =>
+        dispatch(effectChanged(withPreset({...defaultSlot(kind), bpmSync}, presets[index])))
+      }
+    />
+  );
+});
+
+export function SlotEditor({slot, bpm}: Pick<PictureProps, 'slot' | 'bpm'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const landscape = useIsLandscape();
+  const {kind, bpmSync} = slot;
+  const Picture = PICTURES[kind];
+  const unused = OUT_OF_PLAY[kind]?.[bpmSync && bpm !== null ? 'synced' : 'manual'];
+  const reset = `Reset ${EFFECT_NAMES[kind].toLowerCase()}`;
+  const column = landscape && {flex: 1};
+  return (
+    <Stack style={{flexDirection: landscape ? 'row' : 'column', paddingBottom: 2 * GAP}}>
+      <Stack style={column}>
+        <Measured style={{height: 104, marginHorizontal: GAP}}>
+          {size => <Picture {...size} {...{slot, bpm}} />}
+        </Measured>
+        <Presets {...{kind, bpmSync}} chosen={presetOf(slot)?.name} />
+        {kind in OUT_OF_PLAY && <SyncControls kind={kind} on={bpmSync} />}
+      </Stack>
+      <Stack style={column}>
+        {paramsOf(kind).map(
+          ([name, param]) =>
+            name !== unused && (
+              <ParamField key={name} {...{kind, name, param}} value={slot.params[name]} />
+            ),
+        )}
+        <Button
+          destructive
+          label={reset}
+          text={reset}
+          onPress={() => dispatch(effectChanged({...defaultSlot(kind), enabled: slot.enabled}))}
+        />
+      </Stack>
+    </Stack>
+  );
+}

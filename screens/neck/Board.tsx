@@ -1,0 +1,109 @@
+import type {ReactElement} from 'react';
+import Svg, {Path, Rect, Text} from 'react-native-svg';
+import {useTheme} from 'styled-components/native';
+import {type FretSpan, fretsIn, stringsOf} from '../../theory/neck';
+import {DRAWING_FONT} from '../../Primitives';
+import type {Geometry, NeckShape} from './geometry';
+
+const INLAYS = [3, 5, 7, 9, 12, 15, 17, 19, 21, 24];
+
+/** Goes inside an Svg. */
+export function StringNames({
+  strings,
+  geometry,
+}: Pick<BoardProps, 'strings' | 'geometry'>): ReactElement {
+  const {faintInk} = useTheme();
+  const {captionSize, y} = geometry;
+  return (
+    <>
+      {stringsOf(strings).map(string => (
+        <Text
+          key={string}
+          fill={faintInk}
+          fontFamily={DRAWING_FONT}
+          fontSize={captionSize}
+          x={1}
+          y={y(string) + captionSize * 0.35}
+        >
+          {string}
+        </Text>
+      ))}
+    </>
+  );
+}
+
+interface BoardProps extends NeckShape {
+  geometry: Geometry;
+  shaded?: FretSpan;
+}
+
+/** The wood, frets, strings and captions under the notes. */
+export function Board({
+  width,
+  height,
+  frets,
+  strings,
+  named,
+  shaded,
+  geometry,
+}: BoardProps): ReactElement {
+  const theme = useTheme();
+  const {edge, x, y, boardHeight, captionSize, fretWidth, noteSize} = geometry;
+  const [left, right] = [edge(Math.max(1, frets.from)), edge(frets.to + 1)];
+  const wires = fretsIn({from: Math.max(1, frets.from), to: frets.to + 1}).map(
+    fret => `M${edge(fret)} 0V${boardHeight}`,
+  );
+  const inlays = fretsIn(frets)
+    .filter(fret => INLAYS.includes(fret))
+    .flatMap(fret =>
+      (fret % 12 === 0 ? [1, strings - 1] : [2]).map(
+        gap => `M${x(fret)} ${(gap * boardHeight) / strings}h0.01`,
+      ),
+    );
+  const numbered = fretsIn(frets).filter(fret => fretWidth >= 24 || INLAYS.includes(fret));
+  const thickness = Math.max(0.7, noteSize / 30);
+  const caption = {fill: theme.faintInk, fontFamily: DRAWING_FONT, fontSize: captionSize};
+  return (
+    <Svg aria-hidden width={width} height={height}>
+      <Rect x={left} width={right - left} height={boardHeight} fill={theme.wood} />
+      {shaded && (
+        <Rect
+          x={edge(shaded.from)}
+          width={edge(shaded.to + 1) - edge(shaded.from)}
+          height={boardHeight}
+          fill={theme.accent}
+          opacity={0.28}
+        />
+      )}
+      <Path
+        d={inlays.join('')}
+        stroke={theme.inlay}
+        strokeWidth={Math.max(3, noteSize / 4)}
+        strokeLinecap="round"
+      />
+      <Path d={wires.join('')} stroke={theme.fretWire} strokeWidth={1.5} />
+      {frets.from <= 1 && (
+        <Rect
+          x={left - (frets.from === 0 ? 2 : 0)}
+          width={4}
+          height={boardHeight}
+          fill={theme.ink}
+        />
+      )}
+      {stringsOf(strings).map((string, i) => (
+        <Path
+          key={string}
+          d={`M${edge(frets.from)} ${y(string)}H${right}`}
+          stroke={theme.string}
+          strokeWidth={thickness * (1 + 0.35 * (strings - 1 - i))}
+        />
+      ))}
+      {numbered.map(fret => (
+        <Text key={fret} {...caption} x={x(fret)} y={height - 2} textAnchor="middle">
+          {fret}
+        </Text>
+      ))}
+      {named && <StringNames {...{strings, geometry}} />}
+    </Svg>
+  );
+}

@@ -1,0 +1,92 @@
+import {type ReactElement, useEffect, useRef} from 'react';
+import {type ScrollView as NativeScrollView, View} from 'react-native';
+import {
+  GestureDetector,
+  PointerType,
+  ScrollView,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
+import type {Size} from '../../controls/Measured';
+import type {ScaleSelection} from '../../records/scaleSelection';
+import {noteToggled} from '../../slices/scale';
+import {type FrettedNote, LAST_FRET, notesIn, positionId} from '../../theory/neck';
+import {type Role, roleOf} from '../../theory/scales';
+import {useAppDispatch, useAppSelector} from '../hooks';
+import {StringNames} from './Board';
+import {geometryOf} from './geometry';
+import {Neck} from './Neck';
+import {usePattern} from './usePattern';
+
+const WHOLE_NECK = {from: 0, to: LAST_FRET};
+const NAMES_WIDTH = 18;
+const ROLES_SHOWN: Record<ScaleSelection['fretFilter'], Role[]> = {
+  root: ['root'],
+  chord: ['root', 'chord'],
+  all: ['root', 'chord', 'scale'],
+};
+
+export function FretboardView(area: Size): ReactElement {
+  const dispatch = useAppDispatch();
+  const {scale, strings, labelStyle, span} = usePattern();
+  const filter = useAppSelector(state => state.scale.fretFilter);
+  const hidden = useAppSelector(state => state.scale.hiddenNotes);
+
+  const fretWidth = Math.max(48, Math.min(area.width / 8, area.height / strings));
+  const height = Math.min(area.height, fretWidth * 1.5 * strings);
+  const shape = {
+    frets: WHOLE_NECK,
+    strings,
+    height,
+    width: fretWidth * (LAST_FRET + 1),
+  };
+  const geometry = geometryOf(shape);
+  const notes = notesIn(scale, strings, WHOLE_NECK).filter(note =>
+    ROLES_SHOWN[filter].includes(roleOf(scale.type, note.semitones)),
+  );
+  const isHidden = (note: FrettedNote): boolean => hidden.includes(positionId(note));
+  const toggle = (note: FrettedNote): void => void dispatch(noteToggled(positionId(note)));
+
+  const tap = useTapGesture({
+    // Further than this is a scroll.
+    maxDistance: 10,
+    onActivate: ({x, y, pointerType}) => {
+      if (pointerType === PointerType.KEY) {
+        // The focused note answers a key itself.
+        return;
+      }
+      const {string, fret} = geometry.at(x, y);
+      notes.filter(note => note.string === string && note.fret === fret).forEach(toggle);
+    },
+  });
+
+  const scroller = useRef<NativeScrollView>(null);
+  const patternX = Math.max(
+    0,
+    geometry.x((span.from + span.to) / 2) - (area.width - NAMES_WIDTH) / 2,
+  );
+  const showPattern = (): void => scroller.current?.scrollTo({x: patternX, animated: false});
+  useEffect(showPattern, [patternX]);
+
+  return (
+    <View style={{alignItems: 'center', flex: 1, flexDirection: 'row'}}>
+      <Svg aria-hidden width={NAMES_WIDTH} height={height}>
+        <StringNames {...{strings, geometry}} />
+      </Svg>
+      <ScrollView ref={scroller} horizontal onContentSizeChange={showPattern}>
+        <GestureDetector gesture={tap} touchAction="pan-x">
+          <View collapsable={false}>
+            <Neck
+              {...shape}
+              {...{scale, labelStyle}}
+              shaded={span}
+              notes={notes.filter(note => !isHidden(note))}
+              rings={notes.filter(isHidden)}
+              onNote={toggle}
+            />
+          </View>
+        </GestureDetector>
+      </ScrollView>
+    </View>
+  );
+}

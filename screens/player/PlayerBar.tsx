@@ -1,0 +1,85 @@
+import {useRoute} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {Pressable, useWindowDimensions, View} from 'react-native';
+import {Button} from '../../controls/Button';
+import {Icon} from '../../controls/Icon';
+import {spoken} from '../../labels/music';
+import {Body, Panel, Row, TARGET} from '../../Primitives';
+import {selectSong} from '../../slices/selectors';
+import {useAppSelector, useIsLandscape, useRoutes} from '../hooks';
+import {PositionSlider} from './PositionSlider';
+import {selectBadges, SongBadges} from './SongBadges';
+import {TransportButtons} from './TransportButtons';
+
+function SongHeading({title}: {title: string}): ReactElement {
+  const routes = useRoutes();
+  const badges = useAppSelector(selectBadges);
+  return (
+    <Pressable
+      role="button"
+      aria-label={spoken(
+        `${[title, ...badges.map(badge => badge.text)].join(', ')}. Open the player`,
+      )}
+      onPress={() => routes.navigate('Player', undefined, {pop: true})}
+      style={({pressed}) => ({
+        gap: 2,
+        justifyContent: 'center',
+        minHeight: TARGET,
+        opacity: pressed ? 0.6 : 1,
+        paddingHorizontal: 4,
+      })}
+    >
+      <Row style={{gap: 0}}>
+        <Body maxFontSizeMultiplier={1.3} numberOfLines={1} style={{flexShrink: 1}}>
+          {title}
+        </Body>
+        <Icon name="chevron-right" size={22} />
+      </Row>
+      <SongBadges badges={badges} />
+    </Pressable>
+  );
+}
+
+export function PlayerBar(): ReactElement {
+  const routes = useRoutes();
+  const onEffects = useRoute().name === 'Effects';
+  const landscape = useIsLandscape();
+  const roomy = useWindowDimensions().width >= 720;
+  const title = useAppSelector(state => selectSong(state)?.title);
+  const durationMs = useAppSelector(state => selectSong(state)?.durationMs ?? 0);
+  const loading = useAppSelector(
+    ({songs, transport}) => transport.loadingId && songs[transport.loadingId]?.title,
+  );
+  if (title === undefined) {
+    const text = loading ? `Opening ${loading}…` : 'Choose a loop or song';
+    return (
+      <Panel>
+        <Button label={text} text={text} icon="play" onPress={() => routes.navigate('Library')} />
+      </Panel>
+    );
+  }
+  const heading = <SongHeading title={loading ? `Opening ${loading}…` : title} />;
+  const slider = <PositionSlider durationMs={durationMs} showTime={roomy || !landscape} />;
+  const buttons = (
+    <TransportButtons>
+      {!onEffects && (
+        <Button label="Effects" icon="tune-vertical" onPress={() => routes.navigate('Effects')} />
+      )}
+    </TransportButtons>
+  );
+  return landscape ? (
+    <Panel>
+      <Row>
+        <View style={{flex: roomy ? 1 : 1.5}}>{heading}</View>
+        <View style={{flex: 1}}>{slider}</View>
+        {buttons}
+      </Row>
+    </Panel>
+  ) : (
+    <Panel style={{gap: 0, paddingTop: 2}}>
+      {heading}
+      {slider}
+      {buttons}
+    </Panel>
+  );
+}

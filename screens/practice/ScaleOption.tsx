@@ -1,0 +1,88 @@
+import type {ReactElement} from 'react';
+import {Button} from '../../controls/Button';
+import {type Segment, Segments} from '../../controls/Segments';
+import {Heading, Stack} from '../../Primitives';
+import type {ScaleSelection} from '../../records/scaleSelection';
+import {patternStepped, scaleChanged} from '../../slices/scale';
+import {SCALE_TYPE_NAMES} from '../../labels/music';
+import {PATTERNS} from '../../theory/patterns';
+import {SCALE_TYPES} from '../../theory/scales';
+import {useAppDispatch, useAppSelector} from '../hooks';
+
+type Field = 'type' | 'pattern' | 'strings' | 'labelStyle' | 'viewMode';
+
+const OPTIONS: {
+  [Name in Field]: {
+    label: string;
+    segments: Segment<ScaleSelection[Name]>[];
+    columns?: number;
+    tabs?: boolean;
+  };
+} = {
+  type: {
+    label: 'Scale type',
+    columns: 2,
+    segments: SCALE_TYPES.map(value => ({value, label: SCALE_TYPE_NAMES[value]})),
+  },
+  pattern: {
+    label: 'Pattern',
+    segments: PATTERNS.map(value => ({value, label: String(value), spoken: `Pattern ${value}`})),
+  },
+  strings: {
+    label: 'Strings',
+    columns: 2,
+    segments: [
+      {value: 4, label: '4 strings'},
+      {value: 5, label: '5 strings'},
+    ],
+  },
+  labelStyle: {
+    label: 'Note labels',
+    columns: 2,
+    segments: [
+      {value: 'name', label: 'Note names'},
+      {value: 'degree', label: 'Degrees'},
+    ],
+  },
+  viewMode: {
+    label: 'View',
+    tabs: true,
+    segments: [
+      {value: 'single', label: 'Single'},
+      {value: 'summary', label: 'Summary'},
+      {value: 'zoom', label: 'Zoom'},
+      {value: 'fretboard', label: 'Fretboard'},
+    ],
+  },
+};
+
+/** The choices for one field of the scale selection. */
+export function ScaleOption({field, textSize}: {field: Field; textSize?: number}): ReactElement {
+  const dispatch = useAppDispatch();
+  const value = useAppSelector(state => state.scale[field]);
+  return (
+    <Segments<string | number>
+      {...OPTIONS[field]}
+      value={value}
+      textSize={textSize}
+      onChange={next => dispatch(scaleChanged({[field]: next}))}
+    />
+  );
+}
+
+/** For landscape, where five buttons would take the neck's height. */
+export function PatternStepper(): ReactElement {
+  const dispatch = useAppDispatch();
+  const pattern = useAppSelector(state => state.scale.pattern);
+  return (
+    <Stack style={{alignItems: 'center', justifyContent: 'center'}}>
+      <Button label="Next pattern" icon="chevron-up" onPress={() => dispatch(patternStepped(1))} />
+      <Heading aria-hidden>{pattern}</Heading>
+      <Button
+        label="Previous pattern"
+        icon="chevron-down"
+        onPress={() => dispatch(patternStepped(-1))}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,8 @@
+export type Routes = {
+  Practice: undefined;
+  Fretboard: undefined;
+  Player: undefined;
+  Effects: undefined;
+  Library: undefined;
+  ScalePicker: undefined;
+};
