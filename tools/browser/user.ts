@@ -1,0 +1,101 @@
+// What a person does with the app, for the browser tests and benchmarks.
+import type {Locator, Page} from 'playwright-core';
+import {TRACK_INSET} from '../../controls/sliderScale';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+export function find(page: Page, role: Role, name: string | RegExp): Locator {
+  return page.getByRole(role, {name, exact: true});
+}
+
+export function tap(page: Page, name: string | RegExp, role: Role = 'button'): Promise<void> {
+  return find(page, role, name).click();
+}
+
+/** Visible text; a covered screen keeps its own in the page. */
+export function text(page: Page, words: string | RegExp): Locator {
+  return page.getByText(words, {exact: true}).filter({visible: true}).first();
+}
+
+export async function boxOf(
+  target: Locator,
+): Promise<{x: number; y: number; width: number; height: number}> {
+  await target.scrollIntoViewIfNeeded();
+  const box = await target.boundingBox();
+  if (!box) {
+    throw new Error(`${target} is not on screen`);
+  }
+  return box;
+}
+
+/** Presses on the middle of `target`, moves by so much and lets go. */
+export async function drag(target: Locator, dx: number, dy = 0): Promise<void> {
+  const {mouse} = target.page();
+  const {x, y, width, height} = await boxOf(target);
+  await mouse.move(x + width / 2, y + height / 2);
+  await mouse.down();
+  await mouse.move(x + width / 2 + dx, y + height / 2 + dy, {steps: 12});
+  await mouse.up();
+}
+
+/** Drags a slider to a fraction of its range. */
+export async function slide(page: Page, name: string, fraction: number): Promise<void> {
+  const slider = find(page, 'slider', name);
+  const {width} = await boxOf(slider);
+  await drag(slider, (fraction - 0.5) * (width - 2 * TRACK_INSET));
+}
+
+export function sliderText(page: Page, name: string): Promise<string | null> {
+  return find(page, 'slider', name).getAttribute('aria-valuetext');
+}
+
+/** The notes on the neck, as "E8" for the E string's eighth fret. */
+export async function notesShown(page: Page, role: Role = 'img'): Promise<string[]> {
+  const labels = await page
+    .getByRole(role, {name: /string, fret \d+$/})
+    .evaluateAll(notes => notes.map(note => note.getAttribute('aria-label') ?? ''));
+  return labels.map(label => label.replace(/.*, (\w) string, fret /, '$1'));
+}
+
+export interface Upload {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
+/** Taps the button that opens the file picker, and picks. */
+export async function pickFiles(
+  page: Page,
+  button: string,
+  files: string[] | Upload[],
+): Promise<void> {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, button)]);
+  await chooser.setFiles(files);
+}
+
+/** From Practice, back to Practice with the song playing. */
+export async function playLoop(page: Page, title = 'Night Shift Funk'): Promise<void> {
+  await tap(page, 'Library');
+  await chooseSong(page, title);
+}
+
+/** From Practice, back to Practice with the song playing. */
+export async function importAndPlay(page: Page, file: Upload): Promise<void> {
+  await tap(page, 'Library');
+  await pickFiles(page, 'Import', [file]);
+  await chooseSong(page, file.name.replace(/\.\w+$/, ''));
+}
+
+async function chooseSong(page: Page, title: string): Promise<void> {
+  await page.getByRole('button', {name: title}).click();
+  await page
+    .getByRole('button', {name: title})
+    .and(find(page, 'button', /Open the player$/))
+    .waitFor();
+  await find(page, 'button', 'Pause').waitFor();
+}
+
+/** The next `seconds` that the app sends to the speaker. */
+export async function listen(page: Page, seconds: number): Promise<Float32Array> {
+  return page.evaluate<Float32Array>(`recordSpeaker(${seconds})`);
+}
