@@ -54,10 +54,12 @@ export class Follower {
   private readonly upwards: GainNode;
 
   // A cycle in the graph is one block long. Each pass closes a share of the gap between the target
-  // and the output of a block ago, and a short smoother joins the steps.
+  // and the output of a block ago, and a short smoother joins the steps. `rise` shapes the steps
+  // upwards, and must be 0 below 0.
   constructor(
     private readonly nodes: Nodes,
     target: AudioNode,
+    rise = shaper(nodes, positivePart),
   ) {
     this.output = nodes.mono();
     this.earlier = nodes.mono();
@@ -70,7 +72,7 @@ export class Follower {
     nodes.wire(next, smoother, this.output, this.earlier, next);
     nodes.wire(this.earlier, nodes.mono(-1), gap);
     nodes.wire(target, gap, this.eitherWay, next);
-    nodes.wire(gap, this.upwards, shaper(nodes, positivePart), next);
+    nodes.wire(gap, this.upwards, rise, next);
   }
 
   /** Each is the time to make 63 % of a change. The attack must be the shorter. */

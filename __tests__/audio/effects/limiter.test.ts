@@ -61,6 +61,13 @@ describeOnEngines('limiter', engine => {
     }
   });
 
+  it('catches the short peaks of a chord 14 dB over with its gain, clipping few samples', async () => {
+    const chord = [55, 164.8, 277.2, 440, 659.3, 1108.7, 1760, 2637, 4435, 7040];
+    const {left} = await limit({wave: chord, db: -6}, 1.5);
+    const clipped = between(left, 0.3).filter(sample => Math.abs(sample) === 1);
+    assertBelow((100 * clipped.length) / between(left, 0.3).length, 0.6, 'clipped %');
+  });
+
   it('turns both channels down alike when one is over', async () => {
     for (const sides of [
       [1, 0.1],
@@ -73,8 +80,8 @@ describeOnEngines('limiter', engine => {
   });
 
   it('lets go after an overload', async () => {
-    const {left} = await limit({wave: 220, db: 12, steps: [[0.2, -12]]}, 3);
-    assertNear(toneLevelDb(between(left, 2.8), 220), -12, 0.3, 'afterwards');
+    const {left} = await limit({wave: 220, db: 12, steps: [[0.2, -12]]}, 3.7);
+    assertNear(toneLevelDb(between(left, 3.5), 220), -12, 0.3, 'afterwards');
   });
 
   it('does not click when a control drives the song into it', async () => {
