@@ -8,7 +8,8 @@ type Params = ParamsOf<'filter'>;
 
 /** The cutoff is set as cents from here, so that it glides evenly through the octaves. */
 const CENTRE_HZ = 640;
-const SWEEP = {overSec: 0.03};
+/** The phone moves a biquad once a block, and any faster, a leap down from 20 kHz ticks. */
+const SWEEP = {overSec: 0.07};
 
 /** Two sections of one type, with an outlet after each. */
 function buildPath(
