@@ -95,6 +95,17 @@ describeOnEngines('equalizer and filter', engine => {
     assertBelow(peak(between(left, 1.6)), 1e-4, 'afterwards');
   });
 
+  it('the filter does not tick on a leap down from the top, at any phase of the tone', async () => {
+    const at = (cutoffHz: number) => [on('filter', {cutoffHz})];
+    const steps = Array.from({length: 7}, (_, i) => ({
+      atSec: 0.1 + i * 0.503,
+      slots: at(i % 2 ? 20000 : 20),
+    }));
+    assertNoClicks(
+      await playChain(engine, {sound: 300, seconds: 3.4}, {slots: at(20000)}, {steps}),
+    );
+  });
+
   for (const kind of ['eq', 'filter', 'compressor'] as const) {
     it(`${kind}: no click when every control jumps at once, even into the limiter`, async () => {
       const random = seededRandom(7);
