@@ -51,7 +51,7 @@ export const EFFECT_PRESETS: {[Kind in EffectKind]: Preset<Partial<ParamsOf<Kind
     {name: 'Gentle', params: {thresholdDb: -20, ratio: 2, kneeDb: 12, makeupDb: 4}},
     {
       name: 'Punch',
-      params: {thresholdDb: -20, ratio: 3, attackMs: 35, releaseMs: 100, makeupDb: 4.5},
+      params: {thresholdDb: -20, ratio: 3, attackMs: 35, releaseMs: 100, makeupDb: 5},
     },
     {
       name: 'Level out',

@@ -1,5 +1,8 @@
 import {describeOnEngines} from '../support/engines';
 import {describe, it} from 'node:test';
+import {LOOPS} from '../../../loops/catalogue';
+import {DEFAULT_PLAYBACK} from '../../../records/playback';
+import {renderJob} from '../../../tools/render/renderJob';
 import {between, levelDb, peak, toneLevelDb} from '../support/measure';
 import {assertAbove, assertBelow, assertNear, assertNoClicks, playChain} from './playChain';
 import {off, on} from './script';
@@ -77,5 +80,17 @@ describeOnEngines('wet effects', engine => {
         assertAbove(levelDb(between(played.left, 3, 3.5)), -50);
       });
     });
+  }
+});
+
+it('carries tails over the A-B seam of the real deck', async () => {
+  const abLoop = {aMs: 0, bMs: 1000, enabled: true};
+  const job = {song: LOOPS[0].id, seconds: 1.2, startMs: 0, playback: DEFAULT_PLAYBACK, abLoop};
+  const [dry] = await renderJob({...job, effects: []}, ['.']);
+  for (const slot of [on('delay'), on('reverb', {preDelayMs: 120})]) {
+    const [left] = await renderJob({...job, effects: [slot]}, ['.']);
+    const wet = left.map((sample, i) => sample - dry[i]);
+    // Nothing from the new pass can have come through yet.
+    assertAbove(levelDb(between(wet, 1, 1.1)) - levelDb(between(wet, 0.5, 1)), -12, slot.kind);
   }
 });
