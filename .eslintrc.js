@@ -49,7 +49,7 @@ module.exports = {
   rules: {
     'import/no-cycle': ['error', {ignoreExternal: true}],
     'no-bitwise': 'off',
-    'no-void': ['error', {allowAsStatement: true}],
+    'no-void': 'off',
     'react-native/no-inline-styles': 'off',
   },
   overrides: [
@@ -75,7 +75,7 @@ module.exports = {
     layer(
       'flows',
       ['analysis', 'audio', 'device', 'labels', 'loops', 'records', 'slices', 'theory'],
-      REACT,
+      ['react', 'react-native', '@react-navigation/*'],
     ),
   ],
 };

@@ -1,9 +1,11 @@
-import {type ReactElement, useState} from 'react';
-import {View} from 'react-native';
-import styled from 'styled-components/native';
-import {Body, Row} from '../Primitives';
+import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Body} from '../Primitives';
 import {fractionOf, type SliderRange, stepped, stepsOf, valueAt} from './sliderScale';
 import {Track} from './Track';
+
+// Often enough to sound continuous, since the audio glides between values.
+const REPORT_EVERY_MS = 60;
 
 interface LabelledSliderProps {
   label: string;
@@ -15,12 +17,6 @@ interface LabelledSliderProps {
   onReleaseOnly?: boolean;
 }
 
-const Captions = styled(Row)`
-  justify-content: space-between;
-  margin-bottom: -8px;
-  padding: 0 6px;
-`;
-
 export function LabelledSlider({
   label,
   range,
@@ -30,25 +26,46 @@ export function LabelledSlider({
   onReleaseOnly,
 }: LabelledSliderProps): ReactElement {
   const [preview, setPreview] = useState<number | null>(null);
+  const drag = useRef<{value: number; timer?: ReturnType<typeof setTimeout>}>({value}).current;
+  useEffect(() => () => clearTimeout(drag.timer), [drag]);
+
+  function onDrag(fraction: number): void {
+    drag.value = valueAt(range, fraction);
+    drag.timer ??= setTimeout(() => {
+      drag.timer = undefined;
+      (onReleaseOnly ? setPreview : onChange)(drag.value);
+    }, REPORT_EVERY_MS);
+  }
+
+  function onRelease(fraction: number): void {
+    clearTimeout(drag.timer);
+    drag.timer = undefined;
+    setPreview(null);
+    onChange(valueAt(range, fraction));
+  }
+
   const text = format(preview ?? value);
   return (
     <View>
-      <Captions aria-hidden>
+      <View aria-hidden style={styles.captions}>
         <Body>{label}</Body>
         <Body>{text}</Body>
-      </Captions>
+      </View>
       <Track
-        label={label}
-        text={text}
+        {...{label, text, onDrag, onRelease}}
         steps={stepsOf(range)}
         fraction={fractionOf(range, value)}
         onStep={direction => onChange(stepped(range, value, direction))}
-        onDrag={fraction => (onReleaseOnly ? setPreview : onChange)(valueAt(range, fraction))}
-        onRelease={fraction => {
-          setPreview(null);
-          onChange(valueAt(range, fraction));
-        }}
       />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  captions: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginBottom: -8,
+    paddingHorizontal: 6,
+  },
+});

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement, useCallback, useLayoutEffect, useRef} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {Button} from './Button';
 
@@ -20,25 +20,57 @@ interface SegmentsProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
+interface ChoiceProps
+  extends Segment<string | number>, Pick<SegmentsProps<never>, 'tabs' | 'columns' | 'textSize'> {
+  selected: boolean;
+  onChoose(value: string | number): void;
+}
+
+// Apart, so that a change redraws two buttons and not the row.
+const Choice = memo(function ChoiceView({
+  value,
+  label,
+  spoken,
+  tabs,
+  columns,
+  onChoose,
+  ...rest
+}: ChoiceProps): ReactElement {
+  return (
+    <Button
+      grow
+      {...rest}
+      role={tabs ? 'tab' : 'radio'}
+      label={spoken ?? label}
+      text={label}
+      onPress={() => onChoose(value)}
+      style={columns !== undefined && {flexBasis: `${100 / (columns + 1) + 1}%`}}
+    />
+  );
+});
+
 export function Segments<Value extends string | number>(props: SegmentsProps<Value>): ReactElement {
-  const {segments, columns, tabs} = props;
+  const {segments, columns, tabs, textSize} = props;
+  const latest = useRef(props);
+  useLayoutEffect(() => {
+    latest.current = props;
+  });
+  const onChoose = useCallback(
+    (value: string | number) => latest.current.onChange(value as Value),
+    [],
+  );
   return (
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={props.label}
       style={[styles.row, columns !== undefined && styles.wrap, props.style]}
     >
-      {segments.map(({value, label, spoken}) => (
-        <Button
-          key={value}
-          grow
-          role={tabs ? 'tab' : 'radio'}
-          label={spoken ?? label}
-          text={label}
-          textSize={props.textSize}
-          selected={value === props.value}
-          onPress={() => props.onChange(value)}
-          style={columns !== undefined && {flexBasis: `${100 / (columns + 1) + 1}%`}}
+      {segments.map(segment => (
+        <Choice
+          key={segment.value}
+          {...segment}
+          {...{tabs, columns, textSize, onChoose}}
+          selected={segment.value === props.value}
         />
       ))}
     </View>

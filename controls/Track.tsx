@@ -4,15 +4,7 @@ import {View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {TARGET} from '../Primitives';
 import {adjustable} from './assistive';
-import type {Adjustment} from './assistiveTypes';
-
-interface TrackProps extends Adjustment {
-  /** How many steps the range has. */
-  steps: number;
-  /** The finger is moving. */
-  onDrag(fraction: number): void;
-  onRelease(fraction: number): void;
-}
+import type {TrackProps} from './adjustment';
 
 /** A slider over 0 to 1. It works in whole steps, which every platform's slider keeps exact. */
 export function Track({steps, onDrag, onRelease, ...adjustment}: TrackProps): ReactElement {

@@ -1,6 +1,6 @@
 // Screen readers' ways to work what is otherwise dragged or tapped through a gesture.
 import type {ViewProps} from 'react-native';
-import type {Adjustment} from './assistiveTypes';
+import type {Adjustment} from './adjustment';
 
 export function adjustable({label, text, onStep}: Adjustment): ViewProps {
   return {

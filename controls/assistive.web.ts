@@ -1,6 +1,6 @@
 // Keyboards' and screen readers' ways to work what is otherwise dragged or tapped through a gesture.
 import type {KeyboardEvent, MouseEvent} from 'react';
-import type {Adjustment} from './assistiveTypes';
+import type {Adjustment} from './adjustment';
 
 const STEPS: Record<string, 1 | -1 | undefined> = {
   ArrowRight: 1,

@@ -6,6 +6,7 @@ import {Form, GAP, Panel, Stack} from '../Primitives';
 import {selectAbLoop, selectSong} from '../slices/selectors';
 import {useAppSelector, useIsLandscape, useRoutes} from './hooks';
 import {PatternNeck} from './neck/PatternNeck';
+import {usePattern} from './neck/usePattern';
 import {MarkerControls} from './player/MarkerControls';
 import {SpeedAndPitch} from './player/SpeedAndPitch';
 import {TransportButtons} from './player/TransportButtons';
@@ -17,6 +18,7 @@ const CONTROLS_HEIGHT = 500;
 
 export function Player(): ReactElement {
   const routes = useRoutes();
+  const shown = usePattern();
   const landscape = useIsLandscape();
   const {height} = useWindowDimensions();
   const title = useAppSelector(state => selectSong(state)?.title ?? 'Player');
@@ -53,7 +55,7 @@ export function Player(): ReactElement {
           ]}
         >
           <Measured style={{flex: 3, marginHorizontal: GAP}}>
-            {size => <PatternNeck {...size} />}
+            {size => <PatternNeck {...size} shown={shown} />}
           </Measured>
           <Measured style={{flex: 2}}>{size => <Waveform {...size} zoomed={zoomed} />}</Measured>
         </Stack>

@@ -6,9 +6,10 @@ import {pitchLabel} from '../labels/units';
 import {Detail, Form} from '../Primitives';
 import {keyOf} from '../records/song';
 import {keyApplied} from '../slices/scale';
-import {selectKeyShift, selectShownScale, selectSong} from '../slices/selectors';
+import {selectKeyShift, selectSong} from '../slices/selectors';
 import {useAppDispatch, useAppSelector, useRoutes} from './hooks';
 import {PatternNeck} from './neck/PatternNeck';
+import {usePattern} from './neck/usePattern';
 import {KeyWheel} from './practice/KeyWheel';
 import {ScaleOption} from './practice/ScaleOption';
 import {Screen, TitleBar} from './Screen';
@@ -29,7 +30,7 @@ function SongKeyButton(): ReactElement {
 
 export function ScalePicker(): ReactElement {
   const routes = useRoutes();
-  const shown = useAppSelector(selectShownScale);
+  const shown = usePattern();
   const shift = useAppSelector(selectKeyShift);
   return (
     <Screen
@@ -45,7 +46,7 @@ export function ScalePicker(): ReactElement {
         <Detail>Key</Detail>
         <KeyWheel />
         {shift !== 0 && (
-          <Detail>{`Shown as ${scaleLabel(shown)}: following pitch, ${pitchLabel(shift)}.`}</Detail>
+          <Detail>{`Shown as ${scaleLabel(shown.scale)}: following pitch, ${pitchLabel(shift)}.`}</Detail>
         )}
         <SongKeyButton />
         <Detail>Pattern</Detail>
@@ -53,7 +54,9 @@ export function ScalePicker(): ReactElement {
         <Detail>Instrument and labels</Detail>
         <ScaleOption field="strings" />
         <ScaleOption field="labelStyle" />
-        <Measured style={{height: 170, marginTop: 8}}>{size => <PatternNeck {...size} />}</Measured>
+        <Measured style={{height: 170, marginTop: 8}}>
+          {size => <PatternNeck {...size} shown={shown} />}
+        </Measured>
       </Form>
     </Screen>
   );

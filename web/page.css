@@ -24,3 +24,22 @@ body,
   position: fixed;
   width: 160px;
 }
+
+input[type='range'] {
+  appearance: none;
+  background: center / calc(100% - 20px) 4px no-repeat transparent;
+  contain: strict;
+  height: 44px;
+  margin: 0;
+  position: relative;
+  touch-action: pan-y;
+  width: 100%;
+}
+
+input[type='range']::-webkit-slider-thumb {
+  appearance: none;
+  background: currentColor;
+  border-radius: 50%;
+  height: 20px;
+  width: 20px;
+}

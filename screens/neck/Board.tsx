@@ -1,36 +1,9 @@
 import type {ReactElement} from 'react';
-import Svg, {Path, Rect, Text} from 'react-native-svg';
+import Svg, {Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {type FretSpan, fretsIn, stringsOf} from '../../theory/neck';
-import {DRAWING_FONT} from '../../Primitives';
-import type {Geometry, NeckShape} from './geometry';
-
-const INLAYS = [3, 5, 7, 9, 12, 15, 17, 19, 21, 24];
-
-/** Goes inside an Svg. */
-export function StringNames({
-  strings,
-  geometry,
-}: Pick<BoardProps, 'strings' | 'geometry'>): ReactElement {
-  const {faintInk} = useTheme();
-  const {captionSize, y} = geometry;
-  return (
-    <>
-      {stringsOf(strings).map(string => (
-        <Text
-          key={string}
-          fill={faintInk}
-          fontFamily={DRAWING_FONT}
-          fontSize={captionSize}
-          x={1}
-          y={y(string) + captionSize * 0.35}
-        >
-          {string}
-        </Text>
-      ))}
-    </>
-  );
-}
+import {FretNumbers, StringNames} from './captions';
+import {type Geometry, INLAYS, type NeckShape} from './geometry';
 
 interface BoardProps extends NeckShape {
   geometry: Geometry;
@@ -48,7 +21,7 @@ export function Board({
   geometry,
 }: BoardProps): ReactElement {
   const theme = useTheme();
-  const {edge, x, y, boardHeight, captionSize, fretWidth, noteSize} = geometry;
+  const {edge, x, y, boardHeight, noteSize} = geometry;
   const [left, right] = [edge(Math.max(1, frets.from)), edge(frets.to + 1)];
   const wires = fretsIn({from: Math.max(1, frets.from), to: frets.to + 1}).map(
     fret => `M${edge(fret)} 0V${boardHeight}`,
@@ -60,9 +33,7 @@ export function Board({
         gap => `M${x(fret)} ${(gap * boardHeight) / strings}h0.01`,
       ),
     );
-  const numbered = fretsIn(frets).filter(fret => fretWidth >= 24 || INLAYS.includes(fret));
   const thickness = Math.max(0.7, noteSize / 30);
-  const caption = {fill: theme.faintInk, fontFamily: DRAWING_FONT, fontSize: captionSize};
   return (
     <Svg aria-hidden width={width} height={height}>
       <Rect x={left} width={right - left} height={boardHeight} fill={theme.wood} />
@@ -98,12 +69,8 @@ export function Board({
           strokeWidth={thickness * (1 + 0.35 * (strings - 1 - i))}
         />
       ))}
-      {numbered.map(fret => (
-        <Text key={fret} {...caption} x={x(fret)} y={height - 2} textAnchor="middle">
-          {fret}
-        </Text>
-      ))}
-      {named && <StringNames {...{strings, geometry}} />}
+      <FretNumbers {...frets} {...{width, height, strings, named}} />
+      {named && <StringNames {...{width, height, strings}} />}
     </Svg>
   );
 }

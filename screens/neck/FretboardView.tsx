@@ -1,4 +1,4 @@
-import {type ReactElement, useEffect, useRef} from 'react';
+import {type ReactElement, useCallback, useEffect, useMemo, useRef} from 'react';
 import {type ScrollView as NativeScrollView, View} from 'react-native';
 import {
   GestureDetector,
@@ -7,16 +7,15 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
-import type {Size} from '../../controls/Measured';
 import type {ScaleSelection} from '../../records/scaleSelection';
 import {noteToggled} from '../../slices/scale';
 import {type FrettedNote, LAST_FRET, notesIn, positionId} from '../../theory/neck';
 import {type Role, roleOf} from '../../theory/scales';
 import {useAppDispatch, useAppSelector} from '../hooks';
-import {StringNames} from './Board';
+import {StringNames} from './captions';
 import {geometryOf} from './geometry';
 import {Neck} from './Neck';
-import {usePattern} from './usePattern';
+import type {ViewProps} from './usePattern';
 
 const WHOLE_NECK = {from: 0, to: LAST_FRET};
 const NAMES_WIDTH = 18;
@@ -26,9 +25,9 @@ const ROLES_SHOWN: Record<ScaleSelection['fretFilter'], Role[]> = {
   all: ['root', 'chord', 'scale'],
 };
 
-export function FretboardView(area: Size): ReactElement {
+export function FretboardView({shown, ...area}: ViewProps): ReactElement {
   const dispatch = useAppDispatch();
-  const {scale, strings, labelStyle, span} = usePattern();
+  const {scale, strings, labelStyle, span} = shown;
   const filter = useAppSelector(state => state.scale.fretFilter);
   const hidden = useAppSelector(state => state.scale.hiddenNotes);
 
@@ -41,11 +40,18 @@ export function FretboardView(area: Size): ReactElement {
     width: fretWidth * (LAST_FRET + 1),
   };
   const geometry = geometryOf(shape);
-  const notes = notesIn(scale, strings, WHOLE_NECK).filter(note =>
-    ROLES_SHOWN[filter].includes(roleOf(scale.type, note.semitones)),
+  const [notes, rings] = useMemo(() => {
+    const all = notesIn(scale, strings, WHOLE_NECK).filter(note =>
+      ROLES_SHOWN[filter].includes(roleOf(scale.type, note.semitones)),
+    );
+    return [false, true].map(isHidden =>
+      all.filter(note => hidden.includes(positionId(note)) === isHidden),
+    );
+  }, [scale, strings, filter, hidden]);
+  const toggle = useCallback(
+    (note: FrettedNote) => void dispatch(noteToggled(positionId(note))),
+    [dispatch],
   );
-  const isHidden = (note: FrettedNote): boolean => hidden.includes(positionId(note));
-  const toggle = (note: FrettedNote): void => void dispatch(noteToggled(positionId(note)));
 
   const tap = useTapGesture({
     // Further than this is a scroll.
@@ -56,7 +62,9 @@ export function FretboardView(area: Size): ReactElement {
         return;
       }
       const {string, fret} = geometry.at(x, y);
-      notes.filter(note => note.string === string && note.fret === fret).forEach(toggle);
+      [...notes, ...rings]
+        .filter(note => note.string === string && note.fret === fret)
+        .forEach(toggle);
     },
   });
 
@@ -71,19 +79,12 @@ export function FretboardView(area: Size): ReactElement {
   return (
     <View style={{alignItems: 'center', flex: 1, flexDirection: 'row'}}>
       <Svg aria-hidden width={NAMES_WIDTH} height={height}>
-        <StringNames {...{strings, geometry}} />
+        <StringNames width={NAMES_WIDTH} {...{height, strings}} />
       </Svg>
       <ScrollView ref={scroller} horizontal onContentSizeChange={showPattern}>
         <GestureDetector gesture={tap} touchAction="pan-x">
           <View collapsable={false}>
-            <Neck
-              {...shape}
-              {...{scale, labelStyle}}
-              shaded={span}
-              notes={notes.filter(note => !isHidden(note))}
-              rings={notes.filter(isHidden)}
-              onNote={toggle}
-            />
+            <Neck {...shape} {...{scale, labelStyle, notes, rings}} shaded={span} onNote={toggle} />
           </View>
         </GestureDetector>
       </ScrollView>

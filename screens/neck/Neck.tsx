@@ -1,15 +1,15 @@
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, Text, type TextStyle, View, type ViewStyle} from 'react-native';
+import {Text, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {activatable} from '../../controls/assistive';
 import {spoken} from '../../labels/music';
-import type {Palette} from '../../Palette';
 import type {ScaleSelection} from '../../records/scaleSelection';
 import {type FretSpan, type FrettedNote, positionId} from '../../theory/neck';
-import {type Role, roleOf, type Scale} from '../../theory/scales';
+import {roleOf, type Scale} from '../../theory/scales';
 import {degreeName, noteName} from '../../theory/spelling';
 import {Board} from './Board';
 import {geometryOf, type NeckShape} from './geometry';
+import {noteStyles} from './noteStyles';
 
 export interface NeckProps extends NeckShape {
   scale: Scale;
@@ -23,78 +23,38 @@ export interface NeckProps extends NeckShape {
   onNote?(note: FrettedNote): void;
 }
 
-function roleStyles(theme: Palette, size: number): Record<Role, ViewStyle> {
-  const round = {borderColor: theme.noteEdge, borderRadius: size / 2, height: size, width: size};
-  return {
-    // A shape as well as a colour, for those who cannot tell the colours apart.
-    root: {...round, backgroundColor: theme.rootNote, borderRadius: size / 6},
-    chord: {...round, backgroundColor: theme.chordNote},
-    scale: {...round, backgroundColor: theme.scaleNote},
-  };
-}
-
-/** Every view of a scale is drawn by this. */
-export const Neck = memo(function NeckView(props: NeckProps): ReactElement {
-  const {scale, notes, rings = [], labelStyle, onNote, width, height} = props;
-  const theme = useTheme();
+const Notes = memo(function NotesView(props: Omit<NeckProps, 'shaded'>): ReactElement {
+  const {scale, notes, rings = [], labelStyle, onNote} = props;
   const geometry = geometryOf(props);
-  const size = geometry.noteSize;
-  const roles = roleStyles(theme, size);
-  const ringSize = size * 0.5;
-  const ring: ViewStyle = {
-    borderColor: theme.track,
-    borderRadius: size,
-    backgroundColor: theme.wood,
-    borderWidth: 1.5,
-    height: ringSize,
-    width: ringSize,
-  };
-
-  const place = (note: FrettedNote, side: number): ViewStyle => ({
-    left: geometry.x(note.fret) - side / 2,
-    top: geometry.y(note.string) - side / 2,
-  });
-  const describe = (note: FrettedNote): string =>
-    `${spoken(noteName(scale, note.semitones))}, ${note.string} string, fret ${note.fret}`;
-  const lettering = (text: string): TextStyle => ({
-    color: theme.noteInk,
-    fontSize: size * (text.length > 1 ? 0.5 : 0.58) + (size < 24 ? 1 : 0),
-  });
+  const styles = noteStyles(useTheme(), Math.round(geometry.noteSize));
 
   // One list in a fixed order, so that a screen reader keeps its place when a note is hidden.
-  const marks = [
-    ...notes.map(note => ({note, faint: false})),
-    ...rings.map(note => ({note, faint: true})),
-  ].sort(
-    (a, b) => geometry.y(b.note.string) - geometry.y(a.note.string) || a.note.fret - b.note.fret,
-  );
+  const marks = [...notes, ...rings]
+    .map((note, i) => ({
+      note,
+      faint: i >= notes.length,
+      left: geometry.x(note.fret),
+      top: geometry.y(note.string),
+    }))
+    .sort((a, b) => b.top - a.top || a.left - b.left);
   return (
-    <View aria-hidden={!labelStyle} style={{width, height}}>
-      <Board {...props} geometry={geometry} />
-      {marks.map(({note, faint}) => {
-        const text =
-          labelStyle === 'degree' ? degreeName(note.semitones) : noteName(scale, note.semitones);
-        const announced = labelStyle && (onNote || !faint);
+    <>
+      {marks.map(({note, faint, left, top}) => {
+        const name = noteName(scale, note.semitones);
+        const text = labelStyle === 'degree' ? degreeName(note.semitones) : name;
+        const label = `${spoken(name)}, ${note.string} string, fret ${note.fret}${faint ? ', hidden' : ''}`;
         return (
           <View
             key={positionId(note)}
-            {...(announced && {
-              accessible: true,
-              role: 'img',
-              'aria-label': describe(note) + (faint ? ', hidden' : ''),
-            })}
+            {...(labelStyle &&
+              (onNote || !faint) && {accessible: true, role: 'img', 'aria-label': label})}
             {...(onNote && activatable(() => onNote(note)))}
-            style={[
-              styles.note,
-              faint ? ring : roles[roleOf(scale.type, note.semitones)],
-              place(note, faint ? ringSize : size),
-            ]}
+            style={[styles[faint ? 'ring' : roleOf(scale.type, note.semitones)], {left, top}]}
           >
             {labelStyle && !faint && (
               <Text
                 allowFontScaling={false}
-                selectable={false}
-                style={[styles.text, lettering(text)]}
+                style={text.length > 1 ? styles.letters : styles.letter}
               >
                 {text}
               </Text>
@@ -102,11 +62,16 @@ export const Neck = memo(function NeckView(props: NeckProps): ReactElement {
           </View>
         );
       })}
-    </View>
+    </>
   );
 });
 
-const styles = StyleSheet.create({
-  note: {alignItems: 'center', borderWidth: 1, justifyContent: 'center', position: 'absolute'},
-  text: {fontWeight: '700', includeFontPadding: false},
+/** Every view of a scale is drawn by this. */
+export const Neck = memo(function NeckView({shaded, ...props}: NeckProps): ReactElement {
+  return (
+    <View aria-hidden={!props.labelStyle} style={{width: props.width, height: props.height}}>
+      <Board {...props} shaded={shaded} geometry={geometryOf(props)} />
+      <Notes {...props} />
+    </View>
+  );
 });

@@ -1,18 +1,17 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import type {Size} from '../../controls/Measured';
 import {spoken} from '../../labels/music';
 import {FORMULAS, roleOf, type Scale} from '../../theory/scales';
 import {degreeName, noteName} from '../../theory/spelling';
 import {Neck} from './Neck';
 import {PatternNeck} from './PatternNeck';
-import {usePattern} from './usePattern';
+import type {ViewProps} from './usePattern';
 
 const LEGEND_HEIGHT = 52;
 
 /** The scale spelt out, each note over its degree. */
-function Legend({scale}: {scale: Scale}): ReactElement {
+const Legend = memo(function LegendView({scale}: {scale: Scale}): ReactElement {
   const theme = useTheme();
   const colors = {root: theme.attention, chord: theme.accent, scale: theme.ink};
   const {semitones} = FORMULAS[scale.type];
@@ -39,10 +38,10 @@ function Legend({scale}: {scale: Scale}): ReactElement {
       ))}
     </View>
   );
-}
+});
 
-export function SingleView({width, height}: Size): ReactElement {
-  const {scale, strings, notes, span} = usePattern();
+export function SingleView({width, height, shown}: ViewProps): ReactElement {
+  const {scale, strings, notes, span} = shown;
   const mapHeight = Math.max(44, Math.min(width / 5, height * 0.2));
   const legendHeight = height > 330 ? LEGEND_HEIGHT : 0;
   const neckHeight = Math.min(height - mapHeight - legendHeight - 4, (width * strings) / 6);
@@ -54,7 +53,7 @@ export function SingleView({width, height}: Size): ReactElement {
         shaded={span}
         frets={{from: 0, to: Math.max(15, span.to)}}
       />
-      <PatternNeck width={width} height={neckHeight} />
+      <PatternNeck shown={shown} width={width} height={neckHeight} />
       {legendHeight > 0 && <Legend scale={scale} />}
     </View>
   );

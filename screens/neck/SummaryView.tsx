@@ -1,21 +1,20 @@
 import {type ReactElement, useMemo} from 'react';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import type {Size} from '../../controls/Measured';
 import {scaleChanged} from '../../slices/scale';
 import {spanOf, widened} from '../../theory/neck';
 import {PATTERN_FRETS, patternNotes, PATTERNS} from '../../theory/patterns';
 import {useAppDispatch} from '../hooks';
 import {bestColumns} from './geometry';
 import {Neck} from './Neck';
-import {usePattern} from './usePattern';
+import type {ViewProps} from './usePattern';
 
 const FRAME = 4;
 
-export function SummaryView(size: Size): ReactElement {
+export function SummaryView({shown, ...size}: ViewProps): ReactElement {
   const dispatch = useAppDispatch();
   const theme = useTheme();
-  const {scale, strings, labelStyle, pattern: current} = usePattern();
+  const {scale, strings, labelStyle, pattern: current} = shown;
   const shapes = useMemo(
     () =>
       PATTERNS.map(pattern => {

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
-import type {Size} from '../../controls/Measured';
 import {Neck} from './Neck';
-import {usePattern} from './usePattern';
+import type {ViewProps} from './usePattern';
 
-export function ZoomView({width, height}: Size): ReactElement {
-  const {scale, strings, labelStyle, notes, span} = usePattern();
+export function ZoomView({width, height, shown}: ViewProps): ReactElement {
+  const {scale, strings, labelStyle, notes, span} = shown;
   return <Neck named frets={span} {...{width, height, scale, strings, labelStyle, notes}} />;
 }

@@ -7,6 +7,8 @@ import {
   stringsOf,
 } from '../../theory/neck';
 
+export const INLAYS = [3, 5, 7, 9, 12, 15, 17, 19, 21, 24];
+
 export interface NeckShape extends Size {
   frets: FretSpan;
   strings: StringCount;

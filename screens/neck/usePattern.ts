@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import type {Size} from '../../controls/Measured';
 import type {ScaleSelection} from '../../records/scaleSelection';
 import type {State} from '../../slices/root';
 import {selectShownScale} from '../../slices/selectors';
@@ -11,6 +12,10 @@ export interface ShownPattern extends Pick<ScaleSelection, 'pattern' | 'strings'
   scale: Scale;
   notes: FrettedNote[];
   span: FretSpan;
+}
+
+export interface ViewProps extends Size {
+  shown: ShownPattern;
 }
 
 const selectPattern = createSelector(

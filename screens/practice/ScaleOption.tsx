@@ -56,24 +56,33 @@ const OPTIONS: {
   },
 };
 
-/** The choices for one field of the scale selection. */
-export function ScaleOption({field, textSize}: {field: Field; textSize?: number}): ReactElement {
+interface ScaleOptionProps {
+  field: Field;
+  textSize?: number;
+}
+
+export function ScaleSegments({
+  field,
+  ...props
+}: ScaleOptionProps & {value: string | number}): ReactElement {
   const dispatch = useAppDispatch();
-  const value = useAppSelector(state => state.scale[field]);
   return (
     <Segments<string | number>
       {...OPTIONS[field]}
-      value={value}
-      textSize={textSize}
+      {...props}
       onChange={next => dispatch(scaleChanged({[field]: next}))}
     />
   );
 }
 
+/** The choices for one field of the scale selection. */
+export function ScaleOption(props: ScaleOptionProps): ReactElement {
+  return <ScaleSegments {...props} value={useAppSelector(state => state.scale[props.field])} />;
+}
+
 /** For landscape, where five buttons would take the neck's height. */
-export function PatternStepper(): ReactElement {
+export function PatternStepper({pattern}: {pattern: number}): ReactElement {
   const dispatch = useAppDispatch();
-  const pattern = useAppSelector(state => state.scale.pattern);
   return (
     <Stack style={{alignItems: 'center', justifyContent: 'center'}}>
       <Button label="Next pattern" icon="chevron-up" onPress={() => dispatch(patternStepped(1))} />

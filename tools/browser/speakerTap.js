@@ -1,8 +1,12 @@
 // Runs in the page before the app. It passes what the app sends to the speaker through a recorder.
 (() => {
   const RECORDER = `registerProcessor('recorder', class extends AudioWorkletProcessor {
+    constructor() {
+      super();
+      this.port.onmessage = ({data}) => (this.recording = data);
+    }
     process([input]) {
-      this.port.postMessage(input[0] ?? new Float32Array(128));
+      if (this.recording) this.port.postMessage(input[0] ?? new Float32Array(128));
       return true;
     }
   })`;
@@ -14,15 +18,18 @@
   const taps = new WeakMap();
   let onBlock = () => {};
   let live;
+  let port;
+  const setRecording = on => port.then(ready => ready.postMessage(on));
 
   function tapOf(context) {
     const tap = context.createGain();
     tap.connect(realDestination.call(context));
     const url = URL.createObjectURL(new Blob([RECORDER], {type: 'text/javascript'}));
-    context.audioWorklet.addModule(url).then(() => {
+    port = context.audioWorklet.addModule(url).then(() => {
       const recorder = new window.AudioWorkletNode(context, 'recorder', {numberOfOutputs: 0});
       recorder.port.onmessage = ({data}) => onBlock(data);
       tap.connect(recorder);
+      return recorder.port;
     });
     taps.set(context, tap);
     live = context;
@@ -51,10 +58,12 @@
       let filled = 0;
       const finish = () => {
         onBlock = () => {};
+        setRecording(false);
         clearInterval(watchdog);
         resolve(samples);
       };
       const watchdog = setInterval(() => live?.state !== 'running' && finish(), 1000);
+      setRecording(true);
       onBlock = block => {
         samples.set(block, filled);
         filled += 128;

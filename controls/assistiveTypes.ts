@@ -1,8 +1,0 @@
-export interface Adjustment {
-  label: string;
-  /** The value in words. */
-  text: string;
-  /** Where the value is in its range, 0 to 1. */
-  fraction: number;
-  onStep(direction: 1 | -1): void;
-}

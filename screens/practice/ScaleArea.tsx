@@ -1,0 +1,85 @@
+import {memo, type ReactElement, useDeferredValue} from 'react';
+import {Platform, StyleSheet, View} from 'react-native';
+import {Button} from '../../controls/Button';
+import {Measured} from '../../controls/Measured';
+import {GAP} from '../../Primitives';
+import {type ScaleSelection, VIEW_MODES} from '../../records/scaleSelection';
+import {useAppSelector, useIsLandscape, useRoutes} from '../hooks';
+import {FretboardControls} from '../neck/FretboardControls';
+import {FretboardView} from '../neck/FretboardView';
+import {SingleView} from '../neck/SingleView';
+import {SummaryView} from '../neck/SummaryView';
+import {type ShownPattern, usePattern} from '../neck/usePattern';
+import {ZoomView} from '../neck/ZoomView';
+import {PatternStepper, ScaleSegments} from './ScaleOption';
+
+const VIEWS = {single: SingleView, summary: SummaryView, zoom: ZoomView, fretboard: FretboardView};
+
+const Pane = memo(function PaneView({
+  mode,
+  shown,
+}: {
+  mode: ScaleSelection['viewMode'];
+  shown: ShownPattern;
+}): ReactElement {
+  const routes = useRoutes();
+  const landscape = useIsLandscape();
+  const Drawing = VIEWS[mode];
+  const onePattern = mode === 'single' || mode === 'zoom';
+  return (
+    <View style={[styles.pane, onePattern && landscape && styles.beside]}>
+      <Measured style={styles.fill}>{size => <Drawing {...size} shown={shown} />}</Measured>
+      {onePattern &&
+        (landscape ? (
+          <PatternStepper pattern={shown.pattern} />
+        ) : (
+          <ScaleSegments field="pattern" value={shown.pattern} textSize={18} />
+        ))}
+      {mode === 'fretboard' && (
+        <FretboardControls>
+          <Button
+            label="Open the fretboard full screen"
+            icon="arrow-expand"
+            onPress={() => routes.navigate('Fretboard')}
+          />
+        </FretboardControls>
+      )}
+    </View>
+  );
+});
+
+/** All four views stay drawn, so that a tab or a pedal only uncovers one. The hidden ones lag. */
+export function ScaleArea(): ReactElement {
+  const current = useAppSelector(state => state.scale.viewMode);
+  const shown = usePattern();
+  const lagging = useDeferredValue<ShownPattern | null>(shown, null);
+  return (
+    <View style={styles.fill}>
+      {VIEW_MODES.map(mode => {
+        const covered = mode !== current;
+        const pattern = covered ? lagging : shown;
+        return (
+          <View
+            key={mode}
+            aria-hidden={covered}
+            collapsable={false}
+            style={[StyleSheet.absoluteFill, covered && styles.covered]}
+          >
+            {pattern && <Pane mode={mode} shown={pattern} />}
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  pane: {flex: 1, gap: GAP, padding: GAP},
+  beside: {flexDirection: 'row'},
+  // Only `visibility` keeps a browser's focus out too.
+  covered: Platform.select<object>({
+    web: {visibility: 'hidden'},
+    default: {opacity: 0, pointerEvents: 'none'},
+  }),
+});
