@@ -40,7 +40,7 @@ describeOnEngines('reverb', engine => {
     const params = on('reverb', {dampingHz: 2000}).params as any;
     const {wetLeft, wetRight} = await respond({...params, mixPct: 100});
     assertAbove(differenceDb(wetLeft, wetRight), 2, 'left against right');
-    const [middle, high] = [1000, 8000].map(hz => octave(wetLeft, hz));
+    const [middle, high] = [1000, 8000].map(hz => octave(octave(wetLeft, hz), hz));
     assertBelow(rt60Sec(high) / rt60Sec(middle), 0.8, 'RT60 at 8 kHz against 1 kHz');
     const level = (band, sec) => levelDb(between(band, sec - 0.05, sec + 0.05));
     const drawn = hz => reverbEnvelopeDb(params, 0.5, hz) - reverbEnvelopeDb(params, 0.15, hz);

@@ -24,6 +24,14 @@ const RESTART_SEC = 0.5;
 
 const isRestart = ({name}) => ['seek', 'song', 'speed'].includes(name);
 
+/** The most that the equalizer and the make-up gain can raise any frequency. */
+function boostOf(slots) {
+  const active = kind => slots.find(slot => slot.kind === kind && slot.enabled)?.params ?? {};
+  const {outputDb = 0, ...bands} = active('eq');
+  const eqDb = outputDb + Math.max(0, ...Object.values<number>(bands));
+  return fromDb(Math.max(0, eqDb + (active('compressor').makeupDb ?? 0)));
+}
+
 const folder = mkdtempSync(join(tmpdir(), 'storm-'));
 after(() => rmSync(folder, {recursive: true}));
 
@@ -104,8 +112,7 @@ async function storm({rig, deck}, seed: number) {
     const [name, kind] = [i === 0 ? 'song' : pick(hat), pick(EFFECT_KINDS)];
     const atSec = rig.context.currentTime;
     await changes[name](kind);
-    const {enabled, params} = slots.find(slot => slot.kind === 'compressor');
-    log.push({atSec, name, kind, boost: enabled ? fromDb(params.makeupDb) : 1});
+    log.push({atSec, name, kind, boost: boostOf(slots)});
     await rig.advance(0.4 * random() ** 2);
   }
   return log;
@@ -124,8 +131,8 @@ describe(`${CHANGES} random changes`, () => {
   });
 
   it('make no click', () => {
-    // The click rule is for a level of 0.25. Where the player fades a source in or out, make-up
-    // gain scales the fade's corner with the tone, so there the rule is scaled with it.
+    // The click rule is for a level of 0.25. Where the player fades a source in or out, a
+    // boost scales the fade's corner with the tone, so there the rule is scaled with it.
     const allowedAt = sec => {
       const recent = log.filter(({atSec}) => atSec <= sec && sec < atSec + RESTART_SEC);
       const isFading = recent.some(isRestart);
