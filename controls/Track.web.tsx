@@ -1,4 +1,4 @@
-import {type CSSProperties, type ReactElement, useState} from 'react';
+import {type CSSProperties, type ReactElement, useLayoutEffect, useRef} from 'react';
 import {useTheme} from 'styled-components/native';
 import type {TrackProps} from './adjustment';
 import {adjustable} from './assistive';
@@ -9,38 +9,35 @@ import {adjustable} from './assistive';
  */
 export function Track({steps, onDrag, onRelease, ...adjustment}: TrackProps): ReactElement {
   const theme = useTheme();
-  const [held, setHeld] = useState<number | null>(null);
-  const step = held ?? Math.round(adjustment.fraction * steps);
-  const style = {
-    color: theme.ink,
-    backgroundImage: `linear-gradient(90deg, ${theme.accent} ${(100 * step) / steps}%, ${theme.track} 0)`,
-  } satisfies CSSProperties;
+  const input = useRef<HTMLInputElement>(null);
+  const held = useRef(false);
+  const step = Math.round(adjustment.fraction * steps);
+  useLayoutEffect(() => {
+    if (input.current && !held.current) {
+      input.current.valueAsNumber = step;
+    }
+  });
+
+  const fraction = (): number => (input.current?.valueAsNumber ?? step) / steps;
+  function release(): void {
+    if (held.current) {
+      held.current = false;
+      onRelease(fraction());
+    }
+  }
+
   return (
     <input
+      ref={input}
       type="range"
       {...(adjustable(adjustment) as object)}
       aria-valuenow={step}
       max={steps}
-      value={step}
-      style={style}
-      onPointerDown={() => setHeld(step)}
-      onChange={({target: {valueAsNumber}}) => {
-        if (held === null) {
-          onRelease(valueAsNumber / steps);
-        } else {
-          setHeld(valueAsNumber);
-          onDrag(valueAsNumber / steps);
-        }
-      }}
+      style={{color: theme.ink, '--before': theme.accent, '--after': theme.track} as CSSProperties}
+      onPointerDown={() => (held.current = true)}
+      onInput={() => (held.current ? onDrag : onRelease)(fraction())}
       onPointerUp={release}
       onPointerCancel={release}
     />
   );
-
-  function release(): void {
-    if (held !== null) {
-      setHeld(null);
-      onRelease(held / steps);
-    }
-  }
 }

@@ -27,18 +27,21 @@ body,
 
 input[type='range'] {
   appearance: none;
-  background: center / calc(100% - 20px) 4px no-repeat transparent;
+  background: none;
   contain: strict;
   height: 44px;
   margin: 0;
   position: relative;
   touch-action: pan-y;
   width: 100%;
+  will-change: transform;
 }
 
+/* The track is the thumb's border, stretched to either side, so a drag needs no script. */
 input[type='range']::-webkit-slider-thumb {
   appearance: none;
   background: currentColor;
+  border-image: linear-gradient(90deg, var(--before) 50%, var(--after) 0) 0 1 / 8px 100vw / 0 100vw;
   border-radius: 50%;
   height: 20px;
   width: 20px;
