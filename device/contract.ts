@@ -45,3 +45,35 @@ export interface AudioSession {
   /** Call whenever the song or its playing changes; null with no song. */
   show(now: {title: string; artist?: string; playing: boolean} | null): void;
 }
+
+export interface PedalListener {
+  /** `key` is a neutral name such as `ArrowDown`. `repeat` is true for a held key's later events. */
+  onKey(key: string, repeat: boolean): void;
+  onDisconnect(): void;
+}
+
+/** A page-turner pedal is a Bluetooth keyboard. */
+export interface Pedal {
+  /** Call once. */
+  start(listener: PedalListener): void;
+  /** Only claimed keys are reported, and the system does not act on them. None while typing. */
+  claim(keys: readonly string[] | 'all'): void;
+}
+
+export type PickedText = {ok: true; text: string} | {ok: false; reason: 'cancelled' | 'tooLarge'};
+
+/** All reject with a readable message on failure. `fileName` is always the app's own. */
+export interface BackupFiles {
+  /** Writes to the documents folder. Resolves to a sentence that says where the user finds it. */
+  save(fileName: string, text: string): Promise<string>;
+  /** Resolves to false if the user backed out. True does not mean that anything was uploaded. */
+  share(fileName: string, text: string): Promise<boolean>;
+  /** A file over `maxBytes` is not read. */
+  pick(maxBytes: number): Promise<PickedText>;
+}
+
+export interface Connectivity {
+  isOnline(): Promise<boolean>;
+  /** Calls `listener` each time the network comes back. */
+  onOnline(listener: () => void): void;
+}
