@@ -1,5 +1,5 @@
 import type {AudioBuffer, AudioBufferSourceNode, AudioNode, GainNode} from 'react-native-audio-api';
-import {LEAD_SEC, type Nodes} from './Nodes';
+import {LEAD_SEC, type Nodes, SETTLE_SEC} from './Nodes';
 
 const CYCLE_FRAMES = 2048;
 /** Moving a delay time bends pitch, so it is moved slowly. */
@@ -42,6 +42,11 @@ export class Sweep {
     for (let i = 0; i < CYCLE_FRAMES; i++) {
       samples[i] = -Math.cos((2 * Math.PI * i) / CYCLE_FRAMES);
     }
+  }
+
+  /** How much longer it must be rendered to free the fading source, and one that may follow it. */
+  get busySec(): number {
+    return this.isFading ? 2 * (REPHASE_SEC + SETTLE_SEC) : 0;
   }
 
   /** With no phase it runs free. */

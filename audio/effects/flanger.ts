@@ -40,7 +40,7 @@ export function buildFlanger(nodes: Nodes, input: AudioNode): Effect<ParamsOf<'f
       nodes.glide(wet.gain, flangerWetGain(params));
       passes.slice(0, -1).forEach(pass => nodes.glide(pass.gain, params.feedbackPct / 100));
     },
-    tailSec: () => FLANGER_PASSES * MAX_DELAY_SEC,
+    tailSec: () => FLANGER_PASSES * MAX_DELAY_SEC + sweep.busySec,
     wake: () => sweep.forgetPhase(),
     finish: () => sweep.rephase(),
   };

@@ -124,7 +124,7 @@ describe(`${CHANGES} random changes`, () => {
 
   before(async () => {
     const opened = await openDeck();
-    log = await storm(opened, Number(process.env.SEED ?? 1));
+    log = await storm(opened, Number(process.env.SEED ?? 2));
     output = opened.rig.output();
     worn = await checkUp(opened);
     fresh = await checkUp(await openDeck());
