@@ -1,4 +1,9 @@
-import {type AudioBuffer, type AudioContext, decodeAudioData, getAudioDuration} from 'react-native-audio-api';
+import {
+  type AudioBuffer,
+  type AudioContext,
+  decodeAudioData,
+  getAudioDuration,
+} from 'react-native-audio-api';
 import {MAX_SONG_MS} from '../../records/songLimits';
 import type {Measured, Refusal, Samples, Track} from '../contract';
 
@@ -68,7 +73,9 @@ export async function decodeSong(context: AudioContext, track: Track): Promise<D
     return stated;
   }
   const urls = track.bassUrl === undefined ? [track.url] : [track.url, track.bassUrl];
-  const stems = await Promise.all(urls.map(url => decodeAudioData(url, context.sampleRate))).catch(() => null);
+  const stems = await Promise.all(urls.map(url => decodeAudioData(url, context.sampleRate))).catch(
+    () => null,
+  );
   if (!stems) {
     return UNDECODABLE;
   }

@@ -13,7 +13,7 @@ interface Segment {
 }
 
 export interface Stretcher extends AudioWorkletNode {
-  configure(config: {blockMs: number}): Promise<unknown>;
+  configure(config: {blockMs: number; intervalMs: number}): Promise<unknown>;
   addBuffers(channels: Float32Array[]): Promise<unknown>;
   dropBuffers(): Promise<unknown>;
   schedule(segment: Segment): Promise<unknown>;
@@ -21,8 +21,9 @@ export interface Stretcher extends AudioWorkletNode {
 
 type Factory = (context: BaseAudioContext, options: AudioWorkletNodeOptions) => Promise<Stretcher>;
 
-/** Shorter blocks put bass notes out of tune. */
-export const BLOCK_SEC = 0.4;
+/** Shorter blocks, or longer steps between them, make bass notes sharp. */
+export const BLOCK_SEC = 0.32;
+const STEP_MS = 25;
 
 // Not bundled, since it builds the worklet from its own text. web/audioPlugin.mts serves it.
 const MODULE_URL = new URL('react-native-audio-api/signalsmithStretch.mjs', document.baseURI).href;
@@ -33,7 +34,7 @@ export async function openStretcher(
 ): Promise<Stretcher> {
   const factory: Factory = (await import(/* @vite-ignore */ MODULE_URL)).default;
   const stretcher = await factory(context, {outputChannelCount: [channels]});
-  await stretcher.configure({blockMs: BLOCK_SEC * 1000});
+  await stretcher.configure({blockMs: BLOCK_SEC * 1000, intervalMs: STEP_MS});
   // The worklet ends for good if it ever runs unconnected.
   stretcher.connect(new GainNode(context, {gain: 0})).connect(context.destination);
   return stretcher;

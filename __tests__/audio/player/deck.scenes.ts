@@ -1,0 +1,55 @@
+import type {Deck} from '../../../audio/contract';
+import {createDeck} from '../../../audio/createDeck';
+import type {Rig} from '../../../tools/engine/rig';
+
+type Call = {[Name in keyof Deck]: [Name, ...Parameters<Deck[Name]>]}[keyof Deck];
+/** Seconds to render, a call on the deck, or calls made without waiting for each other. */
+export type Step = number | Call | {together: Call[]};
+
+export interface Log {
+  loads: unknown[];
+  positions: {atSec: number; ms: number}[];
+  /** The length and the sum of each channel, at each call of `samples`. */
+  samples: ({frames: number; sum: number}[] | null)[];
+  endedAtSec: number[];
+}
+
+export async function playSteps(rig: Rig, steps: Step[]) {
+  const log: Log = {loads: [], positions: [], samples: [], endedAtSec: []};
+  const deck = rig.keep(
+    createDeck(rig.context, rig.agenda, {
+      onEnded: () => log.endedAtSec.push(rig.context.currentTime),
+    }),
+  );
+
+  async function call([name, ...args]: Call) {
+    if (name === 'positionMs') {
+      log.positions.push({atSec: rig.context.currentTime, ms: deck.positionMs()});
+    } else if (name === 'samples') {
+      const summaries = deck.samples()?.channels.map(channel => ({
+        frames: channel.length,
+        sum: channel.reduce((sum, sample) => sum + sample, 0),
+      }));
+      log.samples.push(summaries ?? null);
+    } else if (name === 'measure' && rig.engine === 'chromium') {
+      // As the app hands over an import. The scene server's streams hide a file's length.
+      return deck.measure(URL.createObjectURL(await (await fetch(args[0] as string)).blob()));
+    } else {
+      return (deck[name] as (...all: unknown[]) => unknown)(...args);
+    }
+  }
+
+  for (const step of steps) {
+    if (typeof step === 'number') {
+      await rig.advance(step);
+    } else {
+      const results = await Promise.all(('together' in step ? step.together : [step]).map(call));
+      log.loads.push(...results.filter(Boolean));
+      if (rig.engine === 'chromium') {
+        // An offline context renders faster than a message reaches its worklet.
+        await new Promise(resolve => setTimeout(resolve, 15));
+      }
+    }
+  }
+  return log;
+}

@@ -1,0 +1,80 @@
+// The app's own deck on the phone's engine. Nothing here drives its agenda but the engine's events.
+import {openPhoneRig} from '../../../tools/engine/phone';
+import assert from 'node:assert/strict';
+import {it, type TestContext} from 'node:test';
+import {AudioContext} from 'react-native-audio-api';
+import {openLiveDeck} from '../../../audio/liveDeck';
+import {DEFAULT_EFFECTS} from '../../../records/effectSlot';
+import {between, peak} from '../support/measure';
+import {SAMPLE_RATE, tone} from '../support/signals';
+import {wavUrl} from './playDeck';
+
+async function openDeck(test: TestContext, songSec: number) {
+  const context = new AudioContext({sampleRate: SAMPLE_RATE});
+  const onEnded = test.mock.fn();
+  const deck = openLiveDeck({onEnded}, context);
+  const rig = await openPhoneRig(context);
+  test.after(rig.close);
+  await deck.load({url: wavUrl('phone', tone(110, songSec))});
+  return {context, deck, rig, onEnded};
+}
+
+const allOn = (enabled: boolean) => DEFAULT_EFFECTS.map(slot => ({...slot, enabled}));
+
+it('takes the speaker only to play, finds the end without timers, and lets go again', async test => {
+  const {context, deck, rig, onEnded} = await openDeck(test, 1);
+  deck.setEffects(allOn(true));
+  await rig.advance(0.1);
+  assert.equal(context.state, 'suspended');
+  deck.setEffects(allOn(false));
+
+  for (const round of [1, 2]) {
+    deck.play();
+    await rig.advance(1.2);
+    assert.equal(onEnded.mock.callCount(), round);
+    assert.ok(peak(rig.output()[0].subarray(-SAMPLE_RATE)) > 0.24);
+    await rig.advance(2.5);
+    assert.equal(context.state, 'suspended');
+  }
+});
+
+it('stays awake for a long song and for its echoes', async test => {
+  const {deck, rig} = await openDeck(test, 4);
+  deck.setEffects([
+    {kind: 'delay', enabled: true, bpmSync: false, params: {timeMs: 2000, feedbackPct: 60}},
+  ]);
+  deck.play();
+  await rig.advance(9);
+  assert.ok(peak(between(rig.output()[0], 8.5)) > 0.005);
+});
+
+it('holds any number of changes made while it sleeps until the next play', async test => {
+  const {deck, rig} = await openDeck(test, 2);
+  deck.play();
+  await rig.advance(0.2);
+  deck.pause();
+  await rig.advance(2.5);
+  for (let n = 0; n < 500; n++) {
+    deck.setEffects(allOn(n % 2 === 0));
+    deck.seek(n);
+  }
+  const params = {timeMs: 1000, mixPct: 100, lowCutHz: 20};
+  deck.setEffects([{kind: 'delay', enabled: true, bpmSync: false, params}]);
+  deck.play();
+  await rig.advance(2.3);
+  assert.ok(peak(rig.output()[0].subarray(-9600)) > 0.2, 'the echo follows the song');
+});
+
+it('frees the nodes of every seek and change, even if nothing was heard of them', async test => {
+  const {deck, rig} = await openDeck(test, 10);
+  deck.play();
+  await rig.advance(0.2);
+  const before = await rig.countNodes();
+  for (let n = 0; n < 50; n++) {
+    deck.setPlayback({speedPct: 50 + 50 * (n % 3), pitchSemitones: 0, bassMuted: false});
+    deck.seek(n * 20);
+    await rig.advance((n % 4) * 0.03);
+  }
+  await rig.advance(1);
+  assert.equal(await rig.countNodes(), before);
+});
