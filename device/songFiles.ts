@@ -1,22 +1,13 @@
-import {errorCodes, isErrorWithCode} from '@react-native-documents/picker';
+import {isErrorWithCode} from '@react-native-documents/picker';
 import {androidSongSource} from './androidSongSource';
 import type {SongFiles, SongPick} from './contract';
 import {iosSongSource} from './iosSongSource';
+import {isNothingChosen, isPickerRefused} from './pickerErrors';
 import type {ChosenFile} from './songSource';
 import FileGrants from './specs/NativeFileGrantsAndroid';
-import {discard, makeWorkingCopy} from './workingCopies';
+import {discard, fileUrl, makeWorkingCopy} from './workingCopies';
 
 const source = FileGrants ? androidSongSource(FileGrants) : iosSongSource;
-
-/** The user backed out, or tapped twice. */
-const NOTHING_CHOSEN: string[] = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
-/** The system has no picker, or will not show it. */
-const PICKER_REFUSED = [errorCodes.UNABLE_TO_OPEN_FILE_TYPE, 'OTHER_PRESENTING_ERROR'];
-
-/** Without the scheme, Android release builds take a path for a bundled resource. */
-function fileUrl(path: string): string {
-  return `file://${encodeURI(path)}`;
-}
 
 function nameOf({name, uri}: ChosenFile['file']): string {
   return name ?? decodeURIComponent(uri).replace(/^.*[/:]/, '');
@@ -41,9 +32,8 @@ export const songFiles: SongFiles = {
     try {
       return sortOut(await source.choose());
     } catch (error) {
-      const code = isErrorWithCode(error) ? error.code : '';
-      const denied = PICKER_REFUSED.includes(code);
-      if (denied || NOTHING_CHOSEN.includes(code)) {
+      const denied = isPickerRefused(error);
+      if (denied || isNothingChosen(error)) {
         return {songs: [], failures: [], denied};
       }
       throw error;

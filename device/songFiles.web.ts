@@ -1,6 +1,9 @@
 /// <reference types="vite/client" />
 import {createStore, del, get, set} from 'idb-keyval';
 import type {SongFiles, SongPick} from './contract';
+import {chooseFiles} from './fileInput.web';
+
+const AUDIO = 'audio/*,.aac,.aif,.aiff,.flac,.m4a,.mp3,.ogg,.opus,.wav';
 
 const BUNDLED = import.meta.glob<string>('../loops/audio/*.mp3', {
   query: '?url&no-inline',
@@ -10,25 +13,6 @@ const BUNDLED = import.meta.glob<string>('../loops/audio/*.mp3', {
 
 // A page cannot keep a reference to a file, so it keeps the bytes.
 const store = createStore('song-files', 'files');
-
-function chooseFiles(): Promise<File[]> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.multiple = true;
-  input.accept = 'audio/*,.aac,.aif,.aiff,.flac,.m4a,.mp3,.ogg,.opus,.wav';
-  input.hidden = true;
-  // Safari sends no events to a detached input.
-  document.body.append(input);
-  return new Promise(resolve => {
-    const finish = (): void => {
-      input.remove();
-      resolve(Array.from(input.files ?? []));
-    };
-    input.addEventListener('change', finish);
-    input.addEventListener('cancel', finish);
-    input.click();
-  });
-}
 
 function whyNotKept(error: unknown): string {
   const {name, message} = error as Error;
@@ -40,7 +24,7 @@ function whyNotKept(error: unknown): string {
 export const songFiles: SongFiles = {
   async pick() {
     const result: SongPick = {songs: [], failures: [], denied: false};
-    for (const file of await chooseFiles()) {
+    for (const file of await chooseFiles({multiple: true, accept: AUDIO})) {
       // As on Android, the same file gets the same reference.
       const libraryRef = `browser:${file.size}:${file.name}`;
       try {

@@ -17,6 +17,11 @@ export function discard(path: string): Promise<void> {
   return unlink(path).catch(() => {});
 }
 
+/** Without the scheme, Android release builds take a path for a bundled resource. */
+export function fileUrl(path: string): string {
+  return `file://${encodeURI(path)}`;
+}
+
 export async function workingPath(name: string): Promise<string> {
   lastRunCleared ??= discard(FOLDER);
   await lastRunCleared;
