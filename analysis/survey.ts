@@ -1,0 +1,81 @@
+import type {Slices} from './slices';
+
+export interface Samples {
+  sampleRate: number;
+  channels: Float32Array[];
+}
+
+/** What a few probes tell about a song, so that the rest reads only what is worth reading. */
+export interface Survey extends Samples {
+  /** For each channel, 1 or -1: the sign with which it adds to the others without cancelling. */
+  signs: number[];
+  blockFrames: number;
+  /** The first frame of each block that has sound, in order. */
+  sounding: number[];
+  /** Nothing but short clicks, if anything. They could fall between samples that are skipped. */
+  sparse: boolean;
+}
+
+const MAX_BLOCKS = 300;
+const MIN_BLOCK_SEC = 0.5;
+const PROBES = 48;
+const BLOCKS_PER_SLICE = 16;
+const SILENT = 1e-5;
+// A block 30 dB under the loud ones is a gap or the end of a fade.
+const QUIET_SHARE = 0.03;
+// Wide stereo correlates around zero. Only a channel that is plainly inverted is turned over.
+const INVERTED = -0.5;
+
+/** Probes each block: its median level, and how each channel agrees with the first of its pair. */
+export function* surveyOf({sampleRate, channels}: Samples): Slices<Survey> {
+  const frames = channels[0].length;
+  const blocks = Math.max(1, Math.min(MAX_BLOCKS, Math.floor(frames / sampleRate / MIN_BLOCK_SEC)));
+  const blockFrames = Math.floor(frames / blocks);
+  const cross = channels.map(() => 0);
+  const power = channels.map(() => 0);
+  const levels: number[] = [];
+  const probes = new Float32Array(PROBES);
+  for (let block = 0; block < blocks; block++) {
+    probes.fill(0);
+    channels.forEach((samples, channel) => {
+      const partner = channels[channel & ~1];
+      for (let probe = 0; probe < PROBES; probe++) {
+        // Uneven steps, so that the probes cannot fall in time with a note or a beat.
+        const at = Math.floor((block + ((probe * probe * 0.618034) % 1)) * blockFrames);
+        const sample = samples[at] || 0;
+        probes[probe] += sample * sample;
+        power[channel] += sample * sample;
+        cross[channel] += sample * (partner[at] || 0);
+      }
+    });
+    levels.push(Math.sqrt(probes.sort()[PROBES / 2]));
+    if (block % BLOCKS_PER_SLICE === 0) {
+      yield block / blocks;
+    }
+  }
+  const heard = levels.filter(level => level > SILENT).sort((a, b) => b - a);
+  const sparse = heard.length === 0;
+  const floor = sparse ? 0 : Math.max(SILENT, QUIET_SHARE * heard[Math.floor(heard.length / 20)]);
+  return {
+    sampleRate,
+    channels,
+    signs: cross.map((sum, n) => (sum < INVERTED * Math.sqrt(power[n] * power[n & ~1]) ? -1 : 1)),
+    blockFrames,
+    sounding: levels.flatMap((level, block) => (level >= floor ? [block * blockFrames] : [])),
+    sparse,
+  };
+}
+
+/** The first frames of at most `most` excerpts, spread evenly over the sounding part of a song. */
+export function excerptStarts(survey: Survey, excerptFrames: number, most: number): number[] {
+  const {sounding, blockFrames} = survey;
+  const total = sounding.length * blockFrames;
+  const count = Math.min(most, Math.ceil(total / excerptFrames));
+  const slack = total - count * excerptFrames;
+  // Spare time goes round and between the excerpts; if there is too little, they overlap.
+  const gap = slack >= 0 ? slack / count : slack / Math.max(1, count - 1);
+  return Array.from({length: count}, (_, n) => {
+    const at = Math.floor(Math.max(0, gap / 2) + n * (excerptFrames + gap));
+    return sounding[Math.floor(at / blockFrames)] + (at % blockFrames);
+  });
+}
