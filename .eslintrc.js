@@ -67,7 +67,7 @@ module.exports = {
     {files: ['tools/**', '__tests__/**', 'web/**'], env: {node: true, browser: true}},
     layer('theory', [], [...REACT, ...REDUX]),
     layer('analysis', ['theory'], [...REACT, ...REDUX]),
-    layer('records', ['theory'], [...REACT, ...REDUX]),
+    layer('records', ['theory'], [...REACT, '!react-native-uuid', ...REDUX]),
     layer('audio', ['records'], [...REACT, '!react-native-audio-api', ...REDUX]),
     layer('slices', ['records', 'theory'], REACT),
     layer('controls', [], REDUX),

@@ -1,17 +1,22 @@
 import {configureStore, type Store} from '@reduxjs/toolkit';
 import type {Deck, DeckListener} from './audio/contract';
+import type {Pedal} from './device/contract';
+import {remindOfCloudCopy} from './flows/backup/create';
 import {syncDeck} from './flows/deckSync';
 import type {Dispatch, Services} from './flows/flow';
-import {loadSong} from './flows/loadSong';
+import {reopenLastSong} from './flows/library';
+import {routePedals} from './flows/pedals';
+import {songEnded} from './flows/queue';
 import {Archive, type KeyValueStore} from './flows/storage/Archive';
 import {keepSaving, readSaved} from './flows/storage/saving';
-import {pause, rememberPosition} from './flows/transport';
+import {rememberPosition} from './flows/transport';
 import {rootReducer, type State} from './slices/root';
 
 /** Everything outside the app, so that tests can stand in for the device. */
 export interface Edge extends Omit<Services, 'deck' | 'archive'> {
   openDeck(listener: DeckListener): Deck;
   storage: KeyValueStore;
+  pedal: Pedal;
   onLeaving(listener: () => void): void;
 }
 
@@ -24,10 +29,11 @@ export interface RunningApp {
 export async function startApp({
   openDeck,
   storage,
+  pedal,
   onLeaving,
   ...device
 }: Edge): Promise<RunningApp> {
-  const deck = openDeck({onEnded: () => store.dispatch(pause())});
+  const deck = openDeck({onEnded: () => store.dispatch(songEnded())});
   const services: Services = {...device, deck, archive: new Archive(storage)};
   const store: RunningApp['store'] = configureStore({
     reducer: rootReducer,
@@ -43,10 +49,8 @@ export async function startApp({
     saveNow();
   });
   syncDeck(store, services);
-
-  const {songs, transport} = store.getState();
-  if (transport.lastSongId !== null && songs[transport.lastSongId]) {
-    void store.dispatch(loadSong(transport.lastSongId, {autoplay: false}));
-  }
+  routePedals(store, pedal);
+  remindOfCloudCopy(store, services.connectivity);
+  void store.dispatch(reopenLastSong());
   return {store, deck};
 }

@@ -1,6 +1,6 @@
 import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import type {Deck} from '../audio/contract';
-import type {AudioSession, SongFiles} from '../device/contract';
+import type {AudioSession, BackupFiles, Connectivity, SongFiles} from '../device/contract';
 import type {State} from '../slices/root';
 import type {Archive} from './storage/Archive';
 
@@ -9,7 +9,10 @@ export interface Services {
   deck: Deck;
   songFiles: SongFiles;
   audioSession: AudioSession;
+  backupFiles: BackupFiles;
+  connectivity: Connectivity;
   archive: Archive;
+  openAnalysisSheet(): void;
 }
 
 export type Flow<Result = void> = ThunkAction<Result, State, Services, UnknownAction>;

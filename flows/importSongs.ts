@@ -2,7 +2,8 @@ import uuid from 'react-native-uuid';
 import type {Measured} from '../audio/contract';
 import type {PickedSong} from '../device/contract';
 import {countLabel} from '../labels/units';
-import {namesFromFile, type Song, UNPLAYED_SONG} from '../records/song';
+import {fileIdentity, namesFromFile, type Song, UNPLAYED_SONG} from '../records/song';
+import {noticesChanged} from '../slices/notices';
 import {songStored} from '../slices/songs';
 import {errorShown, toastShown} from '../slices/toast';
 import type {Flow, Services} from './flow';
@@ -21,9 +22,7 @@ const importOne =
   (picked: PickedSong): Flow<Promise<string | undefined>> =>
   async (dispatch, getState, services) => {
     const songs = (): Song[] => Object.values(getState().songs);
-    const known = songs().find(
-      song => song.fileName === picked.fileName && song.fileSize === picked.fileSize,
-    );
+    const known = songs().find(song => fileIdentity(song) === fileIdentity(picked));
     try {
       const measured = await measure(picked, services);
       if (!measured.ok && measured.reason === 'tooLong') {
@@ -54,12 +53,12 @@ const importOne =
     }
   };
 
-/** Resolves to whether the system denied access. */
 export const importSongs =
-  (): Flow<Promise<boolean>> =>
+  (): Flow<Promise<void>> =>
   async (dispatch, _, {songFiles}) => {
     try {
       const {songs, failures, denied} = await songFiles.pick();
+      dispatch(noticesChanged({accessDenied: denied}));
       const problems = failures.map(({fileName, message}) => `${fileName}: ${message}`);
       for (const picked of songs) {
         const problem = await dispatch(importOne(picked));
@@ -77,9 +76,7 @@ export const importSongs =
       } else if (songs.length > 0) {
         dispatch(toastShown({text: `Imported ${countLabel(songs.length, 'song')}`}));
       }
-      return denied;
     } catch (error) {
       dispatch(errorShown('Could not import', error));
-      return false;
     }
   };

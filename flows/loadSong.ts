@@ -44,6 +44,13 @@ async function decode(
   }
 }
 
+export const emptyDeck =
+  (): Flow =>
+  (dispatch, _, {deck}) => {
+    deck.unload();
+    dispatch(songLoaded(null));
+  };
+
 const takeOver =
   (id: string, durationMs: number, startMs?: number): Flow =>
   (dispatch, getState, {deck}) => {
@@ -93,6 +100,13 @@ export const loadSong =
     dispatch(loadingChanged(id));
     try {
       const outcome = await decode(song, services, isLatest);
+      if (!getState().songs[id]) {
+        // Removed from the library meanwhile.
+        if (outcome.ok) {
+          dispatch(emptyDeck());
+        }
+        return 'superseded';
+      }
       if (outcome.ok) {
         // Even if a later load has begun: the deck holds this song now, and that load may fail.
         dispatch(takeOver(id, outcome.durationMs, startMs));

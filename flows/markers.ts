@@ -59,3 +59,11 @@ export const clearMarkers = (): Flow => (dispatch, getState) => {
     dispatch(abLoopCleared(songId));
   }
 };
+
+/** One pedal does it all: set A, then set B and loop, then clear. */
+export const stepMarkers = (): Flow => (dispatch, getState) => {
+  const loop = selectAbLoop(getState());
+  dispatch(
+    loop?.bMs !== undefined ? clearMarkers() : setMarker(loop?.aMs === undefined ? 'A' : 'B'),
+  );
+};

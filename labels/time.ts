@@ -6,3 +6,9 @@ export function timeLabel(ms: number, decimals: 0 | 1 | 2 = 0): string {
   const seconds = (ticks % (60 * perSecond)) / perSecond;
   return `${minutes}:${seconds < 10 ? '0' : ''}${seconds.toFixed(decimals)}`;
 }
+
+/** Local time, sortable and safe in a file name: 2027-01-06-153012. */
+export function fileStamp(date: Date): string {
+  const local = new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString();
+  return `${local.slice(0, 10)}-${local.slice(11, 19).replace(/:/g, '')}`;
+}

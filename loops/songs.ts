@@ -11,9 +11,6 @@ export function songOfLoop(loop: Loop, stored?: Song): Song {
   return {
     ...UNPLAYED_SONG,
     addedAt: new Date(0).toISOString(),
-    detectedKeyRoot: loop.keyRoot,
-    detectedMode: loop.mode,
-    keyConfidence: 1,
     ...stored,
     id: loop.id,
     source: 'loop',

@@ -31,8 +31,8 @@ export const songSchema = v.object({
   bpm: v.optional(numberBetween(TEMPO_BPM.min, TEMPO_BPM.max)),
   /** The user's ÷2 and ×2, kept apart from what was detected. */
   tempoFactor: v.picklist([0.25, 0.5, 1, 2, 4]),
-  /** The user turned this song's key down, so loading it leaves the scale alone. */
-  keepScale: v.boolean(),
+  /** The answer to the Analysis sheet; absent until it has been given. */
+  keepScale: v.optional(v.boolean()),
   lastPosMs: wholeNumber(0, MAX_SONG_MS),
   addedAt: dateTimeSchema,
 });
@@ -43,7 +43,6 @@ export const UNPLAYED_SONG = {
   availability: 'available',
   analysisState: 'pending',
   tempoFactor: 1,
-  keepScale: false,
   lastPosMs: 0,
 } satisfies Partial<Song>;
 
@@ -51,9 +50,17 @@ export function tempoOf(song: Song): number | null {
   return song.bpm === undefined ? null : song.bpm * song.tempoFactor;
 }
 
-export function canScaleTempo(song: Song, factor: 0.5 | 2): boolean {
-  const bpm = (tempoOf(song) ?? 0) * factor;
+export function isUsableTempo(bpm: number): boolean {
   return bpm >= TEMPO_BPM.min && bpm <= TEMPO_BPM.max;
+}
+
+export function canScaleTempo(song: Song, factor: 0.5 | 2): boolean {
+  return isUsableTempo((tempoOf(song) ?? 0) * factor);
+}
+
+/** Files of the same name and size are the same song. Apple's file systems decompose accents. */
+export function fileIdentity(song: Partial<Pick<Song, 'id' | 'fileName' | 'fileSize'>>): string {
+  return `${song.fileSize}/${song.fileName?.normalize() ?? song.id}`;
 }
 
 /** Null when the key is unknown or uncertain. */

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {ABLoop} from '../records/abLoop';
+import {songRemoved} from './songs';
 
 /** By song id. */
 export const abLoopsSlice = createSlice({
@@ -13,6 +14,10 @@ export const abLoopsSlice = createSlice({
       delete state[songId];
     },
   },
+  extraReducers: builder =>
+    builder.addCase(songRemoved, (state, {payload: songId}) => {
+      delete state[songId];
+    }),
 });
 
 export const {abLoopStored, abLoopCleared} = abLoopsSlice.actions;

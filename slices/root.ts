@@ -1,7 +1,11 @@
 import {combineSlices, createAction, type UnknownAction} from '@reduxjs/toolkit';
 import {abLoopsSlice} from './abLoops';
+import {analysisSlice} from './analysis';
 import {effectsSlice} from './effects';
+import {noticesSlice} from './notices';
+import {pedalsSlice} from './pedals';
 import {playbackSlice} from './playback';
+import {playlistsSlice} from './playlists';
 import {preferencesSlice} from './preferences';
 import {scaleSlice} from './scale';
 import {songsSlice} from './songs';
@@ -10,8 +14,12 @@ import {transportSlice} from './transport';
 
 const slices = combineSlices(
   abLoopsSlice,
+  analysisSlice,
   effectsSlice,
+  noticesSlice,
+  pedalsSlice,
   playbackSlice,
+  playlistsSlice,
   preferencesSlice,
   scaleSlice,
   songsSlice,

@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {DEFAULT_SCALE_SELECTION, type ScaleSelection} from '../records/scaleSelection';
+import {DEFAULT_SCALE_SELECTION, type ScaleSelection, VIEW_MODES} from '../records/scaleSelection';
 import {PATTERNS} from '../theory/patterns';
 import {inMode, type Key} from '../theory/scales';
 
@@ -7,6 +7,10 @@ function changed(state: ScaleSelection, change: Partial<ScaleSelection>): ScaleS
   const next = {...state, ...change};
   const sameNotes = next.type === state.type && next.keyRoot === state.keyRoot;
   return sameNotes ? next : {...next, hiddenNotes: []};
+}
+
+function wrapped<Item>(items: readonly Item[], from: Item, step: number): Item {
+  return items[(items.indexOf(from) + step + items.length) % items.length];
 }
 
 export const scaleSlice = createSlice({
@@ -18,7 +22,10 @@ export const scaleSlice = createSlice({
     keyApplied: (state, {payload: {keyRoot, mode}}: PayloadAction<Key>) =>
       changed(state, {keyRoot, type: inMode(state.type, mode)}),
     patternStepped(state, {payload: step}: PayloadAction<1 | -1>) {
-      state.pattern = ((state.pattern - 1 + step + PATTERNS.length) % PATTERNS.length) + 1;
+      state.pattern = wrapped(PATTERNS, state.pattern, step);
+    },
+    viewStepped(state, {payload: step}: PayloadAction<1 | -1>) {
+      state.viewMode = wrapped(VIEW_MODES, state.viewMode, step);
     },
     noteToggled(state, {payload: id}: PayloadAction<string>) {
       const others = state.hiddenNotes.filter(each => each !== id);
@@ -27,4 +34,5 @@ export const scaleSlice = createSlice({
   },
 });
 
-export const {scaleChanged, keyApplied, patternStepped, noteToggled} = scaleSlice.actions;
+export const {scaleChanged, keyApplied, patternStepped, viewStepped, noteToggled} =
+  scaleSlice.actions;

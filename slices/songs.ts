@@ -13,6 +13,9 @@ export const songsSlice = createSlice({
         Object.assign(state[payload.id], payload);
       }
     },
+    songRemoved(state, {payload: id}: PayloadAction<string>) {
+      delete state[id];
+    },
     tempoScaled(state, {payload: {id, factor}}: PayloadAction<{id: string; factor: 0.5 | 2}>) {
       if (state[id] && canScaleTempo(state[id], factor)) {
         state[id].tempoFactor *= factor;
@@ -21,4 +24,4 @@ export const songsSlice = createSlice({
   },
 });
 
-export const {songStored, songChanged, tempoScaled} = songsSlice.actions;
+export const {songStored, songChanged, songRemoved, tempoScaled} = songsSlice.actions;

@@ -41,9 +41,12 @@ export class Archive {
     this.saved = new Map(entries);
   }
 
-  /** Makes the store hold `entries`. Everything that changed is written in one transaction. */
-  write(entries: Entries): Promise<void> {
-    const done = this.queue.then(() => this.writeNow(entries));
+  /**
+   * Makes the store hold what `entries` gives when this write's turn comes. All that changed is one
+   * transaction. `onWritten` runs before any later write begins.
+   */
+  write(entries: () => Entries, onWritten?: () => void): Promise<void> {
+    const done = this.queue.then(() => this.writeNow(entries())).then(onWritten);
     this.queue = done.catch(() => {});
     return done;
   }

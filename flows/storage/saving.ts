@@ -1,5 +1,6 @@
 import {countLabel} from '../../labels/units';
 import {withLoops} from '../../loops/songs';
+import {emptyPlaylist, SLOTS} from '../../records/playlist';
 import {stateReplaced} from '../../slices/root';
 import {errorShown} from '../../slices/toast';
 import type {Flow, FlowStore} from '../flow';
@@ -12,7 +13,7 @@ const RETRY_MS = 5000;
 export const readSaved =
   (): Flow<Promise<void>> =>
   async (dispatch, getState, {archive}) => {
-    const draft = {...getState(), songs: {}};
+    const draft = {...getState(), songs: {}, playlists: SLOTS.map(emptyPlaylist)};
     const problem = await archive
       .read((key, value) => placeEntry(draft, key, value))
       .then(
@@ -53,19 +54,21 @@ export function keepSaving(store: FlowStore, archive: Archive): () => void {
   function save(): void {
     dirty = false;
     wait(GATHER_MS);
-    archive.write(entriesOf(store.getState())).then(
-      () => {
-        failing = false;
-      },
-      error => {
-        dirty = true;
-        wait(RETRY_MS);
-        if (!failing) {
-          failing = true;
-          store.dispatch(errorShown('Could not save your changes. Trying again.', error));
-        }
-      },
-    );
+    archive
+      .write(() => entriesOf(store.getState()))
+      .then(
+        () => {
+          failing = false;
+        },
+        error => {
+          dirty = true;
+          wait(RETRY_MS);
+          if (!failing) {
+            failing = true;
+            store.dispatch(errorShown('Could not save your changes. Trying again.', error));
+          }
+        },
+      );
   }
 
   store.subscribe(() => {

@@ -3,16 +3,10 @@ import {importSongs} from '../../../flows/importSongs';
 import {loadSong} from '../../../flows/loadSong';
 import {namesFromFile} from '../../../records/song';
 import {selectSong} from '../../../slices/selectors';
-import {launch, settle} from '../support/fakeEdge';
+import {settle, withImports} from '../support/fakeEdge';
 
 jest.useFakeTimers();
 
-async function withImports(disk) {
-  const app = await launch({disk});
-  app.songFiles.nextPick = Object.keys(disk);
-  await app.run(importSongs());
-  return app;
-}
 const choose = (app, title) => app.run(loadSong(app.song(title).id, {autoplay: true}));
 
 test.each([

@@ -30,6 +30,8 @@ test('the app reopens as it was left, on the last song, paused', async () => {
   const again = await app.relaunch();
   expect(again.state()).toEqual({
     ...app.state(),
+    playlists: expect.any(Array),
+    songs: {...app.state().songs, [LOOPS[1].id]: expect.objectContaining({lastPosMs: 4321})},
     transport: {...app.state().transport, playing: false},
   });
   expect(again.deck).toMatchObject({

@@ -1,4 +1,5 @@
 // The device's edge, for tests of flows. Sound itself is tested on the engines, in __tests__/audio.
+import {importSongs} from '../../../flows/importSongs';
 import {startApp} from '../../../Store';
 
 export function fakeStorage(initial = {}) {
@@ -59,7 +60,11 @@ function fakeDeck(disk) {
     pause: () => (deck.playing = false),
     seek: ms => (deck.position = ms),
     positionMs: () => deck.position,
-    samples: () => disk[deck.url]?.samples ?? null,
+    samples: () => ({
+      sampleRate: 44100,
+      channels: [new Float32Array(100)],
+      ...disk[deck.url]?.samples,
+    }),
     setRange: range => (deck.range = range),
     setPlayback: playback => (deck.playback = playback),
     setEffects: effects => (deck.effects = effects),
@@ -103,6 +108,20 @@ function fakeSongFiles(disk) {
   return files;
 }
 
+function fakeBackupFiles() {
+  const files = {
+    saved: [],
+    shared: [],
+    /** What the picker gives: a file's text, or a refusal. */
+    nextPick: {ok: false, reason: 'cancelled'},
+    save: async (fileName, text) => `${files.saved.push({fileName, text})}`,
+    share: async (fileName, text) => files.shared.push({fileName, text}) > 0,
+    pick: async () =>
+      typeof files.nextPick === 'string' ? {ok: true, text: files.nextPick} : files.nextPick,
+  };
+  return files;
+}
+
 /** Lets timers and promises run. Needs Jest's fake timers. */
 export const settle = (ms = 1000) => jest.advanceTimersByTimeAsync(ms);
 
@@ -110,7 +129,12 @@ export const settle = (ms = 1000) => jest.advanceTimersByTimeAsync(ms);
 export async function launch({storage = fakeStorage(), disk = {}} = {}) {
   const deck = fakeDeck(disk);
   const songFiles = fakeSongFiles(disk);
-  const system = {};
+  const backupFiles = fakeBackupFiles();
+  const system = {online: true, sheets: 0};
+  const pedal = {
+    start: listener => Object.assign(pedal, listener),
+    claim: keys => (pedal.claimed = keys),
+  };
   const {store} = await startApp({
     openDeck: listener => Object.assign(deck, {listener}),
     storage,
@@ -119,6 +143,13 @@ export async function launch({storage = fakeStorage(), disk = {}} = {}) {
       start: listener => Object.assign(system, listener),
       show: now => (system.now = now),
     },
+    backupFiles,
+    pedal,
+    connectivity: {
+      isOnline: async () => system.online,
+      onOnline: listener => (system.reconnect = listener),
+    },
+    openAnalysisSheet: () => system.sheets++,
     onLeaving: listener => (system.leave = listener),
   });
   await settle();
@@ -126,6 +157,8 @@ export async function launch({storage = fakeStorage(), disk = {}} = {}) {
     store,
     deck,
     songFiles,
+    backupFiles,
+    pedal,
     system,
     storage,
     disk,
@@ -139,4 +172,12 @@ export async function launch({storage = fakeStorage(), disk = {}} = {}) {
     song: title => Object.values(store.getState().songs).find(song => song.title === title),
     relaunch: () => launch({storage: fakeStorage(storage.data), disk}),
   };
+}
+
+/** A fresh install that has imported every file of `disk`. */
+export async function withImports(disk) {
+  const app = await launch({disk});
+  app.songFiles.nextPick = Object.keys(disk);
+  await app.run(importSongs());
+  return app;
 }

@@ -1,0 +1,97 @@
+import {analyseSong, answerSheet, cancelAnalysis} from '../../../flows/analysis';
+import {chooseSong} from '../../../flows/library';
+import {addToPlaylist} from '../../../flows/playlists';
+import {playPlaylist} from '../../../flows/queue';
+import {scaleLabel} from '../../../labels/music';
+import {scaleChanged} from '../../../slices/scale';
+import {tempoScaled} from '../../../slices/songs';
+import {minorCadence} from '../../audio/support/music';
+import {settle, withImports} from '../support/fakeEdge';
+
+jest.useFakeTimers();
+
+const samples = {sampleRate: 48000, channels: [minorCadence(98, 12)]};
+
+let app;
+const choose = title => app.run(chooseSong(app.song(title).id));
+const scale = () => scaleLabel(app.state().scale);
+const START = {type: 'bluesMajor', keyRoot: 4, pattern: 3};
+
+/** Chooses the song, and stops the clock as its analysis begins. */
+async function begin(title) {
+  app.store.dispatch(chooseSong(app.song(title).id));
+  while (app.song(title).analysisState !== 'running') {
+    await jest.advanceTimersToNextTimerAsync();
+  }
+}
+
+beforeEach(async () => {
+  app = await withImports({'tune.mp3': {samples}, 'silence.mp3': {}});
+  await app.run(scaleChanged(START));
+});
+
+test('the first load asks; Apply keeps the family and pattern; later loads need no asking', async () => {
+  await choose('tune');
+  expect([app.system.sheets, scale()]).toEqual([1, 'E major blues']);
+  await app.run(answerSheet(true));
+  expect(app.state().scale).toMatchObject({type: 'bluesMinor', keyRoot: 9, pattern: 3});
+  await app.run(scaleChanged(START));
+  await choose('tune');
+  expect([app.system.sheets, scale()]).toEqual([1, 'A minor blues']);
+});
+
+test('"Keep current scale" holds for later loads', async () => {
+  await choose('tune');
+  await app.run(answerSheet(false));
+  await choose('tune');
+  expect([app.system.sheets, scale()]).toEqual([1, 'E major blues']);
+});
+
+test('an uncertain key is never applied', async () => {
+  await choose('silence');
+  await app.run(answerSheet(true));
+  await choose('silence');
+  expect([app.song('silence').analysisState, scale()]).toEqual(['done', 'E major blues']);
+});
+
+test('in a playlist the key is applied without the sheet, which waits for a direct load', async () => {
+  await app.run(addToPlaylist(1, app.song('tune').id));
+  await app.run(playPlaylist(1));
+  expect([app.system.sheets, scale()]).toEqual([0, 'A minor blues']);
+  await choose('tune');
+  expect(app.system.sheets).toBe(1);
+});
+
+test('the tempo drives the deck, and its correction and the scale survive a restart', async () => {
+  await choose('tune');
+  await app.run(answerSheet(true));
+  expect(app.deck.bpm).toBeCloseTo(98, 0);
+  await app.run(tempoScaled({id: app.song('tune').id, factor: 2}));
+  await app.run(tempoScaled({id: app.song('tune').id, factor: 2}));
+  await app.run(scaleChanged(START));
+  app = await app.relaunch();
+  expect(app.deck.bpm / 2).toBeCloseTo(98, 0);
+  expect([app.system.sheets, scale()]).toEqual([0, 'E major blues']);
+});
+
+test('a cancelled run stores nothing, and one cut off by closing the app starts again', async () => {
+  await begin('tune');
+  await app.run(cancelAnalysis());
+  expect(app.song('tune')).toMatchObject({analysisState: 'pending'});
+  const key = `song/${app.song('tune').id}`;
+  app.storage.data[key] = app.storage.data[key].replace('pending', 'running');
+  expect((await app.relaunch()).song('tune')).toMatchObject({
+    analysisState: 'done',
+    detectedKeyRoot: 9,
+  });
+});
+
+test('a failure leaves the song playing, and Retry works', async () => {
+  app.disk['tune.mp3'] = {samples: {channels: null}};
+  await choose('tune');
+  expect([app.song('tune').analysisState, app.deck.playing]).toEqual(['failed', true]);
+  app.disk['tune.mp3'] = {samples};
+  await app.run(analyseSong());
+  await settle();
+  expect(app.song('tune').analysisState).toBe('done');
+});

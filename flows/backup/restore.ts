@@ -1,0 +1,49 @@
+import {LOOPS} from '../../loops/catalogue';
+import {type Backup, MAX_BACKUP_MB, parseBackup} from '../../records/backup';
+import {stateReplaced} from '../../slices/root';
+import {errorShown, toastShown} from '../../slices/toast';
+import {queueChanged} from '../../slices/transport';
+import type {Flow} from '../flow';
+import {entriesOf} from '../storage/layout';
+import {restoredSlices} from './contents';
+
+const INVALID = 'Backup file invalid';
+
+/** Resolves to a valid backup, for the user to confirm. Nothing has changed yet. */
+export const pickBackup =
+  (): Flow<Promise<Backup | null>> =>
+  async (dispatch, _, {backupFiles}) => {
+    const picked = await backupFiles.pick(MAX_BACKUP_MB * 1024 * 1024).catch(error => {
+      dispatch(errorShown('Could not read the file', error));
+    });
+    if (picked?.ok) {
+      try {
+        return parseBackup(
+          picked.text,
+          LOOPS.map(loop => loop.id),
+        );
+      } catch (error) {
+        dispatch(errorShown(INVALID, error));
+      }
+    } else if (picked?.reason === 'tooLarge') {
+      dispatch(errorShown(INVALID, `It is larger than the limit of ${MAX_BACKUP_MB} MB.`));
+    }
+    return null;
+  };
+
+/** All or nothing: storage takes it in one transaction before the app shows any of it. */
+export const restoreBackup =
+  (backup: Backup): Flow<Promise<void>> =>
+  async (dispatch, getState, {archive}) => {
+    const slices = restoredSlices(getState(), backup);
+    try {
+      await archive.write(
+        () => entriesOf({...getState(), ...slices}),
+        () => dispatch(stateReplaced(slices)),
+      );
+      dispatch(queueChanged(null));
+      dispatch(toastShown({text: 'Backup restored'}));
+    } catch (error) {
+      dispatch(errorShown('Could not restore. Your data is unchanged.', error));
+    }
+  };

@@ -1,0 +1,14 @@
+import type {PedalAction} from '../records/pedalMapping';
+
+export const PEDAL_ACTION_NAMES: Record<PedalAction, string> = {
+  playPause: 'Play or pause',
+  nextView: 'Next view',
+  prevView: 'Previous view',
+  nextPattern: 'Next pattern',
+  setAB: 'Set A, set B, clear',
+};
+
+/** "ArrowDown" is "Arrow Down". */
+export function pedalKeyLabel(keyCode: string): string {
+  return keyCode.replace(/([a-z])([A-Z\d])/g, '$1 $2');
+}
