@@ -8,11 +8,15 @@ import {ThemeProvider} from 'styled-components/native';
 import {openLiveDeck} from './audio/liveDeck';
 import {onLeaving} from './device/appState';
 import {audioSession} from './device/audioSession';
+import {backupFiles} from './device/backupFiles';
+import {connectivity} from './device/connectivity';
+import {pedal} from './device/pedal';
 import {songFiles} from './device/songFiles';
 import {PALETTES} from './Palette';
 import {AppStack} from './screens/AppStack';
 import {CrashGuard} from './screens/CrashGuard';
 import {ReadoutsContext, useAppSelector} from './screens/hooks';
+import {navigation} from './screens/routes';
 import {type RunningApp, startApp} from './Store';
 
 // Outside the tree: Android may remount it while the music plays on.
@@ -21,7 +25,11 @@ const starting = startApp({
   storage: createAsyncStorage('bass-scale-trainer'),
   songFiles,
   audioSession,
+  backupFiles,
+  connectivity,
+  pedal,
   onLeaving,
+  openAnalysisSheet: () => navigation.isReady() && navigation.navigate('Analysis'),
 });
 
 function Themed(): ReactElement {

@@ -50,15 +50,17 @@ export const Ground = styled.View`
   flex: 1;
 `;
 
-/** A scrolling column of controls, no wider than is comfortable on a tablet. */
+/** Something that needs the user, with its buttons. */
+export const Notice = styled(Panel)`
+  border: 2px solid ${({theme}) => theme.attention};
+  border-radius: 4px;
+`;
+
+/** A scrolling list's content, no wider than is comfortable on a tablet. */
+export const COLUMN = {alignSelf: 'center', maxWidth: 720, width: '100%'} as const;
+
 export const Form = styled.ScrollView.attrs({
-  contentContainerStyle: {
-    alignSelf: 'center',
-    gap: GAP,
-    maxWidth: 720,
-    padding: GAP,
-    width: '100%',
-  },
+  contentContainerStyle: {...COLUMN, gap: GAP, padding: GAP},
   keyboardShouldPersistTaps: 'handled',
 })`
   flex: 1;

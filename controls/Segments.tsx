@@ -12,7 +12,7 @@ interface SegmentsProps<Value> {
   label: string;
   segments: readonly Segment<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   tabs?: boolean;
   /** Wraps into rows of this many. */
   columns?: number;

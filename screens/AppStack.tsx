@@ -1,33 +1,37 @@
-import {
-  createNavigationContainerRef,
-  DarkTheme,
-  NavigationContainer,
-} from '@react-navigation/native';
+import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useTheme} from 'styled-components/native';
 import {keepAwake} from '../device/keepAwake';
 import {hideSplash} from '../device/splash';
+import {pedalsLiveChanged} from '../slices/pedals';
+import {AddToPlaylist} from './AddToPlaylist';
+import {Analysis} from './Analysis';
 import {Effects} from './Effects';
 import {Fretboard} from './Fretboard';
+import {useAppDispatch} from './hooks';
 import {Library} from './Library';
 import {Player} from './Player';
+import {PlaylistDetail} from './PlaylistDetail';
 import {Practice} from './Practice';
-import type {Routes} from './routes';
+import {navigation, type Routes} from './routes';
 import {ScalePicker} from './ScalePicker';
+import {Settings} from './Settings';
 
 const Stack = createNativeStackNavigator<Routes>();
-const navigation = createNavigationContainerRef<Routes>();
 
 // Read from a music stand, with both hands on the bass.
 const AWAKE: readonly (string | undefined)[] = ['Practice', 'Fretboard', 'Player'];
-
-function onRouteChange(): void {
-  keepAwake(AWAKE.includes(navigation.getCurrentRoute()?.name));
-}
+const PEDALLED = [...AWAKE, 'Effects'];
 
 export function AppStack(): ReactElement {
+  const dispatch = useAppDispatch();
   const {ground} = useTheme();
+  function onRouteChange(): void {
+    const route = navigation.getCurrentRoute()?.name;
+    keepAwake(AWAKE.includes(route));
+    dispatch(pedalsLiveChanged(PEDALLED.includes(route)));
+  }
   return (
     <NavigationContainer
       ref={navigation}
@@ -46,8 +50,16 @@ export function AppStack(): ReactElement {
         <Stack.Screen name="Player" component={Player} />
         <Stack.Screen name="Effects" component={Effects} />
         <Stack.Screen name="Library" component={Library} />
+        <Stack.Screen name="PlaylistDetail" component={PlaylistDetail} />
+        <Stack.Screen name="Settings" component={Settings} />
         <Stack.Group screenOptions={{presentation: 'modal'}}>
           <Stack.Screen name="ScalePicker" component={ScalePicker} />
+          <Stack.Screen name="AddToPlaylist" component={AddToPlaylist} />
+          <Stack.Screen
+            name="Analysis"
+            component={Analysis}
+            options={{presentation: 'transparentModal', animation: 'fade'}}
+          />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

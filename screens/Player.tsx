@@ -14,7 +14,7 @@ import {Waveform} from './player/Waveform';
 import {Screen, TitleBar} from './Screen';
 
 // What the bars and the controls below the waveform need in portrait.
-const CONTROLS_HEIGHT = 500;
+const CONTROLS_HEIGHT = 520;
 
 export function Player(): ReactElement {
   const routes = useRoutes();
@@ -63,6 +63,11 @@ export function Player(): ReactElement {
           <Form>
             <MarkerControls />
             <SpeedAndPitch />
+            <Button
+              label="Key and tempo"
+              text="Key and tempo"
+              onPress={() => routes.navigate('Analysis')}
+            />
           </Form>
           {landscape && transport}
         </View>

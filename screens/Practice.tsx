@@ -26,6 +26,7 @@ export function Practice(): ReactElement {
               icon="music-box-multiple"
               onPress={() => routes.navigate('Library')}
             />
+            <Button label="Settings" icon="cog" onPress={() => routes.navigate('Settings')} />
           </Row>
           {!landscape && tabs}
         </>

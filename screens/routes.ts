@@ -1,8 +1,16 @@
+import {createNavigationContainerRef} from '@react-navigation/native';
+
 export type Routes = {
   Practice: undefined;
   Fretboard: undefined;
   Player: undefined;
   Effects: undefined;
   Library: undefined;
+  PlaylistDetail: {slot: number};
+  Settings: undefined;
   ScalePicker: undefined;
+  AddToPlaylist: {songId: string};
+  Analysis: undefined;
 };
+
+export const navigation = createNavigationContainerRef<Routes>();

@@ -1,34 +1,13 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {Button} from '../../controls/Button';
 import {Toggle} from '../../controls/Toggle';
 import {bpmLabel} from '../../labels/units';
 import {Body, Detail, Row} from '../../Primitives';
 import type {EffectKind} from '../../records/effectTable';
-import {canScaleTempo} from '../../records/song';
 import {effectChanged} from '../../slices/effects';
-import {selectHeardTempo, selectSong} from '../../slices/selectors';
-import {tempoScaled} from '../../slices/songs';
+import {selectHeardTempo} from '../../slices/selectors';
 import {useAppDispatch, useAppSelector} from '../hooks';
-
-/** The ÷2 and ×2 correction of the loaded song's tempo. */
-export function TempoButtons(): ReactElement {
-  const dispatch = useAppDispatch();
-  const song = useAppSelector(selectSong);
-  const button = (label: string, text: string, factor: 0.5 | 2): ReactElement => (
-    <Button
-      {...{label, text}}
-      disabled={!song || !canScaleTempo(song, factor)}
-      onPress={() => song && dispatch(tempoScaled({id: song.id, factor}))}
-    />
-  );
-  return (
-    <>
-      {button('Halve the tempo', '÷2', 0.5)}
-      {button('Double the tempo', '×2', 2)}
-    </>
-  );
-}
+import {TempoButtons} from '../player/TempoButtons';
 
 export const SyncControls = memo(function SyncControlsView({
   kind,

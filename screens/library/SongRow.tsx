@@ -1,34 +1,31 @@
 import type {ReactElement} from 'react';
-import {Pressable} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import {keyLabel} from '../../labels/music';
-import {timeLabel} from '../../labels/time';
-import {bpmLabel} from '../../labels/units';
+import {type RowAction, SwipeRow} from '../../controls/SwipeRow';
+import {AVAILABILITY_PROBLEMS, songFacts} from '../../labels/songs';
 import {Detail, Heading} from '../../Primitives';
-import {keyOf, type Song, tempoOf} from '../../records/song';
+import {useAppSelector} from '../hooks';
 
-const PROBLEMS = {available: null, unavailable: 'Unavailable', unplayable: 'Cannot be played'};
+interface SongRowProps {
+  id: string;
+  actions: RowAction[];
+  onPress(): void;
+}
 
-export function SongRow({song, onPress}: {song: Song; onPress(): void}): ReactElement {
+export function SongRow({id, ...row}: SongRowProps): ReactElement {
   const theme = useTheme();
-  const [key, bpm, problem] = [keyOf(song), tempoOf(song), PROBLEMS[song.availability]];
-  const facts = [
-    song.artist,
-    key && keyLabel(key),
-    bpm && bpmLabel(bpm),
-    song.style ?? timeLabel(song.durationMs),
-    song.difficulty,
-  ];
+  const song = useAppSelector(state => state.songs[id]);
+  const loaded = useAppSelector(state => state.transport.songId === id);
+  // A playlist can outlive a song whose record was set aside.
+  const title = song?.title ?? 'Unknown song';
+  const problem = AVAILABILITY_PROBLEMS[song?.availability ?? 'unavailable'];
   return (
-    <Pressable
-      role="button"
-      onPress={onPress}
-      style={({pressed}) => ({backgroundColor: pressed ? theme.panel : theme.ground, padding: 10})}
-    >
-      <Heading numberOfLines={2}>{song.title}</Heading>
-      <Detail style={problem ? {color: theme.attention} : null}>
-        {problem ?? facts.filter(Boolean).join(' · ')}
+    <SwipeRow name={title} {...row}>
+      <Heading numberOfLines={1} style={loaded && {color: theme.accent}}>
+        {title}
+      </Heading>
+      <Detail numberOfLines={1} style={problem !== null && {color: theme.attention}}>
+        {problem ?? songFacts(song)}
       </Detail>
-    </Pressable>
+    </SwipeRow>
   );
 }

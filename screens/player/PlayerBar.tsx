@@ -8,6 +8,7 @@ import {Body, Panel, Row, TARGET} from '../../Primitives';
 import {selectSong} from '../../slices/selectors';
 import {useAppSelector, useIsLandscape, useRoutes} from '../hooks';
 import {PositionSlider} from './PositionSlider';
+import {SkipButtons} from './SkipButtons';
 import {selectBadges, SongBadges} from './SongBadges';
 import {TransportButtons} from './TransportButtons';
 
@@ -22,6 +23,7 @@ function SongHeading({title}: {title: string}): ReactElement {
       )}
       onPress={() => routes.navigate('Player', undefined, {pop: true})}
       style={({pressed}) => ({
+        flex: 1,
         gap: 2,
         justifyContent: 'center',
         minHeight: TARGET,
@@ -58,7 +60,12 @@ export function PlayerBar(): ReactElement {
       </Panel>
     );
   }
-  const heading = <SongHeading title={loading ? `Opening ${loading}…` : title} />;
+  const heading = (
+    <Row>
+      <SongHeading title={loading ? `Opening ${loading}…` : title} />
+      <SkipButtons />
+    </Row>
+  );
   const slider = <PositionSlider durationMs={durationMs} showTime={roomy || !landscape} />;
   const buttons = (
     <TransportButtons>

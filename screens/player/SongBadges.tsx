@@ -31,6 +31,7 @@ export const selectBadges = createSelector(
     return [
       key && {text: keyLabel({...key, keyRoot: pitchClass(key.keyRoot + shift)})},
       !key && song?.analysisState === 'done' && {text: 'Key uncertain'},
+      song?.analysisState === 'failed' && {text: 'Analysis failed'},
       bpm !== null && {text: bpmLabel(bpm)},
       changes.length > 0 && {text: changes.join(' '), altered: true},
       effectsOn > 0 && {text: `FX ${effectsOn}`, altered: true},

@@ -1,0 +1,104 @@
+// The screens on React Native's own renderer, with the phone's controls that a browser never loads.
+import 'react-native-gesture-handler/jestSetup';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Provider} from 'react-redux';
+import {ThemeProvider} from 'styled-components/native';
+import {keepAwake} from '../../../device/keepAwake';
+import {loadSong} from '../../../flows/loadSong';
+import {LOOPS} from '../../../loops/catalogue';
+import {PALETTES} from '../../../Palette';
+import {AppStack} from '../../../screens/AppStack';
+import {ReadoutsContext} from '../../../screens/hooks';
+import {navigation} from '../../../screens/routes';
+import {launch, settle} from '../support/fakeEdge';
+
+jest.mock('../../../device/keepAwake', () => ({keepAwake: jest.fn()}));
+jest.mock('../../../device/splash', () => ({hideSplash: jest.fn()}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.useFakeTimers();
+
+let app;
+let complaints;
+
+/** Gives every drawing a size, as the phone's layout would. */
+async function layOut() {
+  await act(() => settle(100));
+  const layout = {x: 0, y: 0, width: 380, height: 400};
+  for (const view of screen.UNSAFE_root.findAll(
+    node => node.type === 'View' && node.props.onLayout,
+  )) {
+    await act(() => view.props.onLayout?.({nativeEvent: {layout}, persist() {}}));
+  }
+}
+
+async function go(route, params?) {
+  await act(() => navigation.navigate(route, params));
+  await layOut();
+}
+
+beforeEach(async () => {
+  complaints = [jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];
+  app = await launch();
+  await app.run(loadSong(LOOPS[0].id, {autoplay: false}));
+  render(
+    <GestureHandlerRootView>
+      <Provider store={app.store}>
+        <ReadoutsContext value={app.deck}>
+          <ThemeProvider theme={PALETTES.dark}>
+            <AppStack />
+          </ThemeProvider>
+        </ReadoutsContext>
+      </Provider>
+    </GestureHandlerRootView>,
+  );
+  await layOut();
+});
+
+afterEach(() => {
+  expect(complaints.flatMap(spy => spy.mock.calls)).toEqual([]);
+  jest.restoreAllMocks();
+});
+
+test.each([
+  ['Practice', undefined, 'C major', true, true],
+  ['Fretboard', undefined, 'Reset hidden', true, true],
+  ['Player', undefined, 'Set A', true, true],
+  ['Effects', undefined, 'Compressor', false, true],
+  ['Library', undefined, 'All styles', false, false],
+  ['PlaylistDetail', {slot: 2}, 'Add songs from the Library', false, false],
+  ['Settings', undefined, 'Create backup', false, false],
+  ['ScalePicker', undefined, 'Major blues', false, false],
+  ['AddToPlaylist', {songId: LOOPS[0].id}, 'Playlist 16', false, false],
+  ['Analysis', undefined, 'Keep current scale', false, false],
+])(
+  '%s draws, and sets the wake lock and the pedals',
+  async (route, params, words, awake, pedalled) => {
+    await go(route, params);
+    expect(screen.getByText(words)).toBeTruthy();
+    expect(keepAwake).toHaveBeenLastCalledWith(awake);
+    expect(app.pedal.claimed.length > 0).toBe(pedalled);
+  },
+);
+
+test('the native slider is heard during a drag, and a screen reader steps it', async () => {
+  await go('Effects');
+  fireEvent.press(screen.getByLabelText(/^Reverb,/));
+  const mixPct = () => app.deck.effects.find(slot => slot.kind === 'reverb').params.mixPct;
+  const mix = screen.getByLabelText('Mix');
+  const native = mix.find(node => node.type === 'RNCSlider');
+  await act(() => native.props.onRNCSliderValueChange({nativeEvent: {value: 80}}));
+  await act(() => settle(100));
+  expect(mixPct()).toBe(80);
+  fireEvent(mix, 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}});
+  expect(mixPct()).toBe(79);
+});
+
+test('a screen reader hides a note', async () => {
+  await go('Fretboard');
+  fireEvent(screen.getByLabelText('C, E string, fret 8'), 'accessibilityTap');
+  expect(app.state().scale.hiddenNotes).toEqual(['E:8']);
+});
