@@ -1,5 +1,5 @@
 import {pitchClass} from '../theory/scales';
-import {mixDown} from './mixdown';
+import {framesPerValue, mixDown} from './mixdown';
 import type {Slices} from './slices';
 import {spectrumOf} from './spectrum';
 import {excerptStarts, type Survey} from './survey';
@@ -10,81 +10,87 @@ export interface Chroma {
   bass: number[];
   /** From 0 to 1: how closely the spectral peaks keep to one grid of semitones. */
   inTune: number;
-  /** From 0 to 1: the share of the spectrum that stands in peaks. */
-  peaky: number;
 }
 
-export const P = {
-  frames: 160,
-  ratio: 2,
-  reach: 10,
-  low: 40,
-  high: 2000,
-  bassTop: 200,
-  pow: 0.5,
-  norm: 1,
-};
-const SIZE = 2048;
-const READ_RATE = 15000;
+// Windows of about 0.4 s, which part the semitones of a bass's lowest octave.
+const WINDOW = 2048;
+const WINDOWS = 160;
+const LOWEST_HZ = 40;
+const BASS_HZ = 200;
+const HIGHEST_HZ = 2000;
+// A peak is this many times the mean of the bins within reach of it.
+const PROMINENCE = 2;
+const REACH = 10;
+// Pitches are gathered in steps of ten cents until the tuning is known.
 const STEPS = 10;
+const OCTAVE = 12 * STEPS;
+const LOW_C_HZ = 16.3516;
 
-export function* chromaOf(survey: Survey): Slices<Chroma> {
-  const stride = Math.max(1, Math.round(survey.sampleRate / READ_RATE));
-  const binHz = survey.sampleRate / (3 * stride) / SIZE;
-  const spectrum = spectrumOf(SIZE);
-  const mono = new Float32Array(SIZE);
-  const all = new Float64Array(12 * STEPS);
-  const bass = new Float64Array(12 * STEPS);
-  const first = Math.max(P.reach + 1, Math.round(P.low / binHz));
-  const last = Math.min(SIZE / 2 - P.reach - 2, Math.round(P.high / binHz));
-  const size = new Float64Array(SIZE / 2);
-  const starts = excerptStarts(survey, 3 * stride * SIZE, P.frames);
-  let peaky = 0;
-  for (let frame = 0; frame < starts.length; frame++) {
-    yield frame / starts.length;
-    mixDown(survey, starts[frame], stride, mono);
-    const power = spectrum(mono, 0);
-    let total = 0;
-    for (let bin = 0; bin <= last + P.reach + 1; bin++) {
-      size[bin] = Math.sqrt(power[bin]);
-      total += size[bin];
-    }
-    if (!(total > 0)) continue;
-    let around = 0;
-    for (let bin = first - P.reach; bin <= first + P.reach; bin++) around += size[bin];
-    for (let bin = first; bin <= last; bin++) {
-      const top = size[bin];
-      if (
-        top * (2 * P.reach + 1) > P.ratio * around &&
-        top > size[bin - 1] &&
-        top >= size[bin + 1]
-      ) {
-        const below = size[bin - 1],
-          above = size[bin + 1];
-        const hz = (bin + (2 * (above - below)) / (below + 2 * top + above)) * binHz;
-        const step = Math.round(12 * STEPS * Math.log2(hz / 440) + 129 * STEPS) % (12 * STEPS);
-        const weight = (top / total ** P.norm) ** P.pow;
-        all[step] += weight;
-        if (hz < P.bassTop) bass[step] += weight;
-        peaky += top / total / starts.length;
+/** Tells of each peak's frequency, and its share of the whole spectrum. */
+function findPeaks(
+  power: Float64Array,
+  binHz: number,
+  found: (hz: number, share: number) => void,
+): void {
+  const first = Math.max(REACH + 1, Math.round(LOWEST_HZ / binHz));
+  const last = Math.min(power.length - REACH - 1, Math.round(HIGHEST_HZ / binHz));
+  const {sqrt} = Math;
+  const totals = new Float64Array(last + REACH + 1);
+  for (let bin = 1, total = 0; bin < totals.length; bin++) {
+    totals[bin] = total += sqrt(power[bin]);
+  }
+  for (let bin = first; bin <= last; bin++) {
+    if (power[bin] > power[bin - 1] && power[bin] >= power[bin + 1]) {
+      const top = sqrt(power[bin]);
+      if (top * (2 * REACH + 1) > PROMINENCE * (totals[bin + REACH] - totals[bin - REACH - 1])) {
+        const below = sqrt(power[bin - 1]);
+        const above = sqrt(power[bin + 1]);
+        // Exact for a steady tone under a Hann window.
+        const offset = (2 * (above - below)) / (below + 2 * top + above);
+        found((bin + offset) * binHz, top / totals[last]);
       }
-      around += size[bin + P.reach + 1] - size[bin - P.reach];
     }
   }
-  let [x, y, sum] = [0, 0, 0];
+}
+
+/** Finds the grid of semitones that fits best, and counts each step by its nearness to it. */
+function tuned(all: Float64Array, bass: Float64Array): Chroma {
+  let [x, y, total] = [0, 0, 0];
   all.forEach((weight, step) => {
     x += weight * Math.cos((2 * Math.PI * step) / STEPS);
     y += weight * Math.sin((2 * Math.PI * step) / STEPS);
-    sum += weight;
+    total += weight;
   });
   const tuning = Math.atan2(y, x) / (2 * Math.PI);
-  const fold = (fine: Float64Array): number[] => {
+  const fold = (steps: Float64Array): number[] => {
     const chroma = new Array<number>(12).fill(0);
-    fine.forEach((weight, step) => {
+    steps.forEach((weight, step) => {
       const pitch = step / STEPS - tuning;
       chroma[pitchClass(Math.round(pitch))] += weight * Math.cos(Math.PI * pitch) ** 2;
     });
     return chroma;
   };
-  return {all: fold(all), bass: fold(bass), inTune: Math.hypot(x, y) / (sum || 1), peaky};
+  return {all: fold(all), bass: fold(bass), inTune: Math.hypot(x, y) / total || 0};
+}
+
+export function* chromaOf(survey: Survey): Slices<Chroma> {
+  const windowFrames = WINDOW * framesPerValue(survey.sampleRate);
+  const starts = excerptStarts(survey, windowFrames, WINDOWS);
+  const spectrum = spectrumOf(WINDOW);
+  const mono = new Float32Array(WINDOW);
+  const all = new Float64Array(OCTAVE);
+  const bass = new Float64Array(OCTAVE);
+  const count = (hz: number, share: number): void => {
+    const step = Math.round(OCTAVE * Math.log2(hz / LOW_C_HZ)) % OCTAVE;
+    const weight = Math.sqrt(share) || 0;
+    // The bass has a count of its own, and would otherwise drown the chords.
+    all[step] += hz < BASS_HZ ? (weight * hz) / BASS_HZ : weight;
+    bass[step] += hz < BASS_HZ ? weight : 0;
+  };
+  for (let n = 0; n < starts.length; n++) {
+    yield n / starts.length;
+    mixDown(survey, starts[n], mono);
+    findPeaks(spectrum(mono, 0), survey.sampleRate / windowFrames, count);
+  }
+  return tuned(all, bass);
 }

@@ -1,56 +1,54 @@
-import {mixDown} from './mixdown';
+import {framesPerValue, mixDown} from './mixdown';
 import type {Slices} from './slices';
 import {spectrumOf} from './spectrum';
 import type {Survey} from './survey';
 
-export const O = {size: 64, hop: 48, read: 15000, gain: 1, lag: 1, grow: 1.3, rel: 0.01};
-const HOPS_PER_SLICE = 48;
+// In values of the mix: a window of about 12 ms every 9 ms.
+const WINDOW = 64;
+const HOP = 48;
+const BANDS = WINDOW / 2;
+const HOPS_PER_SLICE = 32;
+// A band counts only as it nears this share of the mean band, taken over some two seconds.
+const FLOOR = 0.1;
+const MEAN_HOPS = 256;
+// A band must top its fading peak, or the ripple of a low note would pass for onsets.
+const FADE = 0.7;
 
-function strideOf({sampleRate}: Survey): number {
-  return Math.max(1, Math.round(sampleRate / O.read));
+export function framesPerHop(sampleRate: number): number {
+  return HOP * framesPerValue(sampleRate);
 }
 
-export function hopFrames(survey: Survey): number {
-  return 3 * strideOf(survey) * O.hop;
-}
-
+/** For each hop from frame `from` on, how much the bands' log power rises. */
 export function* onsetsOf(survey: Survey, from: number, hops: number): Slices<Float64Array> {
-  const stride = strideOf(survey);
-  const spectrum = spectrumOf(O.size);
-  const edges = [0];
-  while (edges[edges.length - 1] < O.size / 2)
-    edges.push(
-      Math.min(
-        O.size / 2,
-        Math.max(edges[edges.length - 1] + 1, Math.round(edges[edges.length - 1] * O.grow)),
-      ),
-    );
-  const bands = edges.length - 1;
-  const energy = new Float64Array(hops * bands);
-  const mono = new Float32Array(HOPS_PER_SLICE * O.hop + O.size);
-  const mean = new Float64Array(bands);
+  const spectrum = spectrumOf(WINDOW);
+  const mono = new Float32Array(HOPS_PER_SLICE * HOP + WINDOW);
+  const peaks = new Float64Array(BANDS);
+  const onsets = new Float64Array(hops);
+  let mean = 0;
   for (let hop = 0; hop < hops; hop++) {
     if (hop % HOPS_PER_SLICE === 0) {
       yield hop / hops;
-      mixDown(survey, from + hop * hopFrames(survey), stride, mono);
+      mixDown(survey, from + hop * framesPerHop(survey.sampleRate), mono);
     }
-    const power = spectrum(mono, (hop % HOPS_PER_SLICE) * O.hop);
-    for (let band = 0, bin = 0; band < bands; band++) {
-      let sum = 0;
-      for (; bin < edges[band + 1]; bin++) sum += power[bin];
-      energy[hop * bands + band] = sum;
-      mean[band] += sum / hops;
+    const power = spectrum(mono, (hop % HOPS_PER_SLICE) * HOP);
+    let total = 0;
+    for (let band = 0; band < BANDS; band++) {
+      total += power[band];
     }
-  }
-  const all = mean.reduce((a, b) => a + b) / bands;
-  const onsets = new Float64Array(hops);
-  for (let band = 0; band < bands; band++) {
-    const floor = O.gain * mean[band] + O.rel * all + 1e-20;
-    for (let hop = O.lag; hop < hops; hop++) {
-      const rise =
-        (energy[hop * bands + band] + floor) / (energy[(hop - O.lag) * bands + band] + floor);
-      if (rise > 1) onsets[hop] += Math.log(rise);
+    // `|| 0` here and below keeps a broken sample from spoiling all that follows it.
+    mean += (total / BANDS - mean) / Math.min(hop + 1, MEAN_HOPS) || 0;
+    const floor = FLOOR * mean;
+    let growth = 1;
+    for (let band = 0; band < BANDS; band++) {
+      const now = power[band];
+      const peak = peaks[band];
+      if (now > peak) {
+        growth *= (now + floor) / (peak + floor);
+      }
+      peaks[band] = now > FADE * peak ? now : FADE * peak;
     }
+    // The first hop has nothing to rise from.
+    onsets[hop] = (hop && Math.log(growth)) || 0;
   }
   return onsets;
 }

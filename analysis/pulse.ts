@@ -1,59 +1,72 @@
-import {hopFrames, onsetsOf} from './onsets';
+import FFT from 'fft.js';
+import {framesPerHop, onsetsOf} from './onsets';
 import {type Slices, within} from './slices';
 import {excerptStarts, type Survey} from './survey';
 
 /** How alike a song's onsets are to themselves some time later. */
 export interface Pulse {
-  /** The correlation at each lag, 1 at none. All zero if the song has no onsets. */
+  /** The correlation at each lag, from 1 at none. */
   likeness: Float64Array;
   lagsPerSec: number;
-  /** How much sound it was taken from. */
-  seconds: number;
+  /** How many hops it was taken from. */
+  hops: number;
+  /** The onsets' standard deviation, which does not depend on the song's volume. */
+  contrast: number;
 }
 
+// About 14 s each. With the longest lag, four of the slowest beats, one just fills a transform.
 const EXCERPTS = 4;
-const EXCERPT_SEC = 15;
-const MAX_LAG_SEC = 4.2;
-const TREND_SEC = 0.25;
-const LAGS_PER_SLICE = 32;
+const EXCERPT_HOPS = 1536;
+const LAGS = 512;
+const SIZE = EXCERPT_HOPS + LAGS;
+const TREND_HOPS = 28;
 
-/** Slightly smoothed, with slow swells taken out. */
-function detrended(onsets: Float64Array, reach: number): Float64Array {
+/** Slightly smoothed, with slow swells taken out, and padded to a transform's size. */
+function detrended(onsets: Float64Array): Float64Array {
   const totals = new Float64Array(onsets.length + 1);
-  onsets.forEach((onset, n) => (totals[n + 1] = totals[n] + onset));
-  return onsets.map((onset, n) => {
-    const from = Math.max(0, n - reach);
-    const to = Math.min(onsets.length, n + reach + 1);
-    const smooth = (2 * onset + (onsets[n - 1] ?? 0) + (onsets[n + 1] ?? 0)) / 4;
-    return smooth - (totals[to] - totals[from]) / (to - from);
-  });
+  const curve = new Float64Array(SIZE);
+  for (let n = 0; n < onsets.length; n++) {
+    totals[n + 1] = totals[n] + onsets[n];
+  }
+  for (let n = 1; n < onsets.length - 1; n++) {
+    const from = Math.max(0, n - TREND_HOPS);
+    const to = Math.min(onsets.length, n + TREND_HOPS + 1);
+    const trend = (totals[to] - totals[from]) / (to - from);
+    curve[n] = (onsets[n - 1] + 2 * onsets[n] + onsets[n + 1]) / 4 - trend;
+  }
+  return curve;
 }
 
+/** Autocorrelates the onsets of a few excerpts, by way of their summed power spectrum. */
 export function* pulseOf(survey: Survey): Slices<Pulse> {
-  const lagsPerSec = survey.sampleRate / hopFrames(survey);
-  const hops = Math.floor(
-    Math.min(EXCERPT_SEC * lagsPerSec, survey.channels[0].length / hopFrames(survey)),
-  );
-  const starts = excerptStarts(survey, hops * hopFrames(survey), EXCERPTS);
-  const sums = new Float64Array(Math.min(hops >> 1, Math.ceil(MAX_LAG_SEC * lagsPerSec)));
+  const hopFrames = framesPerHop(survey.sampleRate);
+  const hops = Math.min(EXCERPT_HOPS, Math.ceil(survey.channels[0].length / hopFrames));
+  const starts = excerptStarts(survey, hops * hopFrames, EXCERPTS);
+  const fft = new FFT(SIZE);
+  const complex = new Float64Array(2 * SIZE);
+  const power = new Float64Array(SIZE);
   for (let n = 0; n < starts.length; n++) {
     const done = (n + 1) / starts.length;
     const onsets = yield* within(n / starts.length, done, onsetsOf(survey, starts[n], hops));
-    const curve = detrended(onsets, Math.round(TREND_SEC * lagsPerSec));
-    for (let lag = 0; lag < sums.length; lag++) {
-      if (lag % LAGS_PER_SLICE === 0) {
-        yield done;
-      }
-      let sum = 0;
-      for (let hop = lag; hop < hops; hop++) {
-        sum += curve[hop] * curve[hop - lag];
-      }
-      sums[lag] += sum / (hops - lag);
+    const curve = detrended(onsets);
+    yield done;
+    fft.realTransform(complex, curve);
+    for (let bin = 1; bin < SIZE / 2; bin++) {
+      power[SIZE - bin] = power[bin] += complex[2 * bin] ** 2 + complex[2 * bin + 1] ** 2;
     }
   }
+  yield 1;
+  // The power is real and even, so transforming it forward is as good as back.
+  fft.realTransform(complex, power);
+  const meanProduct = (lag: number): number =>
+    complex[2 * lag] / (SIZE * starts.length * (hops - lag));
+  const variance = meanProduct(0);
   return {
-    likeness: sums.map(sum => sum / (sums[0] || 1)),
-    lagsPerSec,
-    seconds: (starts.length * hops) / lagsPerSec,
+    likeness: new Float64Array(Math.min(LAGS, Math.floor(hops / 2))).map(
+      (_, lag) => meanProduct(lag) / variance || 0,
+    ),
+    lagsPerSec: survey.sampleRate / hopFrames,
+    hops: starts.length * hops,
+    contrast: Math.sqrt(variance),
   };
 }

@@ -1,21 +1,84 @@
 import type {Pulse} from './pulse';
 
-export function tempoOfPulse({likeness, lagsPerSec}: Pulse, knownBpm?: number): number | null {
-  const at = (lag: number): number => {
-    const whole = Math.floor(lag);
-    return likeness[whole] + (likeness[whole + 1] - likeness[whole]) * (lag - whole) || 0;
-  };
-  let [best, bpm] = [0.1, 0];
-  for (let each = 60; each <= 200.5; each *= 1.001) {
-    const lag = (60 * lagsPerSec) / each;
-    const score =
-      (2 * at(lag) + at(2 * lag) + at(4 * lag)) * Math.exp(-0.5 * Math.log2(each / 120) ** 2);
-    if (score > best) {
-      [best, bpm] = [score, each];
+/** The numbers that were tuned on labelled music. The accuracy benchmark cross-validates them. */
+export interface TempoWeights {
+  /** How far from 120 BPM the preference for it reaches, in octaves. */
+  spread: number;
+  /** The worth of a beat that divides into two or three. */
+  division: number;
+  /** The tempo doubles when half beats correlate this share as well as whole ones. */
+  doubling: number;
+}
+
+export const TEMPO_WEIGHTS: TempoWeights = {spread: 1, division: 0.2, doubling: 0.9};
+
+// A little past 60 and 200, so that both ends are found from either side.
+const SLOWEST = 59.5;
+const FASTEST = 201.5;
+const PREFERRED = 120;
+const SEARCH_STEP = 1.003;
+// In standard errors of a correlation. Noise, tried at every tempo, stays under it.
+const SIGNIFICANT = 4;
+// Held notes stay under this.
+const LEAST_CONTRAST = 0.3;
+const SAME_TEMPO = 0.02;
+
+function likenessAt({likeness}: Pulse, lag: number): number {
+  const whole = Math.floor(lag);
+  return likeness[whole] + (likeness[whole + 1] - likeness[whole]) * (lag - whole) || 0;
+}
+
+/** How well the onsets repeat after one, two and four beats. */
+function strengthOf(pulse: Pulse, beat: number): number {
+  return (likenessAt(pulse, beat) + likenessAt(pulse, 2 * beat) + likenessAt(pulse, 4 * beat)) / 3;
+}
+
+function likeliestBeat(pulse: Pulse, {spread, division}: TempoWeights): number {
+  let best = {beat: 0, score: -Infinity};
+  for (let bpm = SLOWEST; bpm <= FASTEST; bpm *= SEARCH_STEP) {
+    const beat = (60 * pulse.lagsPerSec) / bpm;
+    const divided = Math.max(likenessAt(pulse, beat / 2), likenessAt(pulse, beat / 3));
+    const preference = Math.exp(-0.5 * (Math.log2(bpm / PREFERRED) / spread) ** 2);
+    const score = (strengthOf(pulse, beat) + division * divided) * preference;
+    if (score > best.score) {
+      best = {beat, score};
     }
   }
-  if (knownBpm && [0.5, 1, 2].some(factor => Math.abs((bpm * factor) / knownBpm - 1) < 0.02)) {
+  return best.beat;
+}
+
+/** Fits a line through the peaks at each multiple of the beat, each placed between lags by a parabola. */
+function refined({likeness}: Pulse, beat: number): number {
+  let [moment, weight] = [0, 0];
+  for (let beats = 1; beats * beat < likeness.length; beats++) {
+    const near = Math.round(beats * beat);
+    const lag = [near - 1, near + 1].reduce((a, b) => (likeness[b] > likeness[a] ? b : a), near);
+    const [before, top, after] = likeness.subarray(lag - 1, lag + 2);
+    if (top > 0 && top > before && top >= after) {
+      moment += top * beats * (lag + (after - before) / (2 * (2 * top - before - after)));
+      weight += top * beats * beats;
+    }
+  }
+  return moment / weight || beat;
+}
+
+/** Null if nothing repeats. `knownBpm` is taken if it is what was heard, or its half or double. */
+export function tempoOfPulse(
+  pulse: Pulse,
+  knownBpm?: number,
+  weights = TEMPO_WEIGHTS,
+): number | null {
+  const beat = likeliestBeat(pulse, weights);
+  const significance = strengthOf(pulse, beat) * Math.sqrt(pulse.hops);
+  if (!(significance > SIGNIFICANT && pulse.contrast > LEAST_CONTRAST)) {
+    return null;
+  }
+  const heard = (60 * pulse.lagsPerSec) / refined(pulse, beat);
+  if (knownBpm && [0.5, 1, 2].some(n => Math.abs((n * heard) / knownBpm - 1) < SAME_TEMPO)) {
     return knownBpm;
   }
-  return bpm || null;
+  const [onBeat, offBeat] = [beat, beat / 2].map(
+    lag => likenessAt(pulse, lag) + likenessAt(pulse, lag + beat),
+  );
+  return 2 * heard <= FASTEST && offBeat > weights.doubling * onBeat ? 2 * heard : heard;
 }
