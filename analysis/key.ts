@@ -1,4 +1,4 @@
-import {FORMULAS, type Key, type Mode, MODES, pitchClass, TRIADS} from '../theory/scales';
+import {type Key, type Mode, MODES, pitchClass} from '../theory/scales';
 import type {Chroma} from './chroma';
 import type {Analysis} from './result';
 
@@ -12,12 +12,20 @@ export interface KeyWeights {
   minor: number;
 }
 
-export const KEY_WEIGHTS: KeyWeights = {overtones: 0.7, bass: 0.1, minor: 0.05};
+export const KEY_WEIGHTS: KeyWeights = {overtones: 0.8, bass: 0.1, minor: 0.04};
 
+// How much each note sounds, from the tonic up: the scale, more of its triad, and most of its tonic.
+// Minor's sixth and seventh are often raised.
+const NOTES: Record<Mode, number[]> = {
+  major: [2.5, 0, 1, 0, 1.7, 1, 0, 1.7, 0, 1, 0, 1],
+  minor: [2.5, 0, 1, 1.7, 0, 1, 0, 1.7, 0.6, 0.2, 1, 0.4],
+};
 // The first six harmonics, in semitones above a note's pitch class.
 const HARMONICS = [0, 0, 7, 0, 4, 7];
 // A key that fits this much better than another is e times as likely.
-const FIT_SCALE = 0.06;
+const FIT_SCALE = 0.08;
+// Having no key is as likely as a key that fits this well.
+const KEYLESS_FIT = 0.6;
 
 function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
@@ -31,17 +39,26 @@ function standardised(values: number[]): number[] {
   return centred.map(value => value / length);
 }
 
-/** The chroma to expect of a key on C: its scale, more of its triad, and their overtones. */
+/** The chroma to expect of a key on C. */
 function profileOf(mode: Mode, overtones: number): number[] {
-  const [tonic, third, fifth] = TRIADS[mode];
-  const extra = {[tonic]: 2, [third]: 0.5, [fifth]: 1};
   const profile = new Array<number>(12).fill(0);
-  for (const note of FORMULAS[mode].semitones) {
+  NOTES[mode].forEach((weight, note) =>
     HARMONICS.forEach((semitones, harmonic) => {
-      profile[pitchClass(note + semitones)] += (1 + (extra[note] ?? 0)) * overtones ** harmonic;
-    });
-  }
+      profile[pitchClass(note + semitones)] += weight * overtones ** harmonic;
+    }),
+  );
   return standardised(profile);
+}
+
+/** From 0 at `from` to 1 at `to`. */
+function ramp(value: number, from: number, to: number): number {
+  return Math.max(0, Math.min(1, (value - from) / (to - from)));
+}
+
+/** From 0 to 1. The peaks of noise and drums keep to no tuning, or are too few to make a chord. */
+function tonalityOf({all, inTune}: Chroma): number {
+  const [first, , third] = [...all].sort((a, b) => b - a);
+  return ramp(inTune, 0.1, 0.3) * ramp(third / first, 0.1, 0.3);
 }
 
 /** The same key, its parallel or its relative. */
@@ -50,6 +67,7 @@ function isKin(key: Key, other: Key): boolean {
   return apart === 0 || (key.mode !== other.mode && apart === (key.mode === 'major' ? 9 : 3));
 }
 
+/** Null if no pitch sounds. `known` is taken if the best guess is of its kin, and with all their odds. */
 export function keyOfChroma(chroma: Chroma, known?: Key, weights = KEY_WEIGHTS): Analysis['key'] {
   if (sum(chroma.all) === 0) {
     return null;
@@ -62,12 +80,15 @@ export function keyOfChroma(chroma: Chroma, known?: Key, weights = KEY_WEIGHTS):
         sum(profile.map((expected, note) => expected * all[pitchClass(keyRoot + note)])) +
         weights.bass * bass[keyRoot] +
         (mode === 'minor' ? weights.minor : 0);
-      return {keyRoot, mode, odds: Math.exp(fit / FIT_SCALE)};
+      return {keyRoot, mode, odds: Math.exp((fit - KEYLESS_FIT) / FIT_SCALE)};
     });
   }).sort((a, b) => b.odds - a.odds);
-  const settled = known && isKin(known, candidates[0]);
-  const {keyRoot, mode} = settled ? known : candidates[0];
-  const backing = settled ? candidates.filter(each => isKin(known, each)) : [candidates[0]];
-  const share = sum(backing.map(each => each.odds)) / sum(candidates.map(each => each.odds));
-  return {keyRoot, mode, confidence: share * Math.min(1, chroma.inTune / 0.3)};
+  const [best] = candidates;
+  const settled = known && isKin(known, best);
+  const {keyRoot, mode} = settled ? known : best;
+  const odds = settled
+    ? sum(candidates.filter(each => isKin(known, each)).map(each => each.odds))
+    : best.odds;
+  const share = odds / (1 + sum(candidates.map(each => each.odds)));
+  return {keyRoot, mode, confidence: share * tonalityOf(chroma)};
 }
