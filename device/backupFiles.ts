@@ -80,7 +80,8 @@ export const backupFiles: BackupFiles = {
     const path = await workingPath(fileName);
     await writeFile(path, text);
     const {success} = await Share.open({url: fileUrl(path), type: JSON_TYPE, failOnCancel: false});
-    return success;
+    // On Android most apps answer "cancelled" even when they took the file.
+    return success || Platform.OS === 'android';
   },
 
   async pick(maxBytes) {

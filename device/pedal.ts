@@ -19,7 +19,6 @@ export const pedal: Pedal = {
       }
     });
     PedalKeys.onDisconnect(() => listener.onDisconnect());
-    pedal.claim(claimed.map(key => key.name));
   },
 
   claim(keys) {
