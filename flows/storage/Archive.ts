@@ -11,8 +11,9 @@ export type Entries = ReadonlyMap<string, unknown>;
 
 /** Versioned records in a key-value store. It never writes over what it could not read. */
 export class Archive {
-  /** Keys whose stored text has been read or written here. */
-  private readonly understood = new Set<string>();
+  /** Keys that may hold text which has not been read; null, before a read, for all of them. */
+  private unread: Set<string> | null = null;
+  private readonly written = new Set<string>();
   /** Values are immutable, so identity shows what has changed since. */
   private saved = new Map<string, unknown>();
   private queue: Promise<unknown> = Promise.resolve();
@@ -26,14 +27,21 @@ export class Archive {
     for (const [key, text] of Object.entries(await this.store.getMany(keys))) {
       try {
         accept(key, v.parse(envelopeSchema, JSON.parse(text ?? '')).value);
-        this.understood.add(key);
       } catch {
         unreadable.push(key);
       }
     }
+    this.unread = new Set(unreadable);
     // Should this fail, a write to one of these keys tries it again first.
     await this.setAside(unreadable).catch(() => {});
     return unreadable.length;
+  }
+
+  isBehind(entries: Entries): boolean {
+    return (
+      entries.size !== this.saved.size ||
+      [...entries].some(([key, value]) => this.saved.get(key) !== value)
+    );
   }
 
   /** Declares that `entries` need no writing until they change. */
@@ -55,7 +63,11 @@ export class Archive {
     const changed = [...entries].filter(([key, value]) => this.saved.get(key) !== value);
     const removed = [...this.saved.keys()].filter(key => !entries.has(key));
     if (changed.length > 0) {
-      await this.setAside(changed.map(([key]) => key).filter(key => !this.understood.has(key)));
+      await this.setAside(
+        changed
+          .map(([key]) => key)
+          .filter(key => !this.written.has(key) && (this.unread?.has(key) ?? true)),
+      );
       await this.store.setMany(
         Object.fromEntries(
           changed.map(([key, value]) => [key, JSON.stringify({version: STORAGE_VERSION, value})]),
@@ -63,7 +75,7 @@ export class Archive {
       );
       for (const [key, value] of changed) {
         this.saved.set(key, value);
-        this.understood.add(key);
+        this.written.add(key);
       }
     }
     if (removed.length > 0) {

@@ -4,7 +4,7 @@ import {emptyPlaylist, SLOTS} from '../../records/playlist';
 import {stateReplaced} from '../../slices/root';
 import {errorShown} from '../../slices/toast';
 import type {Flow, FlowStore} from '../flow';
-import type {Archive} from './Archive';
+import type {Archive, Entries} from './Archive';
 import {entriesOf, placeEntry} from './layout';
 
 const GATHER_MS = 300;
@@ -37,46 +37,42 @@ export const readSaved =
  * immediate close and a slider drag is a few writes. Returns a function that saves now.
  */
 export function keepSaving(store: FlowStore, archive: Archive): () => void {
+  const entries = (): Entries => entriesOf(store.getState());
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let dirty = false;
   let failing = false;
 
-  function wait(ms: number): void {
+  function holdOff(ms: number): void {
     clearTimeout(timer);
     timer = setTimeout(() => {
       timer = undefined;
-      if (dirty) {
-        save();
-      }
+      saveIfDue();
     }, ms);
   }
 
-  function save(): void {
-    dirty = false;
-    wait(GATHER_MS);
-    archive
-      .write(() => entriesOf(store.getState()))
-      .then(
-        () => {
-          failing = false;
-        },
-        error => {
-          dirty = true;
-          wait(RETRY_MS);
-          if (!failing) {
-            failing = true;
-            store.dispatch(errorShown('Could not save your changes. Trying again.', error));
-          }
-        },
-      );
+  function saveIfDue(): void {
+    if (timer === undefined && archive.isBehind(entries())) {
+      save();
+    }
   }
 
-  store.subscribe(() => {
-    dirty = true;
-    if (timer === undefined) {
-      // A moment later, so that all the actions of one tap are one write, after its paint.
-      wait(0);
-    }
-  });
+  function save(): void {
+    holdOff(GATHER_MS);
+    archive.write(entries).then(
+      () => {
+        failing = false;
+        // A change may have been undone while it was being written.
+        saveIfDue();
+      },
+      error => {
+        holdOff(RETRY_MS);
+        if (!failing) {
+          failing = true;
+          store.dispatch(errorShown('Could not save your changes. Trying again.', error));
+        }
+      },
+    );
+  }
+
+  store.subscribe(saveIfDue);
   return save;
 }
