@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Pressable, type StyleProp, StyleSheet, Text, type ViewStyle} from 'react-native';
+import {Platform, Pressable, type StyleProp, StyleSheet, Text, type ViewStyle} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {TARGET} from '../Primitives';
 import {toggleState} from './assistive';
@@ -46,6 +46,8 @@ export function Button(props: ButtonProps): ReactElement {
       style={({pressed}) => [
         styles.frame,
         props.grow && styles.grow,
+        // A phone scales text to fit, but a browser would break a lone word in the middle.
+        props.grow && (Platform.OS !== 'web' || text?.includes(' ')) && styles.shrink,
         {
           borderColor: outline,
           backgroundColor: filled ? outline : pressed ? theme.rule : 'transparent',
@@ -81,6 +83,7 @@ const styles = StyleSheet.create({
     minWidth: TARGET,
     paddingHorizontal: 5,
   },
-  grow: {flexGrow: 1, flexShrink: 1},
+  grow: {flexGrow: 1},
+  shrink: {flexShrink: 1},
   text: {flexShrink: 1, fontWeight: '500', textAlign: 'center'},
 });

@@ -46,15 +46,16 @@ function Result({song}: {song: Song}): ReactElement {
   const [key, bpm] = [keyOf(song), tempoOf(song)];
   const tempo = bpm === null ? 'no steady tempo' : bpmLabel(bpm);
   return (
-    <Row>
-      <View aria-live="polite" style={{flex: 1}}>
-        <Heading>{key ? `Key: ${keyLabel(key)}, ${tempo}` : 'Key uncertain'}</Heading>
-        {!key && (
-          <Detail>{`${bpm === null ? 'No steady tempo' : tempo}. Choose a scale by ear.`}</Detail>
-        )}
-      </View>
-      {bpm !== null && <TempoButtons />}
-    </Row>
+    <View aria-live="polite" style={{gap: 6}}>
+      <Heading>{key ? `Key: ${keyLabel(key)}, ${tempo}` : 'Key uncertain'}</Heading>
+      {!key && <Body>{`Choose a scale by ear. Found ${tempo}.`}</Body>}
+      {bpm !== null && (
+        <Row>
+          <Detail style={{flex: 1}}>If you count it slower or faster</Detail>
+          <TempoButtons />
+        </Row>
+      )}
+    </View>
   );
 }
 

@@ -43,7 +43,7 @@ export function PlaylistDetail({
         <Button
           grow
           destructive
-          label="Delete playlist: press and hold"
+          label="Hold to delete the playlist"
           text="Hold to delete"
           onPress={() => dispatch(toastShown({text: 'Press and hold to delete this playlist'}))}
           onLongPress={() => dispatch(deletePlaylist(slot))}

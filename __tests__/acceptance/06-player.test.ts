@@ -111,49 +111,49 @@ appTest(
   },
 );
 
-/** How far `sound` is from the stretch of `reference` that it is most like, in dB. */
-function closestDb(sound, reference) {
-  const errorAt = offset => {
+/** The frame of `reference` at which `sound` is most like it. */
+function offsetIn(reference, sound) {
+  let [best, least] = [0, Infinity];
+  for (let offset = 0; offset + sound.length <= reference.length; offset++) {
     let error = 0;
-    for (let i = 0; i < sound.length; i += 97) {
+    for (let i = 0; i < sound.length && error < least; i += 97) {
       error += (sound[i] - reference[offset + i]) ** 2;
     }
-    return error;
-  };
-  const errors = Array.from({length: reference.length - sound.length}, (_, offset) =>
-    errorAt(offset),
-  );
-  const best = errors.reduce((least, error, offset) => (error < errors[least] ? offset : least), 0);
-  return differenceDb(sound, reference.subarray(best, best + sound.length));
+    [best, least] = error < least ? [offset, error] : [best, least];
+  }
+  return best;
 }
 
 appTest('8. Mute silences the bass, and the band plays on in time', async page => {
   await playLoop(page);
-  await tap(page, /Open the player/);
-  const fromTheTop = async mute => {
-    await tap(page, 'Pause');
-    await tap(page, 'Restart');
-    await listen(page, 0.3);
-    const recording = listen(page, 8);
-    await tap(page, 'Play');
-    if (mute) {
-      await tap(page, 'Mute bass');
+  const [band, bass] = await page.evaluate(() =>
+    Promise.all(
+      ['band', 'bass'].map(async stem => {
+        const {name} = performance
+          .getEntriesByType('resource')
+          .find(entry => entry.name.includes(`night-shift-funk-${stem}`));
+        const file = await (await fetch(name)).arrayBuffer();
+        return (await new OfflineAudioContext(1, 1, 48000).decodeAudioData(file)).getChannelData(0);
+      }),
+    ),
+  );
+  // One recording, with the tap in its middle. All in the page, so that a busy machine cannot move it.
+  const sound = await page.evaluate(async () => {
+    const press = label => document.querySelector(`[aria-label="${label}"]`).click();
+    press('Restart');
+    await window.recordSpeaker(0.5);
+    const [recording, startSec] = [window.recordSpeaker(7), window.speakerClock()];
+    while (window.speakerClock() < startSec + 3) {
+      await new Promise(resolve => setTimeout(resolve, 20));
     }
-    const sound = await recording;
-    const start = sound.findIndex(sample => Math.abs(sample) > 0.02);
-    return between(sound.subarray(start), 2.5, 5.5);
-  };
-  const full = await fromTheTop(false);
-  const muted = await fromTheTop(true);
-
-  // Sample for sample, what is gone is the bass stem, and nothing else.
-  const stem = await page.evaluate(async () => {
-    const {name} = performance
-      .getEntriesByType('resource')
-      .find(entry => /night-shift-funk-bass/.test(entry.name));
-    const file = await (await fetch(name)).arrayBuffer();
-    return (await new OfflineAudioContext(1, 1, 48000).decodeAudioData(file)).getChannelData(0);
+    press('Mute bass');
+    return recording;
   });
-  const gone = full.map((sample, i) => sample - muted[i]);
-  assert.ok(closestDb(gone, between(stem, 2.6, 6.2)) < -60);
+
+  const both = band.map((sample, i) => sample + bass[i]);
+  const [before, after] = [between(sound, 0.5, 1.5), between(sound, 6, 7)];
+  const at = offsetIn(both, before);
+  assert.ok(differenceDb(before, between(both.subarray(at), 0, 1)) < -60);
+  // Sample for sample the band alone, exactly 5.5 s on.
+  assert.ok(differenceDb(after, between(band.subarray(at), 5.5, 6.5)) < -60);
 });

@@ -58,9 +58,9 @@ appTest(
     await open(page, 'Delay');
     await tap(page, 'Sync to BPM', 'switch');
     await text(page, /1\/4 · 833 ms$/).waitFor();
-    await tap(page, 'Double the tempo');
+    await tap(page, /double the tempo/);
     await text(page, /1\/4 · 417 ms$/).waitFor();
-    assert.ok(await find(page, 'button', 'Double the tempo').isDisabled());
+    assert.ok(await find(page, 'button', /double the tempo/).isDisabled());
     await tap(page, 'Sync to BPM', 'switch');
     assert.equal(await sliderText(page, 'Time'), '375 ms');
   },

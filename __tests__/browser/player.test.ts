@@ -5,7 +5,7 @@ import {
   find,
   importAndPlay,
   listen,
-  pickFiles,
+  importSongs,
   playLoop,
   slide,
   sliderText,
@@ -65,8 +65,7 @@ appTest('markers are nudged by 50 ms, dragged, and dragged finer when zoomed', a
 
 appTest('files that are not audio are marked, and the music plays on', async (page, faults) => {
   await importAndPlay(page, wavUpload('Tone.wav', tone(220, 60)));
-  await tap(page, 'Library');
-  await pickFiles(page, 'Import', [
+  await importSongs(page, [
     {name: 'Empty.mp3', mimeType: 'audio/mpeg', buffer: Buffer.alloc(0)},
     {name: 'Letter.m4a', mimeType: 'audio/mp4', buffer: Buffer.from('Dear bassist')},
   ]);

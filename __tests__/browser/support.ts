@@ -57,3 +57,22 @@ export async function reopen(page) {
   await page.reload();
   await page.getByRole('tab', {name: 'Single'}).waitFor();
 }
+
+export const listedTitles = page =>
+  page
+    .getByRole('button', {name: /^Actions for /})
+    .evaluateAll(rows => rows.map(row => row.ariaLabel.replace('Actions for ', '')));
+
+/** Everything that the app has stored, once its last write has had its moment. */
+export async function storedData(page) {
+  await page.waitForTimeout(600);
+  return page.evaluate(async () => {
+    const done = request =>
+      new Promise(resolve => (request.onsuccess = () => resolve(request.result)));
+    const store = (await done(indexedDB.open('bass-scale-trainer')))
+      .transaction('entries')
+      .objectStore('entries');
+    const [keys, values] = await Promise.all([done(store.getAllKeys()), done(store.getAll())]);
+    return Object.fromEntries(keys.map((key, i) => [key, values[i]]));
+  });
+}

@@ -1,4 +1,5 @@
 import {type ComponentType, memo, type ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {Button} from '../../controls/Button';
 import {Measured} from '../../controls/Measured';
 import {Segments} from '../../controls/Segments';
@@ -8,7 +9,7 @@ import {EFFECT_PRESETS, type Preset, withPreset} from '../../records/effectPrese
 import {defaultSlot} from '../../records/effectSlot';
 import {EFFECT_NAMES, type EffectKind, paramsOf} from '../../records/effectTable';
 import {effectChanged} from '../../slices/effects';
-import {useAppDispatch, useIsLandscape} from '../hooks';
+import {useAppDispatch} from '../hooks';
 import {ChorusPicture} from './ChorusPicture';
 import {CompressorPicture} from './CompressorPicture';
 import {DelayPicture} from './DelayPicture';
@@ -61,14 +62,15 @@ const Presets = memo(function PresetsView({
 
 export function SlotEditor({slot, bpm}: Pick<PictureProps, 'slot' | 'bpm'>): ReactElement {
   const dispatch = useAppDispatch();
-  const landscape = useIsLandscape();
+  const {width, height} = useWindowDimensions();
+  const sideBySide = width > height && width >= 640;
   const {kind, bpmSync} = slot;
   const Picture = PICTURES[kind];
   const unused = OUT_OF_PLAY[kind]?.[bpmSync && bpm !== null ? 'synced' : 'manual'];
   const reset = `Reset ${EFFECT_NAMES[kind].toLowerCase()}`;
-  const column = landscape && {flex: 1};
+  const column = sideBySide && {flex: 1};
   return (
-    <Stack style={{flexDirection: landscape ? 'row' : 'column', paddingBottom: 2 * GAP}}>
+    <Stack style={{flexDirection: sideBySide ? 'row' : 'column', paddingBottom: 2 * GAP}}>
       <Stack style={column}>
         <Measured style={{height: 104, marginHorizontal: GAP}}>
           {size => <Picture {...size} {...{slot, bpm}} />}

@@ -78,7 +78,7 @@ export function FretboardView({shown, ...area}: ViewProps): ReactElement {
 
   return (
     <View style={{alignItems: 'center', flex: 1, flexDirection: 'row'}}>
-      <Svg aria-hidden width={NAMES_WIDTH} height={height}>
+      <Svg aria-hidden width={NAMES_WIDTH} height={height} style={{flexShrink: 0}}>
         <StringNames width={NAMES_WIDTH} {...{height, strings}} />
       </Svg>
       <ScrollView ref={scroller} horizontal onContentSizeChange={showPattern}>

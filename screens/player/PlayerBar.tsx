@@ -23,7 +23,6 @@ function SongHeading({title}: {title: string}): ReactElement {
       )}
       onPress={() => routes.navigate('Player', undefined, {pop: true})}
       style={({pressed}) => ({
-        flex: 1,
         gap: 2,
         justifyContent: 'center',
         minHeight: TARGET,
@@ -49,6 +48,7 @@ export function PlayerBar(): ReactElement {
   const roomy = useWindowDimensions().width >= 720;
   const title = useAppSelector(state => selectSong(state)?.title);
   const durationMs = useAppSelector(state => selectSong(state)?.durationMs ?? 0);
+  const queued = useAppSelector(state => state.transport.queue !== null);
   const loading = useAppSelector(
     ({songs, transport}) => transport.loadingId && songs[transport.loadingId]?.title,
   );
@@ -60,12 +60,7 @@ export function PlayerBar(): ReactElement {
       </Panel>
     );
   }
-  const heading = (
-    <Row>
-      <SongHeading title={loading ? `Opening ${loading}…` : title} />
-      <SkipButtons />
-    </Row>
-  );
+  const heading = <SongHeading title={loading ? `Opening ${loading}…` : title} />;
   const slider = <PositionSlider durationMs={durationMs} showTime={roomy || !landscape} />;
   const buttons = (
     <TransportButtons>
@@ -78,14 +73,19 @@ export function PlayerBar(): ReactElement {
     <Panel>
       <Row>
         <View style={{flex: roomy ? 1 : 1.5}}>{heading}</View>
-        <View style={{flex: 1}}>{slider}</View>
+        {/* On the narrowest phones, the waveform on Player stands in for the slider. */}
+        {(roomy || !queued) && <View style={{flex: 1}}>{slider}</View>}
+        {queued && <SkipButtons />}
         {buttons}
       </Row>
     </Panel>
   ) : (
     <Panel style={{gap: 0, paddingTop: 2}}>
       {heading}
-      {slider}
+      <Row style={{marginBottom: 2}}>
+        <View style={{flex: 1}}>{slider}</View>
+        {queued && <SkipButtons />}
+      </Row>
       {buttons}
     </Panel>
   );

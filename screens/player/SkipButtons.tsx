@@ -1,15 +1,14 @@
 import type {ReactElement} from 'react';
 import {Button} from '../../controls/Button';
 import {skip} from '../../flows/queue';
-import {useAppDispatch, useAppSelector} from '../hooks';
+import {useAppDispatch} from '../hooks';
 
-/** Only while a playlist is being played. */
-export function SkipButtons(): ReactElement | null {
+export function SkipButtons(): ReactElement {
   const dispatch = useAppDispatch();
-  return useAppSelector(state => state.transport.queue !== null) ? (
+  return (
     <>
       <Button label="Previous song" icon="skip-backward" onPress={() => void dispatch(skip(-1))} />
       <Button label="Next song" icon="skip-forward" onPress={() => void dispatch(skip(1))} />
     </>
-  ) : null;
+  );
 }

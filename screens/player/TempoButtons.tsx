@@ -18,8 +18,8 @@ export function TempoButtons(): ReactElement {
   );
   return (
     <>
-      {button('Halve the tempo', '÷2', 0.5)}
-      {button('Double the tempo', '×2', 2)}
+      {button('÷2, halve the tempo', '÷2', 0.5)}
+      {button('×2, double the tempo', '×2', 2)}
     </>
   );
 }

@@ -14,7 +14,7 @@ export function ScaleHeader({tight}: {tight: boolean}): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={`${spoken(name)}, pattern ${pattern}, ${strings} strings. Choose a scale`}
+      aria-label={`${spoken(name)}, pattern ${pattern}${frets}, ${strings} strings. Choose a scale`}
       onPress={() => routes.navigate('ScalePicker')}
       style={({pressed}) => ({
         flex: 1,

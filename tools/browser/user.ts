@@ -73,26 +73,54 @@ export async function pickFiles(
   await chooser.setFiles(files);
 }
 
-/** From Practice, back to Practice with the song playing. */
+export async function openLibrary(
+  page: Page,
+  tab: 'Loops' | 'My Songs' | 'Playlists',
+): Promise<void> {
+  await tap(page, 'Library');
+  await tap(page, tab, 'tab');
+}
+
+/** A song's row, found by its title. */
+export function songRow(page: Page, title: string): Locator {
+  return page.getByRole('button').filter({has: page.getByText(title, {exact: true})});
+}
+
+export async function importSongs(page: Page, files: string[] | Upload[]): Promise<void> {
+  await openLibrary(page, 'My Songs');
+  await pickFiles(page, 'Import', files);
+}
+
+/** From Practice, back to Practice with the loop playing and the scale unchanged. */
 export async function playLoop(page: Page, title = 'Night Shift Funk'): Promise<void> {
-  await tap(page, 'Library');
-  await chooseSong(page, title);
+  await openLibrary(page, 'Loops');
+  await songRow(page, title).click();
+  await keepScale(page);
 }
 
-/** From Practice, back to Practice with the song playing. */
+/** As `playLoop`, for a new file. */
 export async function importAndPlay(page: Page, file: Upload): Promise<void> {
-  await tap(page, 'Library');
-  await pickFiles(page, 'Import', [file]);
-  await chooseSong(page, file.name.replace(/\.\w+$/, ''));
+  await importSongs(page, [file]);
+  await songRow(page, file.name.replace(/\.\w+$/, '')).click();
+  await keepScale(page);
 }
 
-async function chooseSong(page: Page, title: string): Promise<void> {
-  await page.getByRole('button', {name: title}).click();
-  await page
-    .getByRole('button', {name: title})
-    .and(find(page, 'button', /Open the player$/))
-    .waitFor();
-  await find(page, 'button', 'Pause').waitFor();
+async function keepScale(page: Page): Promise<void> {
+  await text(page, /^Key(:| uncertain)/).waitFor();
+  await tap(page, 'Keep current scale');
+}
+
+/** From a list of songs, back to it. */
+export async function addToPlaylist(page: Page, title: string, playlist: string): Promise<void> {
+  await tap(page, `Actions for ${title}`);
+  await tap(page, 'Add to playlist');
+  await songRow(page, playlist).click();
+}
+
+/** Taps a button that downloads a file, and resolves to the file's path. */
+export async function download(page: Page, button: string): Promise<string> {
+  const [file] = await Promise.all([page.waitForEvent('download'), tap(page, button)]);
+  return file.path();
 }
 
 /** The next `seconds` that the app sends to the speaker. */
