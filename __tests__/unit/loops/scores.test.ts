@@ -17,11 +17,47 @@ const pitched = notes => notes.filter(note => !note.dead);
 const bassLine = loop => pitched(arranged(loop).bass.notes);
 const shareOf = (notes, holds) =>
   sum(notes.filter(holds).map(note => note.length)) / sum(notes.map(note => note.length));
+const valuesOf = (loops, field) => [...new Set(loops.map(loop => loop[field]))].sort();
 const barOf = (notes, bar) => notes.filter(note => Math.floor(note.start / 4) === bar);
 
 describe('the catalogue', () => {
   it.each(['id', 'slug', 'title'])('repeats no %s', field => {
     expect(new Set(LOOPS.map(loop => loop[field])).size).toBe(LOOPS.length);
+  });
+
+  it('has 40 loops', () => {
+    expect(LOOPS).toHaveLength(40);
+  });
+
+  it('has no title that contains another', () => {
+    const titles = LOOPS.map(loop => loop.title.toLowerCase());
+    const contained = titles.filter(a => titles.some(b => a !== b && b.includes(a)));
+    expect(contained).toEqual([]);
+  });
+
+  it('has at least eight styles, each at every difficulty', () => {
+    const styles = valuesOf(LOOPS, 'style');
+    expect(styles.length).toBeGreaterThanOrEqual(8);
+    for (const style of styles) {
+      const loops = LOOPS.filter(loop => loop.style === style);
+      expect([style, ...valuesOf(loops, 'difficulty')]).toEqual([style, 'easy', 'hard', 'medium']);
+    }
+  });
+
+  it('has all 12 roots', () => {
+    expect(new Set(LOOPS.map(loop => loop.keyRoot))).toEqual(new Set(Array(12).keys()));
+  });
+
+  it.each(['major', 'minor'])('is at least a third %s, at every difficulty', mode => {
+    const loops = LOOPS.filter(loop => loop.mode === mode);
+    expect(loops.length).toBeGreaterThanOrEqual(LOOPS.length / 3);
+    expect(valuesOf(loops, 'difficulty')).toEqual(['easy', 'hard', 'medium']);
+  });
+
+  it('runs from 60 to 180 BPM with no gap over 20', () => {
+    const tempos = LOOPS.map(loop => loop.bpm).sort((a, b) => a - b);
+    expect([tempos[0], tempos.at(-1)]).toEqual([60, 180]);
+    expect(Math.max(...tempos.slice(1).map((bpm, i) => bpm - tempos[i]))).toBeLessThanOrEqual(20);
   });
 
   it('has a loop for every score', () => {
