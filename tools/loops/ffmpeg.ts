@@ -6,8 +6,10 @@ const RAW = ['-f', 'f32le', '-ar', String(SAMPLE_RATE), '-ac', '2'];
 /** Filters start this far before the loop, so that they end it in the state they began it in. */
 const SETTLE_SEC = 2;
 const MP3_LEAD_IN_FRAMES = 1105;
+/** What a phone's speaker can play: above 300 Hz, at 24 dB an octave. */
+export const SPEAKER = 'highpass=f=300:w=0.541,highpass=f=300:w=1.307';
 
-function run(args: string[], samples?: Float32Array): {stdout: Buffer; log: string} {
+export function runFfmpeg(args: string[], samples?: Float32Array): {stdout: Buffer; log: string} {
   const {status, stdout, stderr} = spawnSync(
     ensureInstalled('ffmpeg', 'ffmpeg'),
     ['-hide_banner', '-nostats', '-y', ...(samples ? [...RAW, '-i', '-'] : []), ...args],
@@ -20,19 +22,18 @@ function run(args: string[], samples?: Float32Array): {stdout: Buffer; log: stri
 }
 
 export function filtered(cycle: Cycle, ...filters: string[]): Cycle {
-  const {stdout} = run(['-af', filters.join(), ...RAW, '-'], padded(cycle, SETTLE_SEC));
+  const {stdout} = runFfmpeg(['-af', filters.join(), ...RAW, '-'], padded(cycle, SETTLE_SEC));
   return samplesOf(stdout).subarray(samplesIn(SETTLE_SEC), samplesIn(SETTLE_SEC) + cycle.length);
 }
 
 /** Integrated loudness by EBU R 128, in LUFS. */
 export function loudness(cycle: Cycle): number {
-  const {log} = run(['-af', 'ebur128=framelog=verbose', '-f', 'null', '-'], cycle);
+  const {log} = runFfmpeg(['-af', 'ebur128=framelog=verbose', '-f', 'null', '-'], cycle);
   return Number(log.match(/Integrated loudness:\s+I:\s+(\S+)/)?.[1]);
 }
 
-/** The power of what a phone's speaker can play: above 300 Hz, at 24 dB an octave. */
 export function speakerDb(cycle: Cycle): number {
-  return powerDb(filtered(cycle, 'highpass=f=300:w=0.541', 'highpass=f=300:w=1.307'));
+  return powerDb(filtered(cycle, SPEAKER));
 }
 
 /**
@@ -41,12 +42,12 @@ export function speakerDb(cycle: Cycle): number {
  */
 export function writeMp3(path: string, samples: Float32Array, kbps: number): void {
   const bare = ['-bitexact', '-id3v2_version', '0', '-write_xing', '0'];
-  run(
+  runFfmpeg(
     ['-c:a', 'libmp3lame', '-b:a', `${kbps}k`, '-compression_level', '2', ...bare, path],
     samples.subarray(2 * MP3_LEAD_IN_FRAMES),
   );
 }
 
 export function readMp3(path: string): Float32Array {
-  return samplesOf(run(['-i', path, ...RAW, '-']).stdout);
+  return samplesOf(runFfmpeg(['-i', path, ...RAW, '-']).stdout);
 }

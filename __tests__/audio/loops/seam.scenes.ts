@@ -1,12 +1,17 @@
 import {OfflineAudioContext} from 'react-native-audio-api';
+import {differenceDb, peak} from '../support/measure';
 
-/** The decoded audio around the two ends of the cut, `reach` frames to either side. */
-async function decodeEnds(rig, {url, rate, startSec, lengthSec, reach}) {
+const REACH = 4096;
+/** About 5 ms, within which the music's own edges hide a smaller one. */
+const NEAR = 256;
+
+/** The decoded audio around the two ends of the cut. */
+async function decodeEnds(rig, {url, rate, startSec, lengthSec}) {
   const file = rig.engine === 'phone' ? url : await (await fetch(url)).arrayBuffer();
   const buffer = await new OfflineAudioContext(2, 128, rate).decodeAudioData(file);
   const around = (samples, sec) => {
     const frame = Math.round(sec * rate);
-    return Array.from(samples.subarray(frame - reach, frame + reach));
+    return samples.slice(frame - REACH, frame + REACH);
   };
   return {
     rate: buffer.sampleRate,
@@ -18,6 +23,26 @@ async function decodeEnds(rig, {url, rate, startSec, lengthSec, reach}) {
   };
 }
 
-export function decodeEach(rig, files) {
-  return Promise.all(files.map(file => decodeEnds(rig, file)));
+const sharpestEdge = (samples: Float32Array) =>
+  peak(samples.subarray(2).map((sample, i) => sample - 2 * samples[i + 1] + samples[i]));
+
+function measureSeam({start, end}) {
+  const joined = Float32Array.of(...end.slice(REACH - 2, REACH), ...start.slice(REACH, REACH + 2));
+  return {
+    mismatchDb: differenceDb(end, start),
+    edge: sharpestEdge(joined),
+    ownEdge: Math.max(
+      ...[start, end].map(samples => sharpestEdge(samples.subarray(REACH - NEAR, REACH + NEAR))),
+    ),
+  };
+}
+
+/** Only figures are returned, since samples are slow to carry out of a browser. */
+export async function measureSeams(rig, files) {
+  const decoded = await Promise.all(files.map(file => decodeEnds(rig, file)));
+  return decoded.map(({channels, ...stem}) => ({...stem, seams: channels.map(measureSeam)}));
+}
+
+export async function decodeStart(rig, file) {
+  return Array.from((await decodeEnds(rig, file)).channels[0].start);
 }

@@ -1,15 +1,13 @@
 import assert from 'node:assert/strict';
 import {readdirSync, statSync} from 'node:fs';
-import {after, before, describe, it} from 'node:test';
+import {before, describe, it} from 'node:test';
 import {LOOPS} from '../../../loops/catalogue';
 import {cutOf, PAD_SEC, stemFile} from '../../../loops/loop';
 import {arrange} from '../../../tools/loops/arrange';
-import {added, powerDb, samplesIn} from '../../../tools/loops/cycle';
-import {loudness, readMp3, speakerDb} from '../../../tools/loops/ffmpeg';
 import {pitchClass} from '../../../tools/loops/pitch';
 import {scoreOf} from '../../../tools/loops/score';
 import {AUDIO_FOLDER, stemPath} from '../../../tools/loops/stemPath';
-import {peak, toDb, toneLevelDb} from '../support/measure';
+import {measureStems} from './measureStems';
 
 const STEMS = ['band', 'bass'] as const;
 const hzOf = key => 440 * 2 ** ((key - 69) / 12);
@@ -32,35 +30,20 @@ describe('the audio folder', () => {
 
 for (const loop of LOOPS) {
   describe(loop.slug, () => {
-    const {startSec, lengthSec} = cutOf(loop);
     const score = arrange(loop, scoreOf(loop.slug));
-    let lengths, band, bass;
+    let band, bass, both;
 
     before(() => {
-      const files = STEMS.map(stem => readMp3(stemPath(loop, stem)));
-      lengths = files.map(file => file.length);
-      [band, bass] = files.map(file =>
-        file.subarray(samplesIn(startSec), samplesIn(startSec + lengthSec)),
-      );
+      ({band, bass, both} = measureStems(loop));
     });
-    after(() => {
-      band = bass = undefined;
-    });
-
-    function monoOf(stem, fromBeat, beats) {
-      const from = samplesIn((fromBeat * 60) / loop.bpm);
-      const frames = samplesIn((beats * 60) / loop.bpm) / 2;
-      return new Float32Array(frames).map((_, i) => stem[from + 2 * i] + stem[from + 2 * i + 1]);
-    }
 
     it('has padded stems of equal length', () => {
-      assert.equal(lengths[0], lengths[1]);
-      assertWithin(lengths[0] / samplesIn(1) - lengthSec - 2 * PAD_SEC, 0, 0.06, 'Spare time');
+      assert.equal(band.seconds, bass.seconds);
+      assertWithin(band.seconds - cutOf(loop).lengthSec - 2 * PAD_SEC, 0, 0.06, 'Spare time');
     });
 
     it('is as loud as the others, with and without bass, and has headroom', context => {
-      const both = added(band, bass);
-      const figures = {mix: loudness(both), band: loudness(band), peak: toDb(peak(both))};
+      const figures = {mix: both.lufs, band: band.lufs, peak: both.peakDb};
       context.diagnostic(JSON.stringify(figures));
       assertWithin(figures.mix, -18, -16, 'The mix in LUFS');
       assertWithin(figures.band, -20.5, -18.5, 'The band in LUFS');
@@ -68,8 +51,8 @@ for (const loop of LOOPS) {
     });
 
     it('has a bass that a small speaker can play over the band', context => {
-      const heard = speakerDb(bass);
-      const figures = {share: heard - powerDb(bass), againstBand: heard - speakerDb(band)};
+      const heard = bass.speakerDb;
+      const figures = {share: heard - bass.powerDb, againstBand: heard - band.speakerDb};
       context.diagnostic(JSON.stringify(figures));
       assertWithin(figures.share, -12, -3, 'The share above 300 Hz in dB');
       assertWithin(figures.againstBand, -10, 0, 'The level against the band in dB');
@@ -79,10 +62,9 @@ for (const loop of LOOPS) {
       const wrong = score.bass.notes
         .filter(note => !note.dead && (note.length * 60) / loop.bpm > 0.15)
         .filter(({key, start, length}) => {
-          const sound = monoOf(bass, start, Math.min(length, 0.5));
-          const powerAt = at =>
-            [1, 2, 3].reduce((sum, n) => sum + 10 ** (toneLevelDb(sound, n * hzOf(at)) / 10), 0);
-          return powerAt(key) <= Math.max(powerAt(key - 0.5), powerAt(key + 0.5));
+          const powerOf = bass.spectrum(start, Math.min(length, 0.5));
+          const powerAt = at => [1, 2, 3].reduce((sum, n) => sum + powerOf(n * hzOf(at)), 0);
+          return !(powerAt(key) > Math.max(powerAt(key - 0.5), powerAt(key + 0.5)));
         });
       assert.deepEqual(wrong, []);
     });
@@ -91,9 +73,9 @@ for (const loop of LOOPS) {
       const tonic = score.chords.find(chord => chord.root === loop.keyRoot);
       const chroma = new Array(12).fill(0);
       for (let beat = tonic.start; beat < Math.min(tonic.end, tonic.start + 4); beat++) {
-        const sound = monoOf(band, beat, 1);
+        const powerOf = band.spectrum(beat, 1);
         for (let key = 52; key < 76; key++) {
-          chroma[pitchClass(key - tonic.root)] += 10 ** (toneLevelDb(sound, hzOf(key)) / 10);
+          chroma[pitchClass(key - tonic.root)] += powerOf(hzOf(key));
         }
       }
       const inChord = tonic.intervals.reduce((sum, step) => sum + chroma[pitchClass(step)], 0);
