@@ -7,7 +7,7 @@ export function findLoop(id: string): Loop | undefined {
 }
 
 /** The catalogue says what a loop is; `stored` adds only what the user has done with it. */
-export function songOfLoop(loop: Loop, stored?: Song): Song {
+function songOfLoop(loop: Loop, stored?: Song): Song {
   return {
     ...UNPLAYED_SONG,
     addedAt: new Date(0).toISOString(),

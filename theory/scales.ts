@@ -39,7 +39,7 @@ export const FORMULAS: Record<ScaleType, Formula> = {
   bluesMinor: {family: 'blues', mode: 'minor', semitones: [0, 3, 5, 6, 7, 10], blueNote: 6},
 };
 
-export const TRIADS: Record<Mode, readonly number[]> = {major: [0, 4, 7], minor: [0, 3, 7]};
+const TRIADS: Record<Mode, readonly number[]> = {major: [0, 4, 7], minor: [0, 3, 7]};
 
 export function pitchClass(semitones: number): number {
   return ((semitones % 12) + 12) % 12;

@@ -31,7 +31,7 @@ export function FretboardView({shown, ...area}: ViewProps): ReactElement {
   const filter = useAppSelector(state => state.scale.fretFilter);
   const hidden = useAppSelector(state => state.scale.hiddenNotes);
 
-  const fretWidth = Math.max(48, Math.min(area.width / 8, area.height / strings));
+  const fretWidth = Math.max(48, Math.min(72, area.width / 8, area.height / strings));
   const height = Math.min(area.height, fretWidth * 1.5 * strings);
   const shape = {
     frets: WHOLE_NECK,

@@ -2,7 +2,7 @@ import {join} from 'node:path';
 import type {Browser, BrowserContextOptions, Page} from 'playwright-core';
 import {launchChromium} from '../setup/chromium';
 
-export const PHONE = {width: 390, height: 844};
+const PHONE = {width: 390, height: 844};
 
 export interface Visit {
   page: Page;

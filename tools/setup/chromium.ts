@@ -1,7 +1,7 @@
 import {type Browser, chromium} from 'playwright-core';
 import {ensureInstalled} from './programs';
 
-export function chromiumPath(): string {
+function chromiumPath(): string {
   return (
     process.env.CHROMIUM ??
     ensureInstalled(

@@ -1,10 +1,11 @@
 import {analyseSong, answerSheet, cancelAnalysis} from '../../../flows/analysis';
 import {chooseSong} from '../../../flows/library';
+import {emptyDeck} from '../../../flows/loadSong';
 import {addToPlaylist} from '../../../flows/playlists';
 import {playPlaylist} from '../../../flows/queue';
 import {scaleLabel} from '../../../labels/music';
 import {scaleChanged} from '../../../slices/scale';
-import {tempoScaled} from '../../../slices/songs';
+import {songChanged, tempoScaled} from '../../../slices/songs';
 import {minorCadence} from '../../audio/support/music';
 import {settle, withImports} from '../support/fakeEdge';
 
@@ -17,12 +18,15 @@ const choose = title => app.run(chooseSong(app.song(title).id));
 const scale = () => scaleLabel(app.state().scale);
 const START = {type: 'bluesMajor', keyRoot: 4, pattern: 3};
 
-/** Chooses the song, and stops the clock as its analysis begins. */
-async function begin(title) {
-  app.store.dispatch(chooseSong(app.song(title).id));
-  while (app.song(title).analysisState !== 'running') {
-    await jest.advanceTimersToNextTimerAsync();
-  }
+/** Chooses the song, and dispatches `action` as soon as its analysis has begun. */
+function interrupt(title, action) {
+  const unsubscribe = app.store.subscribe(() => {
+    if (app.song(title).analysisState === 'running') {
+      unsubscribe();
+      void Promise.resolve().then(() => app.store.dispatch(action));
+    }
+  });
+  return choose(title);
 }
 
 beforeEach(async () => {
@@ -75,8 +79,7 @@ test('the tempo drives the deck, and its correction and the scale survive a rest
 });
 
 test('a cancelled run stores nothing, and one cut off by closing the app starts again', async () => {
-  await begin('tune');
-  await app.run(cancelAnalysis());
+  await interrupt('tune', cancelAnalysis());
   expect(app.song('tune')).toMatchObject({analysisState: 'pending'});
   const key = `song/${app.song('tune').id}`;
   app.storage.data[key] = app.storage.data[key].replace('pending', 'running');
@@ -84,6 +87,12 @@ test('a cancelled run stores nothing, and one cut off by closing the app starts 
     analysisState: 'done',
     detectedKeyRoot: 9,
   });
+});
+
+test('a result that arrives after the user has left the song is stored and not applied', async () => {
+  await app.run(songChanged({id: app.song('tune').id, keepScale: false}));
+  await interrupt('tune', emptyDeck());
+  expect([app.song('tune').detectedKeyRoot, scale()]).toEqual([9, 'E major blues']);
 });
 
 test('a failure leaves the song playing, and Retry works', async () => {
