@@ -1,4 +1,4 @@
-import {type AudioContext, type AudioNode, GainNode} from 'react-native-audio-api';
+import {type AudioContext, type AudioNode, type AudioParam, GainNode} from 'react-native-audio-api';
 import type {Agenda} from '../Agenda';
 import type {Course} from './course';
 import type {Song} from './song';
@@ -8,7 +8,19 @@ import type {Sources} from './sourceContract';
 export const START_SEC = 0.002;
 export const FADE_SEC = 0.004;
 /** A fade is 100 dB down after this long. */
-export const FADED_SEC = 12 * FADE_SEC;
+export const FADED_SEC = 13 * FADE_SEC;
+const FADE_STAGES = 8;
+
+/**
+ * One `setTargetAtTime` sets off at full speed, and a boost later in the chain makes that corner a
+ * click. This gathers speed in stages, over two time constants.
+ */
+function fade(gain: AudioParam, to: number, atSec: number, overSec: number): void {
+  for (let stage = 0; stage < FADE_STAGES; stage++) {
+    const fromSec = atSec + (2 * overSec * stage) / FADE_STAGES;
+    gain.setTargetAtTime(to, fromSec, (overSec * FADE_STAGES) / (stage + 1));
+  }
+}
 
 export interface Surroundings {
   context: AudioContext;
@@ -17,9 +29,11 @@ export interface Surroundings {
   output: AudioNode;
 }
 
-/** One source on one course, with its fader. Any change of course is a new voice. */
+/** One source on one course, with its faders. Any change of course is a new voice. */
 export class Voice {
-  private readonly fader: GainNode;
+  /** One each, so that a fade out cannot put a corner in a fade in that is under way. */
+  private readonly entry: GainNode;
+  private readonly exit: GainNode;
   /** Down-mixes of four channels: `both` halves band and bass, and `band` leaves the bass out. */
   private readonly mixes: {both: GainNode; band: GainNode} | null;
   private readonly stopSource: () => void;
@@ -33,18 +47,20 @@ export class Voice {
     bassMuted: boolean,
     fadeSec: number,
   ) {
-    this.fader = this.gain(fadeSec > 0 ? 0 : 1, song.buffer.numberOfChannels);
+    this.entry = this.gain(fadeSec > 0 ? 0 : 1, song.buffer.numberOfChannels);
+    this.exit = this.gain(1, song.buffer.numberOfChannels);
+    this.entry.connect(this.exit);
     if (fadeSec > 0) {
-      this.fader.gain.setTargetAtTime(1, course.heardAtSec, fadeSec);
+      fade(this.entry.gain, 1, course.heardAtSec, fadeSec);
     }
     this.mixes = song.hasStem
       ? {both: this.gain(bassMuted ? 0 : 2, 2), band: this.gain(bassMuted ? 1 : 0, 2, 'discrete')}
       : null;
     for (const mix of Object.values(this.mixes ?? {})) {
-      this.fader.connect(mix);
+      this.exit.connect(mix);
     }
     this.outlets().forEach(outlet => outlet.connect(around.output));
-    this.stopSource = around.sources.start(song, course, this.fader);
+    this.stopSource = around.sources.start(song, course, this.entry);
   }
 
   setBassMuted(muted: boolean, atSec: number): void {
@@ -60,10 +76,14 @@ export class Voice {
   /** Fades out from `atSec`, then frees the nodes. A fade that has not begun is moved. */
   end(atSec: number): void {
     const {context, agenda} = this.around;
-    const {gain} = this.fader;
-    this.ending?.cancel();
-    gain.cancelScheduledValues(Math.min(atSec, this.ending?.atSec ?? atSec));
-    gain.setTargetAtTime(0, atSec, FADE_SEC);
+    if (this.ending) {
+      this.ending.cancel();
+      this.exit.gain.cancelScheduledValues(this.ending.atSec);
+    }
+    if (atSec <= this.course.heardAtSec) {
+      this.entry.gain.cancelScheduledValues(atSec);
+    }
+    fade(this.exit.gain, 0, atSec, FADE_SEC);
     const cancel = agenda.after(atSec - context.currentTime + FADED_SEC, () => {
       this.stopSource();
       // The phone frees a source only if it is still connected when it learns that it has stopped.
@@ -73,7 +93,7 @@ export class Voice {
   }
 
   private outlets(): GainNode[] {
-    return this.mixes ? Object.values(this.mixes) : [this.fader];
+    return this.mixes ? Object.values(this.mixes) : [this.exit];
   }
 
   private gain(

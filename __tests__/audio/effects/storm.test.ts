@@ -12,8 +12,7 @@ import {DEFAULT_EFFECTS} from '../../../records/effectSlot';
 import {EFFECT_KINDS, paramsOf} from '../../../records/effectTable';
 import {DEFAULT_PLAYBACK} from '../../../records/playback';
 import {openPhoneRig} from '../../../tools/engine/phone';
-import {between, CLICK_THRESHOLD, clickTimes, differenceDb, fromDb} from '../support/measure';
-import {levelDb, peak} from '../support/measure';
+import {between, clickTimes, differenceDb, levelDb, peak} from '../support/measure';
 import {SAMPLE_RATE, seededRandom} from '../support/signals';
 import {assertAbove, assertBelow} from './playChain';
 import {type Input, inputSamples, on, valueAt} from './script';
@@ -23,14 +22,6 @@ const CHANGES = 500;
 const RESTART_SEC = 0.5;
 
 const isRestart = ({name}) => ['seek', 'song', 'speed'].includes(name);
-
-/** The most that the equalizer and the make-up gain can raise any frequency. */
-function boostOf(slots) {
-  const active = kind => slots.find(slot => slot.kind === kind && slot.enabled)?.params ?? {};
-  const {outputDb = 0, ...bands} = active('eq');
-  const eqDb = outputDb + Math.max(0, ...Object.values<number>(bands));
-  return fromDb(Math.max(0, eqDb + (active('compressor').makeupDb ?? 0)));
-}
 
 const folder = mkdtempSync(join(tmpdir(), 'storm-'));
 after(() => rmSync(folder, {recursive: true}));
@@ -112,7 +103,7 @@ async function storm({rig, deck}, seed: number) {
     const [name, kind] = [i === 0 ? 'song' : pick(hat), pick(EFFECT_KINDS)];
     const atSec = rig.context.currentTime;
     await changes[name](kind);
-    log.push({atSec, name, kind, boost: boostOf(slots)});
+    log.push({atSec, name, kind});
     await rig.advance(0.4 * random() ** 2);
   }
   return log;
@@ -131,19 +122,7 @@ describe(`${CHANGES} random changes`, () => {
   });
 
   it('make no click', () => {
-    // The click rule is for a level of 0.25. Where the player fades a source in or out, a
-    // boost scales the fade's corner with the tone, so there the rule is scaled with it.
-    const allowedAt = sec => {
-      const recent = log.filter(({atSec}) => atSec <= sec && sec < atSec + RESTART_SEC);
-      const isFading = recent.some(isRestart);
-      return CLICK_THRESHOLD * (isFading ? Math.max(...recent.map(({boost}) => boost)) : 1);
-    };
-    const clicks = output.flatMap(side =>
-      clickTimes(side).filter(sec => {
-        const frame = Math.round(sec * SAMPLE_RATE);
-        return clickTimes(side.subarray(frame - 2, frame + 1), allowedAt(sec)).length > 0;
-      }),
-    );
+    const clicks = output.flatMap(side => clickTimes(side));
     const described = clicks.map(sec => `${sec} s, after ${JSON.stringify(lastBefore(sec))}`);
     assert.deepEqual(described.slice(0, 5), []);
   });
