@@ -6,6 +6,7 @@ import {
 } from 'react-native-audio-api';
 import {MAX_SONG_MS} from '../../records/songLimits';
 import type {Measured, Refusal, Samples, Track} from '../contract';
+import {joinStems, playableInStereo} from './channels';
 
 /** A decoded track. Nothing writes to its buffer, which sources and `samples` share. */
 export interface Song {
@@ -41,16 +42,6 @@ function probe(url: string): Promise<Measured> {
   return getAudioDuration(url).then(checkLength, () => checkLength(0));
 }
 
-/** One buffer, because two stretched sources would drift apart. */
-function joinStems(context: AudioContext, stems: AudioBuffer[]): AudioBuffer {
-  const frames = Math.min(...stems.map(stem => stem.length));
-  const joined = context.createBuffer(4, frames, context.sampleRate);
-  stems
-    .flatMap(stem => [0, Math.min(1, stem.numberOfChannels - 1)].map(n => stem.getChannelData(n)))
-    .forEach((samples, n) => joined.getChannelData(n).set(samples.subarray(0, frames)));
-  return joined;
-}
-
 function songOf(buffer: AudioBuffer, {bassUrl, cut}: Track): Song {
   const {sampleRate} = buffer;
   const start = cut ? Math.round(cut.startSec * sampleRate) : 0;
@@ -79,7 +70,8 @@ export async function decodeSong(context: AudioContext, track: Track): Promise<D
   if (!stems) {
     return UNDECODABLE;
   }
-  const song = songOf(stems.length > 1 ? joinStems(context, stems) : stems[0], track);
+  const buffer = stems.length > 1 ? joinStems(context, stems) : playableInStereo(context, stems[0]);
+  const song = songOf(buffer, track);
   const {start, end} = song.span;
   if (end <= start || end > song.buffer.length) {
     return UNDECODABLE;

@@ -56,6 +56,21 @@ describeOnEngines('Files', engine => {
     });
   }
 
+  // Where each channel belongs: left, right, both, or neither for a subwoofer's.
+  for (const layout of ['LRB', 'LRLR', 'LRBLR', 'LRB-LR', 'LRB-BLR', 'LRB-LRLR']) {
+    it(`plays each of ${layout.length} channels on its side`, async () => {
+      const places = [...layout];
+      const hzOf = (channel: number) => 200 + 100 * channel;
+      const song = places.map((_, channel) => tone(hzOf(channel), 0.3, 0.1));
+      const {left, right} = await playDeck(engine, [load(engine, ...song), ['play'], 0.3]);
+      const heard = places.map((_, channel) => {
+        const [l, r] = [left, right].map(side => toneLevelDb(side, hzOf(channel)) > -30);
+        return '-LRB'[Number(l) + 2 * Number(r)];
+      });
+      assert.equal(heard.join(''), layout);
+    });
+  }
+
   it('refuses what it cannot play, and the song before plays on untouched', async () => {
     const song = noise(2);
     const refused = [
@@ -90,8 +105,8 @@ describeOnEngines('Files', engine => {
   it('refuses a file that states a length but holds no sound', async () => {
     const header = readFileSync(writeWav([noise(1)])).subarray(0, 44);
     const url = fileUrl(engine, writeFile('header.wav', header));
-    const {result} = await playDeck(engine, [['load', {url}], 0.1]);
-    assert.deepEqual(result.loads, [{ok: false, reason: 'undecodable'}]);
+    const {result} = await playDeck(engine, [['measure', url], ['load', {url}], 0.1]);
+    assert.deepEqual(result.loads, Array(2).fill({ok: false, reason: 'undecodable'}));
   });
 
   it('refuses a long song on its stated length, before decoding', async () => {
