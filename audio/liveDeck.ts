@@ -7,13 +7,17 @@ import {createTicker} from './player/ticker';
 
 /** The context runs on for this long after the last sound, in case more is coming. */
 const LINGER_SEC = 2;
+/** A locked iPhone suspends an app once its output stops, and a playlist's next song takes time. */
+const NEXT_SONG_SEC = 30;
 
 /** The app's deck. Its context runs only while there is something to hear. */
 export function openLiveDeck(listener: DeckListener, context = new AudioContext()): Deck {
   const agenda = new Agenda(context);
   const output = new Output(context, agenda, wake);
   const startTicker = createTicker(context, tick);
+  const player = new Player(context, agenda, output, {onEnded});
   let busyAtSec = 0;
+  let nextSongBySec = 0;
   // The phone resumes and suspends on a pool of threads, where calls could overtake each other.
   let switching = Promise.resolve();
 
@@ -27,16 +31,20 @@ export function openLiveDeck(listener: DeckListener, context = new AudioContext(
     switchTo(async () => {
       if (context.state !== 'running') {
         await context.resume();
-        output.running?.reapply();
       }
     });
+  }
+
+  function onEnded(): void {
+    nextSongBySec = context.currentTime + NEXT_SONG_SEC;
+    listener.onEnded();
   }
 
   function tick(): void {
     agenda.runDue();
     const now = context.currentTime;
     // A song that plays always has its end, or its next pass, on the agenda.
-    if (!agenda.isEmpty) {
+    if (!agenda.isEmpty || player.isLoading || now < nextSongBySec) {
       busyAtSec = now;
     } else if (now > busyAtSec + LINGER_SEC + (output.running?.tailSec() ?? 0)) {
       busyAtSec = now;
@@ -45,5 +53,5 @@ export function openLiveDeck(listener: DeckListener, context = new AudioContext(
     }
   }
 
-  return new Player(context, agenda, output, listener);
+  return player;
 }

@@ -56,8 +56,13 @@ export class EffectChain {
   /** A kind that is left out is off. A slot that is the same object as before costs nothing. */
   setSlots(slots: readonly EffectSlot[]): void {
     const before = this.slots;
+    const isNew = (slot: EffectSlot): boolean => !before.includes(slot);
+    const hasChanged = slots.length !== before.length || slots.some(isNew);
     this.slots = slots;
-    this.apply(slot => !slot || !before.includes(slot));
+    if (hasChanged && (slots.some(slot => slot.enabled) || this.isAtWork())) {
+      this.limiter.turnOn(null, null);
+    }
+    this.apply(slot => !slot || isNew(slot));
   }
 
   /** The song's tempo times the rate really used. */
@@ -86,10 +91,6 @@ export class EffectChain {
     this.links.forEach(link => link.running()?.clearTail?.());
   }
 
-  reapply(): void {
-    this.apply(() => true);
-  }
-
   /** How long sound may ring on after the input stops. */
   tailSec(): number {
     return this.links.reduce((sum, link) => sum + (link.running()?.tailSec?.() ?? 0), 0);
@@ -113,8 +114,12 @@ export class EffectChain {
     }
   }
 
+  private isAtWork(): boolean {
+    return this.links.some(link => link.running());
+  }
+
   private restLimiter(): void {
-    if (!this.links.some(link => link.running())) {
+    if (!this.isAtWork()) {
       this.limiter.turnOff();
     }
   }
@@ -135,7 +140,6 @@ export class EffectChain {
         }
         // Without a source that never ends, the phone stops a line or convolver between songs.
         this.keepAlive ??= this.nodes.wire(this.nodes.constant(), this.input);
-        this.limiter.turnOn(null, null);
         stage.turnOn(cleanParams(kind, slot.params), slot.bpmSync ? this.pulse : null);
       },
     });

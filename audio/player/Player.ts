@@ -22,6 +22,7 @@ export class Player implements Deck {
   private playback = DEFAULT_PLAYBACK;
   private bpm: number | null = null;
   private latestLoad = 0;
+  private loadsUnderWay = 0;
   private loading: Promise<unknown> = Promise.resolve();
 
   constructor(
@@ -39,6 +40,10 @@ export class Player implements Deck {
         listener.onEnded();
       },
     });
+  }
+
+  get isLoading(): boolean {
+    return this.loadsUnderWay > 0;
   }
 
   measure(url: string): Promise<Measured> {
@@ -62,7 +67,8 @@ export class Player implements Deck {
       this.replaceSong(decoded.song);
       return {ok: true, durationMs: decoded.durationMs} as const;
     });
-    this.loading = loaded.catch(() => {});
+    this.loadsUnderWay++;
+    this.loading = loaded.catch(() => {}).then(() => this.loadsUnderWay--);
     return loaded;
   }
 

@@ -50,6 +50,17 @@ describeOnEngines('limiter', engine => {
     assertBelow(differenceDb(between(left, 0.65), between(channelsOf(sound, 1)[0], 0.65)), -120);
   });
 
+  it('changes nothing when a synced song comes round or changes tempo', async () => {
+    const input = {sound: 55, seconds: 1, level: 1};
+    const start = {slots: [on('delay', {mixPct: 0}, true)], bpm: 120};
+    const steps = [
+      {atSec: 0.2, beat: 0},
+      {atSec: 0.4, bpm: 90},
+    ];
+    const {left, dry} = await playChain(engine, input, start, {steps});
+    assertBelow(differenceDb(left, dry), -120);
+  });
+
   it('distorts a -1 dB tone boosted 12 dB by under 1 %, and keeps it loud', async () => {
     // 375 Hz repeats exactly once in the side chain's cycle.
     for (const hz of [55, 82, 188, 375, 1000, 5000]) {

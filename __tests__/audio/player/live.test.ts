@@ -5,6 +5,7 @@ import {it, type TestContext} from 'node:test';
 import {AudioContext} from 'react-native-audio-api';
 import {openLiveDeck} from '../../../audio/liveDeck';
 import {DEFAULT_EFFECTS} from '../../../records/effectSlot';
+import {floatWav} from '../../../tools/render/floatWav';
 import {between, peak} from '../support/measure';
 import {SAMPLE_RATE, tone} from '../support/signals';
 import {wavUrl} from './playDeck';
@@ -33,9 +34,30 @@ it('takes the speaker only to play, finds the end without timers, and lets go ag
     await rig.advance(1.2);
     assert.equal(onEnded.mock.callCount(), round);
     assert.ok(peak(rig.output()[0].subarray(-SAMPLE_RATE)) > 0.24);
-    await rig.advance(2.5);
+    await rig.advance(25);
+    assert.equal(context.state, 'running', "a playlist's next song may be on its way");
+    await rig.advance(8);
     assert.equal(context.state, 'suspended');
   }
+});
+
+it('stays awake while a song loads, and sleeps soon after a pause', async test => {
+  const {context, deck, rig} = await openDeck(test, 2);
+  deck.play();
+  await rig.advance(0.2);
+  deck.pause();
+  let finishReading = () => {};
+  const reading = new Promise<void>(resolve => (finishReading = resolve));
+  const wav = floatWav([tone(110, 1)], SAMPLE_RATE);
+  // A development build fetches its loops, and this fetch is as slow as the test likes.
+  test.mock.method(globalThis, 'fetch', () => reading.then(() => new Response(wav)));
+  const loaded = deck.load({url: 'http://songs.invalid/slow.wav'});
+  await rig.advance(5);
+  assert.equal(context.state, 'running');
+  finishReading();
+  assert.equal((await loaded).ok, true);
+  await rig.advance(2.5);
+  assert.equal(context.state, 'suspended');
 });
 
 it('stays awake for a long song and for its echoes', async test => {
