@@ -9,8 +9,8 @@ type Params = ParamsOf<'reverb'>;
 
 /** Any time above 0 leaves a task for the agenda's next run. */
 const NEXT_RUN_SEC = 0.001;
-/** A drag gets a new response no more often than this. */
-const REST_SEC = 0.3;
+/** Handing over a response can drop a frame, so a drag gets one only after resting this long. */
+const STILL_SEC = 0.15;
 
 /** A convolver that is rendered only while it takes input or rings out. */
 class Chamber {
@@ -74,6 +74,7 @@ class Reverb implements Effect<Params> {
   private chambers: Chamber[];
   private wanted: Room = {decaySec: 0, dampingHz: 0};
   private made: {room: Room; response: AudioBuffer} | null = null;
+  private stillAtSec = 0;
   private isCleared = false;
   private preDelaySec = 0;
   private work: Generator<number> | null = null;
@@ -95,6 +96,7 @@ class Reverb implements Effect<Params> {
     this.nodes.glide(this.lowCut.frequency, lowCutHz);
     if (decaySec !== this.wanted.decaySec || dampingHz !== this.wanted.dampingHz) {
       this.wanted = {decaySec, dampingHz};
+      this.stillAtSec = this.nodes.context.currentTime + STILL_SEC;
       this.startWork();
     }
   }
@@ -117,6 +119,11 @@ class Reverb implements Effect<Params> {
     while (this.work?.next().value === NEXT_RUN_SEC) {}
   }
 
+  /** Some response is being heard meanwhile. */
+  private canWait(): boolean {
+    return this.made !== null && !this.nodes.isUnheard;
+  }
+
   private startWork(): void {
     if (this.work) {
       return;
@@ -136,7 +143,11 @@ class Reverb implements Effect<Params> {
   private *rebuild(): Generator<number> {
     const {context} = this.nodes;
     while (this.made?.room !== this.wanted || this.isCleared) {
+      while (this.canWait() && context.currentTime < this.stillAtSec) {
+        yield this.stillAtSec - context.currentTime;
+      }
       const room = this.wanted;
+      const isStale = (): boolean => room !== this.wanted && this.canWait();
       const [heard, spare] = this.chambers;
       spare.silence();
       let response = this.made?.room === room ? this.made.response : null;
@@ -150,7 +161,7 @@ class Reverb implements Effect<Params> {
             room,
             context.sampleRate,
           );
-          for (let done = false; !done; yield NEXT_RUN_SEC) {
+          for (let done = false; !done && !isStale(); yield NEXT_RUN_SEC) {
             done = pieces.next().done === true;
           }
         }
@@ -159,12 +170,14 @@ class Reverb implements Effect<Params> {
       while (spare.isSounding || (this.isCleared && heard.isSounding)) {
         yield SETTLE_SEC / 4;
       }
+      if (isStale()) {
+        continue;
+      }
       spare.open(response);
       heard.ringOut();
       this.chambers = [spare, heard];
       this.made = {room, response};
       this.isCleared = false;
-      yield REST_SEC;
     }
     this.work = null;
   }

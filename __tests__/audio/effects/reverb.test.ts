@@ -58,6 +58,18 @@ describeOnEngines('reverb', engine => {
     assertBelow(Math.max(...levels) - Math.min(...levels), 3, 'spread in dB');
   });
 
+  it('keeps its response during a drag, and takes the new one once the drag rests', async () => {
+    const at = decaySec => [on('reverb', {decaySec, mixPct: 100})];
+    const steps = Array.from({length: 20}, (_, i) => ({
+      atSec: (i + 1) / 10,
+      slots: at(1.5 - i / 50),
+    }));
+    const clicks = [1, 3].map(atSec => ({...click, atSec}));
+    const {left} = await playChain(engine, clicks, {slots: at(0.3)}, {steps, seconds: 4.5});
+    assertNear(rt60Sec(octave(between(left, 1.01, 2), 1000)), 0.3, 0.05, 'during the drag');
+    assertNear(rt60Sec(octave(between(left, 3.01), 1000)), 1.12, 0.17, 'after it');
+  });
+
   it('lets the old tail ring out when the decay changes, and stays wet through a drag', async () => {
     const at = decaySec => [on('reverb', {decaySec, mixPct: 100})];
     const change = {steps: [{atSec: 0.05, slots: at(0.3)}], seconds: 2};
