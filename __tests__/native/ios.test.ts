@@ -64,6 +64,16 @@ test('the scene delegate that the plist names starts the app', () => {
   assert.ok(source.includes(`withModuleName: "${app.name}"`));
 });
 
+test('keys pass through our application class, and the keyboard framework is linked', () => {
+  const name = info.NSPrincipalClass;
+  assert.ok(read(FOLDER, `${name}.mm`).includes(`@interface ${name} : UIApplication`));
+  const targets = all('XCBuildConfiguration').filter(each => each.buildSettings.PRODUCT_NAME);
+  for (const {buildSettings} of targets) {
+    // Objective-C++ is compiled without modules, so an import links nothing.
+    assert.match(buildSettings.OTHER_LDFLAGS.join(' '), /"-framework" GameController/);
+  }
+});
+
 test('it plays in the background, shows its documents in Files and asks for nothing', () => {
   assert.deepEqual(info.UIBackgroundModes, ['audio']);
   assert.equal(info.UIFileSharingEnabled && info.LSSupportsOpeningDocumentsInPlace, true);

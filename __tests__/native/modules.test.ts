@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {existsSync} from 'node:fs';
 import {basename, join} from 'node:path';
-import {test} from 'node:test';
+import {before, test} from 'node:test';
 import {
   APP_ID,
   autolinking,
@@ -14,6 +14,7 @@ import {
 } from './project';
 
 const KOTLIN = 'android/app/src/main/java/com/bassscaletrainer';
+const IOS = 'ios/BassScaleTrainer';
 const AUDIO = 'node_modules/react-native-audio-api';
 
 test('every dependency with native code is linked on both platforms', () => {
@@ -32,11 +33,16 @@ test('every dependency with native code is linked on both platforms', () => {
   }
 });
 
-test('codegen accepts every spec, and our Kotlin implements and registers ours', () => {
-  const out = scratchFolder();
+const out = scratchFolder();
+let generated: string[];
+
+before(() => {
   const script = 'react-native/scripts/generate-codegen-artifacts.js';
   runNode(script, '-p', ROOT, '-t', 'all', '-o', out);
-  const generated = under(out);
+  generated = under(out);
+});
+
+test('codegen accepts every spec, and our Kotlin implements and registers ours', () => {
   assert.ok(generated.some(path => path.endsWith(`${packageJson.codegenConfig.name}JSI.h`)));
 
   const kotlin = under(KOTLIN).map(file => read(KOTLIN, file));
@@ -64,6 +70,31 @@ test('codegen accepts every spec, and our Kotlin implements and registers ours',
   }
 });
 
+test('each spec that iOS shares is implemented by a class of its name', () => {
+  const {name: library, jsSrcsDir} = packageJson.codegenConfig;
+  const header = read(
+    out,
+    generated.find(path => path.endsWith(`ReactCodegen/${library}/${library}.h`)),
+  );
+  const shared = under(jsSrcsDir).filter(file => !file.endsWith('Android.ts'));
+  assert.ok(shared.length > 0);
+  for (const file of shared) {
+    const spec = `${basename(file, '.ts')}Spec`;
+    const [, name] = /<Spec>\('(\w+)'\)/.exec(read(jsSrcsDir, file));
+    const ours = read(IOS, `${name}.h`) + read(IOS, `${name}.mm`);
+    assert.ok(ours.includes(`#import <${library}/${library}.h>`), spec);
+    assert.ok(ours.includes(`@interface ${name} : ${spec}Base <${spec}`), spec);
+    assert.ok(ours.includes(`make_shared<facebook::react::${spec}JSI>`), spec);
+    const [declared] = new RegExp(`@protocol ${spec} .*?class JSI_EXPORT`, 's').exec(header);
+    for (const method of declared.split('@end')[0].match(/^- [^;]+/gm)) {
+      assert.ok(ours.includes(`${method}\n{`), method);
+    }
+    for (const emit of declared.match(/emitOn\w+:?/g)) {
+      assert.ok(ours.includes(`[self ${emit}`), emit);
+    }
+  }
+});
+
 test('both phone builds compile the audio engine from the patched sources', () => {
   assert.ok(read(AUDIO, 'RNAudioAPI.podspec').includes('"common/cpp/audioapi/**/*.{cpp,c,h,hpp}"'));
   assert.match(
@@ -71,13 +102,28 @@ test('both phone builds compile the audio engine from the patched sources', () =
     /GLOB_RECURSE .*COMMON_CPP_DIR}\/audioapi\/\*\.cpp/,
   );
   const version = packageJson.dependencies['react-native-audio-api'];
-  const diffs = read(`patches/react-native-audio-api+${version}.patch`).split(/^\+\+\+ b\//m);
-  assert.ok(diffs.length > 1);
-  for (const diff of diffs.slice(1)) {
-    const [path, ...lines] = diff.split('\n');
+  // The lines that each file gains and, since patches stack, does not lose again to a later one.
+  const added = new Map<string, Set<string>>();
+  for (const patch of under('patches').sort()) {
+    assert.ok(patch.startsWith(`react-native-audio-api+${version}+`), patch);
+    for (const diff of read('patches', patch)
+      .split(/^\+\+\+ b\//m)
+      .slice(1)) {
+      const [path, ...lines] = diff.split('\n');
+      const marked = (sign: string) =>
+        lines.filter(line => line[0] === sign).map(line => line.slice(1));
+      const kept = [...(added.get(path) ?? [])].filter(line => !marked('-').includes(line));
+      added.set(path, new Set([...kept, ...marked('+')]));
+    }
+  }
+  assert.ok(added.size > 0);
+  for (const [path, lines] of added) {
     const source = read(path);
-    const missing = lines.filter(line => line[0] === '+' && !source.includes(line.slice(1)));
-    assert.deepEqual(missing, [], path);
+    assert.deepEqual(
+      [...lines].filter(line => !source.includes(line)),
+      [],
+      path,
+    );
   }
 });
 
