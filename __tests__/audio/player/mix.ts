@@ -1,7 +1,7 @@
 // How a stretcher treats a mix of bass, a major chord and drums.
 import type {Engine} from '../../../tools/engine/rig';
 import {between, peak, toneLevelDb} from '../support/measure';
-import {framesIn, seededRandom, signal} from '../support/signals';
+import {framesIn, SAMPLE_RATE, seededRandom, signal} from '../support/signals';
 import {load, pace, playDeck} from './playDeck';
 
 const HITS = 8;
@@ -31,36 +31,52 @@ function centsFrom(samples: Float32Array, hz: number) {
   return Math.abs(levels.indexOf(Math.max(...levels)) - 150);
 }
 
-/** Counts bursts of treble that reach a quarter of the loudest one. */
-function countHits(samples: Float32Array) {
+/** When each burst of treble begins that reaches a quarter of the loudest one, in seconds. */
+function hitTimes(samples: Float32Array) {
   const treble = samples.map((sample, i) =>
     i < 2 ? 0 : sample - 2 * samples[i - 1] + samples[i - 2],
   );
   const threshold = peak(treble) / 4;
-  let [count, last] = [0, -Infinity];
+  const times: number[] = [];
+  let last = -Infinity;
   treble.forEach((sample, i) => {
     if (Math.abs(sample) > threshold) {
-      count += i - last > framesIn(0.004) ? 1 : 0;
+      if (i - last > framesIn(0.004)) {
+        times.push(i / SAMPLE_RATE);
+      }
       last = i;
     }
   });
-  return count;
+  return times;
 }
 
-export async function stretchMix(engine: Engine, speedPct: number, bassHz: number, rootHz: number) {
+export async function stretchMix(
+  engine: Engine,
+  speedPct: number,
+  bassHz: number,
+  rootHz: number,
+  semitones = 0,
+) {
   const seconds = (SONG_SEC * 100) / speedPct;
-  const steps = [
+  const {left, result} = await playDeck(engine, [
     load(engine, mix(bassHz, rootHz)),
-    pace(speedPct),
-    ['play'] as ['play'],
-    seconds + 0.1,
-  ];
-  const {left} = await playDeck(engine, steps);
+    pace(speedPct, semitones),
+    ['play'],
+    1,
+    ['positionMs'],
+    seconds - 0.9,
+  ]);
+  const [{atSec, ms}] = result.positions;
+  const hits = hitTimes(left);
   const steady = between(left, 0.6);
   return {
-    bassCents: centsFrom(steady, bassHz),
-    thirdCents: centsFrom(steady, above(rootHz, 4)),
-    copies: countHits(left) / HITS,
+    bassCents: centsFrom(steady, above(bassHz, semitones)),
+    thirdCents: centsFrom(steady, above(rootHz, 4 + semitones)),
+    copies: hits.length / HITS,
+    /** The playhead less the song time of each hit as it sounds, if each sounds once. */
+    playheadErrorsMs: hits.map(
+      (sec, n) => ms + (sec - atSec) * speedPct * 10 - (FIRST_HIT_SEC + n * HIT_EVERY_SEC) * 1000,
+    ),
   };
 }
 
