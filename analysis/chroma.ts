@@ -10,6 +10,8 @@ export interface Chroma {
   bass: number[];
   /** From 0 to 1: how closely the spectral peaks keep to one grid of semitones. */
   inTune: number;
+  /** How much stands in peaks on that grid, in the mean window. It does not depend on volume. */
+  pitched: number;
 }
 
 // Windows of about 0.4 s, which part the semitones of a bass's lowest octave.
@@ -54,7 +56,7 @@ function findPeaks(
 }
 
 /** Finds the grid of semitones that fits best, and counts each step by its nearness to it. */
-function tuned(all: Float64Array, bass: Float64Array): Chroma {
+function tuned(all: Float64Array, bass: Float64Array, windows: number): Chroma {
   let [x, y, total] = [0, 0, 0];
   all.forEach((weight, step) => {
     x += weight * Math.cos((2 * Math.PI * step) / STEPS);
@@ -70,13 +72,19 @@ function tuned(all: Float64Array, bass: Float64Array): Chroma {
     });
     return chroma;
   };
-  return {all: fold(all), bass: fold(bass), inTune: Math.hypot(x, y) / total || 0};
+  return {
+    all: fold(all),
+    bass: fold(bass),
+    inTune: Math.hypot(x, y) / total || 0,
+    pitched: Math.hypot(x, y) / windows || 0,
+  };
 }
 
 export function* chromaOf(survey: Survey): Slices<Chroma> {
   const windowFrames = WINDOW * framesPerValue(survey.sampleRate);
   const starts = excerptStarts(survey, windowFrames, WINDOWS);
-  const spectrum = spectrumOf(WINDOW);
+  const hann = new Float64Array(WINDOW).map((_, n) => Math.sin((Math.PI * n) / WINDOW) ** 2);
+  const spectrum = spectrumOf(hann);
   const mono = new Float32Array(WINDOW);
   const all = new Float64Array(OCTAVE);
   const bass = new Float64Array(OCTAVE);
@@ -92,5 +100,5 @@ export function* chromaOf(survey: Survey): Slices<Chroma> {
     mixDown(survey, starts[n], mono);
     findPeaks(spectrum(mono, 0), survey.sampleRate / windowFrames, count);
   }
-  return tuned(all, bass);
+  return tuned(all, bass, starts.length);
 }

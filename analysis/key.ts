@@ -26,6 +26,9 @@ const HARMONICS = [0, 0, 7, 0, 4, 7];
 const FIT_SCALE = 0.08;
 // Having no key is as likely as a key that fits this well.
 const KEYLESS_FIT = 0.6;
+// Each sign of tonality counts for nothing up to the first of these, and in full from the second.
+const TONELESS = 0.1;
+const TONAL = 0.3;
 
 function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
@@ -50,15 +53,11 @@ function profileOf(mode: Mode, overtones: number): number[] {
   return standardised(profile);
 }
 
-/** From 0 at `from` to 1 at `to`. */
-function ramp(value: number, from: number, to: number): number {
-  return Math.max(0, Math.min(1, (value - from) / (to - from)));
-}
-
-/** From 0 to 1. The peaks of noise and drums keep to no tuning, or are too few to make a chord. */
-function tonalityOf({all, inTune}: Chroma): number {
+/** From 0 to 1. Noise keeps to no tuning, drums hold little pitch, and one note makes no chord. */
+function tonalityOf({all, inTune, pitched}: Chroma): number {
   const [first, , third] = [...all].sort((a, b) => b - a);
-  return ramp(inTune, 0.1, 0.3) * ramp(third / first, 0.1, 0.3);
+  const weakest = Math.min(inTune, pitched, third / first);
+  return Math.max(0, Math.min(1, (weakest - TONELESS) / (TONAL - TONELESS)));
 }
 
 /** The same key, its parallel or its relative. */

@@ -6,6 +6,11 @@ import type {Survey} from './survey';
 // In values of the mix: a window of about 12 ms every 9 ms.
 const WINDOW = 64;
 const HOP = 48;
+// Neighbours overlap at constant power, so that a click counts the same wherever it falls.
+const TAPER = new Float64Array(WINDOW).map((_, n) => {
+  const fromEdge = Math.min(n + 0.5, WINDOW - n - 0.5);
+  return Math.sin((Math.PI / 2) * Math.min(1, fromEdge / (WINDOW - HOP)));
+});
 const BANDS = WINDOW / 2;
 const HOPS_PER_SLICE = 32;
 // A band counts only as it nears this share of the mean band, taken over some two seconds.
@@ -20,7 +25,7 @@ export function framesPerHop(sampleRate: number): number {
 
 /** For each hop from frame `from` on, how much the bands' log power rises. */
 export function* onsetsOf(survey: Survey, from: number, hops: number): Slices<Float64Array> {
-  const spectrum = spectrumOf(WINDOW);
+  const spectrum = spectrumOf(TAPER);
   const mono = new Float32Array(HOPS_PER_SLICE * HOP + WINDOW);
   const peaks = new Float64Array(BANDS);
   const onsets = new Float64Array(hops);

@@ -1,17 +1,17 @@
 import FFT from 'fft.js';
 
-/** Gives the power in each bin of the Hann-windowed samples at `from`. The array is reused. */
+/** Gives the power in each bin of the windowed samples at `from`. The array is reused. */
 export type Spectrum = (samples: Float32Array, from: number) => Float64Array;
 
-export function spectrumOf(size: number): Spectrum {
+export function spectrumOf(window: Float64Array): Spectrum {
+  const size = window.length;
   const fft = new FFT(size);
-  const hann = new Float64Array(size).map((_, n) => Math.sin((Math.PI * (n + 0.5)) / size) ** 2);
   const windowed = new Float64Array(size);
   const complex = new Float64Array(2 * size);
   const power = new Float64Array(size / 2);
   return (samples, from) => {
     for (let n = 0; n < size; n++) {
-      windowed[n] = samples[from + n] * hann[n];
+      windowed[n] = samples[from + n] * window[n];
     }
     fft.realTransform(complex, windowed);
     for (let bin = 0, n = 0; n < size; bin++) {

@@ -20,42 +20,50 @@ const MAX_BLOCKS = 300;
 const MIN_BLOCK_SEC = 0.5;
 const PROBES = 48;
 const BLOCKS_PER_SLICE = 16;
-const SILENT = 1e-5;
+const SILENT = 1e-10;
 // A block 30 dB under the loud ones is a gap or the end of a fade.
-const QUIET_SHARE = 0.03;
+const QUIET_SHARE = 0.001;
 // Wide stereo correlates around zero. Only a channel that is plainly inverted is turned over.
 const INVERTED = -0.5;
 
-/** Probes each block: its median level, and how each channel agrees with the first of its pair. */
+/** Probes each block: its energy, and how each channel agrees with the first of its pair. */
 export function* surveyOf({sampleRate, channels}: Samples): Slices<Survey> {
   const frames = channels[0].length;
   const blocks = Math.max(1, Math.min(MAX_BLOCKS, Math.floor(frames / sampleRate / MIN_BLOCK_SEC)));
   const blockFrames = Math.floor(frames / blocks);
+  // Uneven steps, so that the probes cannot fall in time with a note or a beat.
+  const offsets = Array.from({length: PROBES}, (_, n) =>
+    Math.floor(((n * n * 0.618034) % 1) * blockFrames),
+  );
   const cross = channels.map(() => 0);
   const power = channels.map(() => 0);
   const levels: number[] = [];
-  const probes = new Float32Array(PROBES);
+  let sparse = true;
   for (let block = 0; block < blocks; block++) {
-    probes.fill(0);
+    let energy = 0;
     channels.forEach((samples, channel) => {
       const partner = channels[channel & ~1];
-      for (let probe = 0; probe < PROBES; probe++) {
-        // Uneven steps, so that the probes cannot fall in time with a note or a beat.
-        const at = Math.floor((block + ((probe * probe * 0.618034) % 1)) * blockFrames);
-        const sample = samples[at] || 0;
-        probes[probe] += sample * sample;
-        power[channel] += sample * sample;
-        cross[channel] += sample * (partner[at] || 0);
+      let heard = 0;
+      for (const offset of offsets) {
+        const sample = samples[block * blockFrames + offset];
+        const square = sample * sample;
+        if (square > SILENT && square < Infinity) {
+          heard++;
+          energy += square;
+          power[channel] += square;
+          cross[channel] += sample * partner[block * blockFrames + offset] || 0;
+        }
       }
+      sparse &&= heard < PROBES / 2;
     });
-    levels.push(Math.sqrt(probes.sort()[PROBES / 2]));
+    levels.push(energy);
     if (block % BLOCKS_PER_SLICE === 0) {
       yield block / blocks;
     }
   }
-  const heard = levels.filter(level => level > SILENT).sort((a, b) => b - a);
-  const sparse = heard.length === 0;
-  const floor = sparse ? 0 : Math.max(SILENT, QUIET_SHARE * heard[Math.floor(heard.length / 20)]);
+  const sorted = levels.filter(level => level > 0).sort((a, b) => b - a);
+  // If no probe met a sound, any block may hold a click.
+  const floor = QUIET_SHARE * (sorted[Math.floor(sorted.length / 20)] ?? 0);
   return {
     sampleRate,
     channels,
@@ -69,6 +77,7 @@ export function* surveyOf({sampleRate, channels}: Samples): Slices<Survey> {
 /** The first frames of at most `most` excerpts, spread evenly over the sounding part of a song. */
 export function excerptStarts(survey: Survey, excerptFrames: number, most: number): number[] {
   const {sounding, blockFrames} = survey;
+  const latest = Math.max(0, survey.channels[0].length - excerptFrames);
   const total = sounding.length * blockFrames;
   const count = Math.min(most, Math.ceil(total / excerptFrames));
   const slack = total - count * excerptFrames;
@@ -76,6 +85,6 @@ export function excerptStarts(survey: Survey, excerptFrames: number, most: numbe
   const gap = slack >= 0 ? slack / count : slack / Math.max(1, count - 1);
   return Array.from({length: count}, (_, n) => {
     const at = Math.floor(Math.max(0, gap / 2) + n * (excerptFrames + gap));
-    return sounding[Math.floor(at / blockFrames)] + (at % blockFrames);
+    return Math.min(latest, sounding[Math.floor(at / blockFrames)] + (at % blockFrames));
   });
 }

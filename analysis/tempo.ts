@@ -10,7 +10,7 @@ export interface TempoWeights {
   doubling: number;
 }
 
-export const TEMPO_WEIGHTS: TempoWeights = {spread: 1, division: 0.2, doubling: 0.9};
+export const TEMPO_WEIGHTS: TempoWeights = {spread: 1.2, division: 0.1, doubling: 0.95};
 
 // A little past 60 and 200, so that both ends are found from either side.
 const SLOWEST = 59.5;
@@ -21,6 +21,9 @@ const SEARCH_STEP = 1.003;
 const SIGNIFICANT = 4;
 // Held notes stay under this.
 const LEAST_CONTRAST = 0.3;
+// A beat this uneven has nothing on every other count, so it is half of a slower one.
+const EMPTY = 0.02;
+const PEAK_LAGS = [-2, -1, 0, 1, 2];
 const SAME_TEMPO = 0.02;
 
 function likenessAt({likeness}: Pulse, lag: number): number {
@@ -31,6 +34,14 @@ function likenessAt({likeness}: Pulse, lag: number): number {
 /** How well the onsets repeat after one, two and four beats. */
 function strengthOf(pulse: Pulse, beat: number): number {
   return (likenessAt(pulse, beat) + likenessAt(pulse, 2 * beat) + likenessAt(pulse, 4 * beat)) / 3;
+}
+
+/** From about 0 if every other step is empty, to 1 if all steps are alike. */
+function evennessOf(pulse: Pulse, step: number): number {
+  // A peak's area, since its height depends on how the step falls between lags.
+  const area = (steps: number): number =>
+    PEAK_LAGS.reduce((sum, lags) => sum + likenessAt(pulse, steps * step + lags), 0);
+  return (area(1) + area(3)) / (area(2) + area(4));
 }
 
 function likeliestBeat(pulse: Pulse, {spread, division}: TempoWeights): number {
@@ -77,8 +88,8 @@ export function tempoOfPulse(
   if (knownBpm && [0.5, 1, 2].some(n => Math.abs((n * heard) / knownBpm - 1) < SAME_TEMPO)) {
     return knownBpm;
   }
-  const [onBeat, offBeat] = [beat, beat / 2].map(
-    lag => likenessAt(pulse, lag) + likenessAt(pulse, lag + beat),
-  );
-  return 2 * heard <= FASTEST && offBeat > weights.doubling * onBeat ? 2 * heard : heard;
+  if (2 * heard <= FASTEST && evennessOf(pulse, beat / 2) > weights.doubling) {
+    return 2 * heard;
+  }
+  return heard / 2 >= SLOWEST && evennessOf(pulse, beat) < EMPTY ? heard / 2 : heard;
 }

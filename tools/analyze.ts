@@ -9,7 +9,7 @@ async function answerFor(file: string): Promise<object> {
     // npm runs a script in the project's folder, and says where it was called from.
     const song = await decodeFile(resolve(process.env.INIT_CWD ?? '', file));
     const {key, bpm} = finish(analyse(song.samples));
-    const {keyRoot = null, mode = null, confidence = 0} = key ?? {};
+    const {keyRoot = null, mode = null, confidence = null} = key ?? {};
     return {file, keyRoot, mode, confidence, bpm};
   } catch (error) {
     process.exitCode = 1;
