@@ -5,7 +5,7 @@ import {fractionOf, type SliderRange, stepped, stepsOf, valueAt} from './sliderS
 import {Track} from './Track';
 
 // Often enough to sound continuous, since the audio glides between values.
-const REPORT_EVERY_MS = 60;
+const REPORT_EVERY_MS = 80;
 
 interface LabelledSliderProps {
   label: string;

@@ -18,6 +18,11 @@ export function Track({steps, onDrag, onRelease, ...adjustment}: TrackProps): Re
     }
   });
 
+  useLayoutEffect(() => {
+    // Every move would otherwise go through the page's responder system, for nothing.
+    input.current?.addEventListener('mousemove', event => event.stopPropagation());
+  }, []);
+
   const fraction = (): number => (input.current?.valueAsNumber ?? step) / steps;
   function release(): void {
     if (held.current) {
@@ -27,17 +32,23 @@ export function Track({steps, onDrag, onRelease, ...adjustment}: TrackProps): Re
   }
 
   return (
-    <input
-      ref={input}
-      type="range"
-      {...(adjustable(adjustment) as object)}
-      aria-valuenow={step}
-      max={steps}
-      style={{color: theme.ink, '--before': theme.accent, '--after': theme.track} as CSSProperties}
-      onPointerDown={() => (held.current = true)}
-      onInput={() => (held.current ? onDrag : onRelease)(fraction())}
-      onPointerUp={release}
-      onPointerCancel={release}
-    />
+    <div className="track">
+      <div>
+        <input
+          ref={input}
+          type="range"
+          {...(adjustable(adjustment) as object)}
+          aria-valuenow={step}
+          max={steps}
+          style={
+            {color: theme.ink, '--before': theme.accent, '--after': theme.track} as CSSProperties
+          }
+          onPointerDown={() => (held.current = true)}
+          onInput={() => (held.current ? onDrag : onRelease)(fraction())}
+          onPointerUp={release}
+          onPointerCancel={release}
+        />
+      </div>
+    </div>
   );
 }

@@ -25,16 +25,23 @@ body,
   width: 160px;
 }
 
+/* A fixed box that is no flex item, so that a moving thumb lays out nothing else. */
+.track > div {
+  contain: strict;
+  height: 44px;
+  position: relative;
+  width: 100%;
+  will-change: transform;
+}
+
 input[type='range'] {
   appearance: none;
   background: none;
-  contain: strict;
-  height: 44px;
+  height: 100%;
   margin: 0;
-  position: relative;
+  outline-offset: -2px;
   touch-action: pan-y;
   width: 100%;
-  will-change: transform;
 }
 
 /* The track is the thumb's border, stretched to either side, so a drag needs no script. */

@@ -32,7 +32,7 @@ appTest('every preset switches its effect on and draws its own picture', async p
     for (const {name} of EFFECT_PRESETS[kind]) {
       await tap(page, name, 'radio');
       await find(page, 'button', new RegExp(`^${EFFECT_NAMES[kind]}, ${name}`)).waitFor();
-      await page.locator('svg:visible').waitFor();
+      await page.locator('svg:visible').first().waitFor();
       pictures.add(await drawn(page));
     }
     assert.equal(pictures.size, EFFECT_PRESETS[kind].length, kind);

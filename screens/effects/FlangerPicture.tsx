@@ -6,7 +6,6 @@ import {selectTempo} from '../../slices/selectors';
 import {useAppSelector, useReadouts} from '../hooks';
 import {useIsVisible, useTicker} from '../useTicker';
 import {hertzAxis, Line, type PictureProps, Plot, trace} from './Plot';
-import {METER_MS} from './useMeters';
 
 const {hzAt, ticks} = hertzAxis(40, 2500);
 const levelOf = (db: number): number => (db + 18) / 30;
@@ -18,14 +17,14 @@ export function FlangerPicture({slot, width, height}: PictureProps): ReactElemen
   const playing = useAppSelector(state => state.transport.playing);
   const params = cleanParams('flanger', slot.params);
   const moving = useIsVisible() && slot.enabled && playing;
-  useTicker(moving, METER_MS);
+  useTicker(moving, 80);
   const bpm = slot.bpmSync ? songBpm : null;
   const seconds = moving ? (bpm === null ? Date.now() : readouts.positionMs()) / 1000 : 0;
   const sweep = (1 - Math.cos(2 * Math.PI * seconds * flangerRateHz(params, bpm))) / 2;
   return (
     <Plot {...{width, height, ticks}} rule={levelOf(0)}>
       <Line
-        d={trace({width, height}, 180, at => levelOf(flangerResponseDb(params, sweep, hzAt(at))))}
+        d={trace({width, height}, 140, at => levelOf(flangerResponseDb(params, sweep, hzAt(at))))}
       />
     </Plot>
   );

@@ -1,5 +1,6 @@
 import {memo, type ReactElement, type ReactNode} from 'react';
-import Svg, {G, Path, Text} from 'react-native-svg';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Path, Text} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import type {Size} from '../../controls/Measured';
 import {DRAWING_FONT} from '../../Primitives';
@@ -62,7 +63,7 @@ const Grid = memo(function GridView({width, height, ticks, rule = 0}: GridProps)
   const theme = useTheme();
   const lines = ticks.map(({at}) => `M${at * width} 0V${levelY(height, 0)}`).join('');
   return (
-    <G>
+    <Svg aria-hidden {...{width, height}} style={StyleSheet.absoluteFill}>
       <Path d={`${lines}M0 ${levelY(height, rule)}H${width}`} stroke={theme.rule} />
       {ticks.map(({at, label}) => (
         <Text
@@ -77,16 +78,19 @@ const Grid = memo(function GridView({width, height, ticks, rule = 0}: GridProps)
           {label}
         </Text>
       ))}
-    </G>
+    </Svg>
   );
 });
 
 export function Plot({children, ...grid}: GridProps & {children: ReactNode}): ReactElement {
   return (
-    <Svg aria-hidden width={grid.width} height={grid.height}>
+    // Two drawings, so that the captions are not set again each time the curve moves.
+    <View style={{width: grid.width, height: grid.height}}>
       <Grid {...grid} />
-      {children}
-    </Svg>
+      <Svg aria-hidden width={grid.width} height={grid.height} style={StyleSheet.absoluteFill}>
+        {children}
+      </Svg>
+    </View>
   );
 }
 

@@ -3,7 +3,7 @@ import type {Meters} from '../../audio/contract';
 import {useAppSelector, useReadouts} from '../hooks';
 import {useIsVisible, useTicker} from '../useTicker';
 
-export const METER_MS = 66;
+const METER_MS = 66;
 
 /** Open, and redrawing the caller, only while there is music to show and someone to see it. */
 export function useMeters(): Meters | null {

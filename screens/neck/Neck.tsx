@@ -4,7 +4,7 @@ import {useTheme} from 'styled-components/native';
 import {activatable} from '../../controls/assistive';
 import {spoken} from '../../labels/music';
 import type {ScaleSelection} from '../../records/scaleSelection';
-import {type FretSpan, type FrettedNote, positionId} from '../../theory/neck';
+import {type FretSpan, type FrettedNote} from '../../theory/neck';
 import {roleOf, type Scale} from '../../theory/scales';
 import {degreeName, noteName} from '../../theory/spelling';
 import {Board} from './Board';
@@ -39,13 +39,14 @@ const Notes = memo(function NotesView(props: Omit<NeckProps, 'shaded'>): ReactEl
     .sort((a, b) => b.top - a.top || a.left - b.left);
   return (
     <>
-      {marks.map(({note, faint, left, top}) => {
+      {marks.map(({note, faint, left, top}, i) => {
         const name = noteName(scale, note.semitones);
         const text = labelStyle === 'degree' ? degreeName(note.semitones) : name;
         const label = `${spoken(name)}, ${note.string} string, fret ${note.fret}${faint ? ', hidden' : ''}`;
         return (
           <View
-            key={positionId(note)}
+            // Moving a view costs less than making one.
+            key={i}
             {...(labelStyle &&
               (onNote || !faint) && {accessible: true, role: 'img', 'aria-label': label})}
             {...(onNote && activatable(() => onNote(note)))}

@@ -1,4 +1,4 @@
-import {memo, type ReactElement, useDeferredValue} from 'react';
+import {memo, type ReactElement, startTransition, useEffect, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Button} from '../../controls/Button';
 import {Measured} from '../../controls/Measured';
@@ -12,6 +12,9 @@ import {SummaryView} from '../neck/SummaryView';
 import {type ShownPattern, usePattern} from '../neck/usePattern';
 import {ZoomView} from '../neck/ZoomView';
 import {PatternStepper, ScaleSegments} from './ScaleOption';
+
+// Long enough for the view on top to be painted first.
+const LAG_MS = 100;
 
 const VIEWS = {single: SingleView, summary: SummaryView, zoom: ZoomView, fretboard: FretboardView};
 
@@ -52,7 +55,11 @@ const Pane = memo(function PaneView({
 export function ScaleArea(): ReactElement {
   const current = useAppSelector(state => state.scale.viewMode);
   const shown = usePattern();
-  const lagging = useDeferredValue<ShownPattern | null>(shown, null);
+  const [lagging, setLagging] = useState<ShownPattern | null>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setLagging(shown)), LAG_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
   return (
     <View style={styles.fill}>
       {VIEW_MODES.map(mode => {
