@@ -50,8 +50,8 @@ export function SwipeRow({name, actions, onPress, children}: SwipeRowProps): Rea
       setDragging(true);
     },
     onUpdate: ({translationX}) => width.setValue(widthAt(translationX)),
-    onDeactivate: ({translationX}) => {
-      settle(widthAt(translationX) > full / 2);
+    onDeactivate: ({translationX, canceled}) => {
+      settle(canceled ? open : widthAt(translationX) > full / 2);
       setTimeout(() => (swiped.current = false), 100);
     },
   });

@@ -18,13 +18,15 @@ export function Track({steps, onDrag, onRelease, ...adjustment}: TrackProps): Re
         aria-hidden
         tapToSeek
         step={1}
-        maximumValue={steps}
-        value={heldAt ?? step}
+        // From 1, because the slider takes a value of 0 for no value.
+        minimumValue={1}
+        maximumValue={steps + 1}
+        value={(heldAt ?? step) + 1}
         onSlidingStart={() => setHeldAt(step)}
-        onValueChange={value => onDrag(value / steps)}
+        onValueChange={value => onDrag((value - 1) / steps)}
         onSlidingComplete={value => {
           setHeldAt(null);
-          onRelease(value / steps);
+          onRelease((value - 1) / steps);
         }}
         minimumTrackTintColor={theme.accent}
         maximumTrackTintColor={theme.track}

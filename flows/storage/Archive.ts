@@ -2,12 +2,20 @@ import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
 const STORAGE_VERSION = 1;
+const BATCH = 500;
 const SET_ASIDE = 'set-aside/';
 
 const envelopeSchema = v.object({version: v.literal(STORAGE_VERSION), value: v.unknown()});
 
 export type KeyValueStore = Pick<AsyncStorage, 'getAllKeys' | 'getMany' | 'setMany' | 'removeMany'>;
 export type Entries = ReadonlyMap<string, unknown>;
+
+/** Before Android 12, one query can name at most 999 keys. */
+function batches(keys: string[]): string[][] {
+  return Array.from({length: Math.ceil(keys.length / BATCH)}, (_, i) =>
+    keys.slice(i * BATCH, (i + 1) * BATCH),
+  );
+}
 
 /** Versioned records in a key-value store. It never writes over what it could not read. */
 export class Archive {
@@ -24,7 +32,7 @@ export class Archive {
   async read(accept: (key: string, value: unknown) => void): Promise<number> {
     const keys = (await this.store.getAllKeys()).filter(key => !key.startsWith(SET_ASIDE));
     const unreadable: string[] = [];
-    for (const [key, text] of Object.entries(await this.store.getMany(keys))) {
+    for (const [key, text] of Object.entries(await this.get(keys))) {
       try {
         accept(key, v.parse(envelopeSchema, JSON.parse(text ?? '')).value);
       } catch {
@@ -79,20 +87,31 @@ export class Archive {
       }
     }
     if (removed.length > 0) {
-      await this.store.removeMany(removed);
+      await this.remove(removed);
       removed.forEach(key => this.saved.delete(key));
     }
   }
 
+  private async get(keys: string[]): Promise<Record<string, string | null>> {
+    return Object.assign(
+      {},
+      ...(await Promise.all(batches(keys).map(batch => this.store.getMany(batch)))),
+    );
+  }
+
+  private async remove(keys: string[]): Promise<void> {
+    await Promise.all(batches(keys).map(batch => this.store.removeMany(batch)));
+  }
+
   private async setAside(keys: string[]): Promise<void> {
-    const found = keys.length > 0 ? await this.store.getMany(keys) : {};
+    const found = await this.get(keys);
     const present = keys.filter(key => found[key] !== null);
     if (present.length > 0) {
       const folder = `${SET_ASIDE}${Date.now()}/`;
       await this.store.setMany(
         Object.fromEntries(present.map(key => [folder + key, found[key] ?? ''])),
       );
-      await this.store.removeMany(present);
+      await this.remove(present);
     }
   }
 }

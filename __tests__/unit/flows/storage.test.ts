@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {loadSong} from '../../../flows/loadSong';
 import {setMarker} from '../../../flows/markers';
 import {LOOPS} from '../../../loops/catalogue';
@@ -5,6 +6,7 @@ import {defaultSlot} from '../../../records/effectSlot';
 import {effectChanged} from '../../../slices/effects';
 import {playbackChanged} from '../../../slices/playback';
 import {scaleChanged} from '../../../slices/scale';
+import {songStored} from '../../../slices/songs';
 import {fakeStorage, launch, settle} from '../support/fakeEdge';
 
 jest.useFakeTimers();
@@ -108,4 +110,14 @@ test('a failed write is shown and tried again', async () => {
   app.storage.broken = [];
   await settle(6000);
   expect((await app.relaunch()).state().scale.pattern).toBe(4);
+});
+
+test('a library with more songs than one query can name opens whole', async () => {
+  const app = await launch();
+  const ids = Array.from({length: 1200}, () => randomUUID());
+  for (const id of ids) {
+    app.store.dispatch(songStored({...app.state().songs[LOOPS[0].id], id, source: 'library'}));
+  }
+  await settle();
+  expect(Object.keys((await app.relaunch()).state().songs)).toHaveLength(LOOPS.length + 1200);
 });

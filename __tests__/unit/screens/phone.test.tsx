@@ -90,7 +90,7 @@ test('the native slider is heard during a drag, and a screen reader steps it', a
   const mixPct = () => app.deck.effects.find(slot => slot.kind === 'reverb').params.mixPct;
   const mix = screen.getByLabelText('Mix');
   const native = mix.find(node => node.type === 'RNCSlider');
-  await act(() => native.props.onRNCSliderValueChange({nativeEvent: {value: 80}}));
+  await act(() => native.props.onRNCSliderValueChange({nativeEvent: {value: 81}}));
   await act(() => settle(100));
   expect(mixPct()).toBe(80);
   fireEvent(mix, 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}});

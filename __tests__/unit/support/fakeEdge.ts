@@ -13,6 +13,9 @@ export function fakeStorage(initial = {}) {
     if (storage.broken.includes(name)) {
       throw new Error('The disk is full.');
     }
+    if (arg?.length > 999) {
+      throw new Error('too many SQL variables');
+    }
     return body(arg);
   };
   return Object.assign(storage, {
