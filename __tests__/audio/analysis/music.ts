@@ -40,7 +40,11 @@ export function mixed(...parts: Float32Array[]) {
 
 export function joined(...parts: Float32Array[]) {
   const out = new Float32Array(parts.reduce((sum, part) => sum + part.length, 0));
-  parts.reduce((at, part) => (out.set(part, at), at + part.length), 0);
+  let at = 0;
+  for (const part of parts) {
+    out.set(part, at);
+    at += part.length;
+  }
   return out;
 }
 
