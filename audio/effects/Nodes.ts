@@ -11,17 +11,20 @@ import {
   GainNode,
 } from 'react-native-audio-api';
 import type {Agenda} from '../Agenda';
+import {ease} from '../ease';
 
 /** Changes start this far ahead, so that the audio thread cannot meet one already under way. */
 export const LEAD_SEC = 0.01;
 const GLIDE_SEC = 0.008;
 /** By this time a default glide is within 80 dB of its target. */
-export const SETTLE_SEC = LEAD_SEC + 10 * GLIDE_SEC;
+export const SETTLE_SEC = LEAD_SEC + 11 * GLIDE_SEC;
 
 export interface Glide {
   /** The time constant. */
   overSec?: number;
   afterSec?: number;
+  /** For a switch that may be followed by a boost. It costs too many events for a drag. */
+  eased?: boolean;
 }
 
 /**
@@ -125,7 +128,8 @@ export class Nodes {
   }
 
   /** Moves without a click. A parameter's first value is a jump, and an unchanged one is free. */
-  glide(param: AudioParam, value: number, {overSec = GLIDE_SEC, afterSec = 0}: Glide = {}): void {
+  glide(param: AudioParam, value: number, how: Glide = {}): void {
+    const {overSec = GLIDE_SEC, afterSec = 0, eased = false} = how;
     const before = this.targets.get(param)?.value;
     if (before === value) {
       return;
@@ -136,8 +140,13 @@ export class Nodes {
     }
     const soon = this.context.currentTime + LEAD_SEC;
     this.cancelFrom(param, soon);
-    param.setTargetAtTime(value, soon + afterSec, overSec);
-    this.targets.set(param, {value, fromSec: soon + afterSec});
+    let fromSec = soon + afterSec;
+    if (eased) {
+      fromSec = ease(param, value, fromSec, overSec);
+    } else {
+      param.setTargetAtTime(value, fromSec, overSec);
+    }
+    this.targets.set(param, {value, fromSec});
   }
 
   /** Cuts every connection out of the group. Those into it are the caller's to cut. */

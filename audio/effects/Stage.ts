@@ -53,7 +53,8 @@ export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
     if (waking) {
       back.connect(this.output);
     }
-    const entry = options.entry ?? {afterSec: waking ? (effect.warmUpSec ?? ENTRY_SEC) : 0};
+    const afterSec = waking ? (effect.warmUpSec ?? ENTRY_SEC) : 0;
+    const entry = options.entry ?? {afterSec, eased: dry !== null};
     nodes.glide(back.gain, options.mix?.(params) ?? 1, entry);
     nodes.glide(dry ? dry.gain : send.gain, dry ? 0 : 1, entry);
   }
@@ -65,7 +66,7 @@ export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
     const {nodes, dry} = this;
     const {effect, send, back} = this.wiring;
     const fadeOut = (): void => {
-      nodes.glide(back.gain, 0);
+      nodes.glide(back.gain, 0, {eased: dry !== null});
       this.cancelLeaving = nodes.agenda.after(SETTLE_SEC, () => {
         back.disconnect();
         this.state = 'asleep';
@@ -74,7 +75,7 @@ export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
     };
     this.state = 'leaving';
     if (dry) {
-      nodes.glide(dry.gain, 1);
+      nodes.glide(dry.gain, 1, {eased: true});
       fadeOut();
     } else {
       // Disconnecting sooner would freeze the tail, to be replayed at the next switch-on.

@@ -22,6 +22,8 @@ export interface Compressor extends Effect<ParamsOf<'compressor'>> {
 /** The equalizer can send far more than full scale, and curves stop at 1. */
 const HEADROOM = 128;
 const HARD_KNEE_DB = 0.05;
+/** A leap of threshold or ratio can move the gain by 40 dB. */
+const CURVE_GLIDE = {overSec: 0.03};
 /** Make-up must not arrive before the reduction that it makes up for. */
 const MAKEUP_GLIDE_SEC = 0.06;
 const WARM_UP_SEC = 0.08;
@@ -99,11 +101,12 @@ export function buildCompressor(nodes: Nodes, input: AudioNode): Compressor {
     update(params): void {
       const kneeDb = Math.max(HARD_KNEE_DB, params.kneeDb);
       const kneeStart = fromDb(params.thresholdDb - kneeDb / 2);
-      nodes.glide(level.gain, HEADROOM / (PHASE_SUM * TABLE_SPAN * kneeStart));
+      const pace = isWaking ? {} : CURVE_GLIDE;
+      nodes.glide(level.gain, HEADROOM / (PHASE_SUM * TABLE_SPAN * kneeStart), pace);
       nodes.glide(perWidth.gain, FULL_DB / kneeDb);
       nodes.glide(lessWidth.gain, -kneeDb / FULL_DB);
       follower.setTimes(params.attackMs, params.releaseMs);
-      nodes.glide(reduction.gain, 1 - 1 / params.ratio);
+      nodes.glide(reduction.gain, 1 - 1 / params.ratio, pace);
       if (isWaking) {
         nodes.set(output.gain, fromDb(Math.min(params.makeupDb, ENTRY_MAKEUP_DB)));
       }

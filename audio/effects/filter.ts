@@ -9,6 +9,7 @@ type Params = ParamsOf<'filter'>;
 /** The cutoff is set as cents from here, so that it glides evenly through the octaves. */
 const CENTRE_HZ = 640;
 const SWEEP = {overSec: 0.06};
+const SWITCH = {eased: true};
 const TOP_OCTAVE_HZ = 10000;
 const LEAVING_TOP_SEC = 0.07;
 
@@ -50,8 +51,8 @@ function buildPath(
       const isChosen = (type === 'highpass') === (params.highPass === 1);
       sweepTo(params.cutoffHz);
       nodes.glide(resonant.Q, toDb(resonantQ(params)), SWEEP);
-      nodes.glide(gentle.gain, isChosen && params.slopeDb === 12 ? 1 : 0);
-      nodes.glide(steep.gain, isChosen && params.slopeDb === 24 ? 1 : 0);
+      nodes.glide(gentle.gain, isChosen && params.slopeDb === 12 ? 1 : 0, SWITCH);
+      nodes.glide(steep.gain, isChosen && params.slopeDb === 24 ? 1 : 0, SWITCH);
     },
   };
 }

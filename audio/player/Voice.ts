@@ -1,5 +1,6 @@
-import {type AudioContext, type AudioNode, type AudioParam, GainNode} from 'react-native-audio-api';
+import {type AudioContext, type AudioNode, GainNode} from 'react-native-audio-api';
 import type {Agenda} from '../Agenda';
+import {ease} from '../ease';
 import type {Course} from './course';
 import type {Song} from './song';
 import type {Sources} from './sourceContract';
@@ -9,18 +10,6 @@ export const START_SEC = 0.002;
 export const FADE_SEC = 0.004;
 /** A fade is 100 dB down after this long. */
 export const FADED_SEC = 13 * FADE_SEC;
-const FADE_STAGES = 8;
-
-/**
- * One `setTargetAtTime` sets off at full speed, and a boost later in the chain makes that corner a
- * click. This gathers speed in stages, over two time constants.
- */
-function fade(gain: AudioParam, to: number, atSec: number, overSec: number): void {
-  for (let stage = 0; stage < FADE_STAGES; stage++) {
-    const fromSec = atSec + (2 * overSec * stage) / FADE_STAGES;
-    gain.setTargetAtTime(to, fromSec, (overSec * FADE_STAGES) / (stage + 1));
-  }
-}
 
 export interface Surroundings {
   context: AudioContext;
@@ -51,7 +40,7 @@ export class Voice {
     this.exit = this.gain(1, song.buffer.numberOfChannels);
     this.entry.connect(this.exit);
     if (fadeSec > 0) {
-      fade(this.entry.gain, 1, course.heardAtSec, fadeSec);
+      ease(this.entry.gain, 1, course.heardAtSec, fadeSec);
     }
     this.mixes = song.hasStem
       ? {both: this.gain(bassMuted ? 0 : 2, 2), band: this.gain(bassMuted ? 1 : 0, 2, 'discrete')}
@@ -83,7 +72,7 @@ export class Voice {
     if (atSec <= this.course.heardAtSec) {
       this.entry.gain.cancelScheduledValues(atSec);
     }
-    fade(this.exit.gain, 0, atSec, FADE_SEC);
+    ease(this.exit.gain, 0, atSec, FADE_SEC);
     const cancel = agenda.after(atSec - context.currentTime + FADED_SEC, () => {
       this.stopSource();
       // The phone frees a source only if it is still connected when it learns that it has stopped.
