@@ -16,8 +16,8 @@ import {ease} from '../ease';
 /** Changes start this far ahead, so that the audio thread cannot meet one already under way. */
 export const LEAD_SEC = 0.01;
 const GLIDE_SEC = 0.008;
-/** By this time a default glide is within 80 dB of its target. */
-export const SETTLE_SEC = LEAD_SEC + 11 * GLIDE_SEC;
+/** By this time a default glide is about 80 dB from its target. */
+export const SETTLE_SEC = LEAD_SEC + 10 * GLIDE_SEC;
 
 export interface Glide {
   /** The time constant. */
