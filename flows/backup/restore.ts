@@ -5,6 +5,7 @@ import {errorShown, toastShown} from '../../slices/toast';
 import {queueChanged} from '../../slices/transport';
 import type {Flow} from '../flow';
 import {entriesOf} from '../storage/layout';
+import {rememberPosition} from '../transport';
 import {restoredSlices} from './contents';
 
 const INVALID = 'Backup file invalid';
@@ -42,6 +43,8 @@ export const restoreBackup =
         () => dispatch(stateReplaced(slices)),
       );
       dispatch(queueChanged(null));
+      // The loaded song is where the deck has it, not where the backup had it.
+      dispatch(rememberPosition());
       dispatch(toastShown({text: 'Backup restored'}));
     } catch (error) {
       dispatch(errorShown('Could not restore. Your data is unchanged.', error));

@@ -5,6 +5,7 @@ import {chooseSong} from '../../../flows/library';
 import {moveMarker} from '../../../flows/markers';
 import {addToPlaylist, renamePlaylist} from '../../../flows/playlists';
 import {playPlaylist} from '../../../flows/queue';
+import {pause, seek} from '../../../flows/transport';
 import {LOOPS} from '../../../loops/catalogue';
 import {effectChanged} from '../../../slices/effects';
 import {scaleChanged} from '../../../slices/scale';
@@ -137,6 +138,13 @@ test.each([
     toast: {text: 'Backup file invalid', detail: expect.stringMatching(cause), isError: true},
   });
   expect(source.storage.data).toEqual(stored);
+});
+
+test('the loaded song keeps its place through a restore', async () => {
+  await source.run(pause());
+  await source.run(seek(2500));
+  await restore(source, text);
+  expect([source.deck.position, source.song('b').lastPosMs]).toEqual([2500, 2500]);
 });
 
 test('a reference in a backup is never opened', async () => {
