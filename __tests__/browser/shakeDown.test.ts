@@ -84,6 +84,9 @@ appTest(
       }
     }
 
+    // A song that is still loading may yet open its sheet.
+    await page.waitForTimeout(3000);
+
     // Whatever is going on, a loop still plays, and pausing ends all sound once its tails have.
     for (let i = 0; i < 6 && !(await find(page, 'tab', 'Single').isVisible()); i++) {
       await find(page, 'button', /^(Cancel|Keep current scale|Back)$/)

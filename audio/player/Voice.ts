@@ -9,7 +9,7 @@ import type {Sources} from './sourceContract';
 export const START_SEC = 0.002;
 export const FADE_SEC = 0.004;
 /** A fade is 100 dB down after this long. */
-export const FADED_SEC = 13 * FADE_SEC;
+const FADED_SEC = 13 * FADE_SEC;
 
 export interface Surroundings {
   context: AudioContext;

@@ -2,7 +2,7 @@ import {playScene} from '../support/engines';
 import {fromDb, toneLevelDb} from '../support/measure';
 import type {Sound} from './inserts.sounds';
 
-export const INSERT_SCENES = `${__dirname}/inserts.scenes.ts`;
+const INSERT_SCENES = `${__dirname}/inserts.scenes.ts`;
 export const THIRD_OCTAVES = Array.from({length: 30}, (_, i) => 20 * 2 ** (i / 3));
 /** A power of two, so that undoing it is exact. */
 const TRIM = 1 / 1024;

@@ -4,7 +4,7 @@ import type {Engine} from '../../../tools/engine/rig';
 
 export {fileUrl, playScene} from '../../../tools/engine/scene';
 
-export const ENGINES: Engine[] = ['phone', 'chromium'];
+const ENGINES: Engine[] = ['phone', 'chromium'];
 
 after(closeChromium);
 
