@@ -87,6 +87,8 @@ class Reverb implements Effect<Params> {
     this.lowCut = nodes.butterworth('highpass');
     const wet = nodes.wire(input, this.lowCut, nodes.bus());
     this.preDelay = new SwitchingLine(nodes, wet, EFFECT_PARAMS.reverb.preDelayMs.max / 1000);
+    // Rendered even while no chamber is, or it would start empty and step when the signal came.
+    nodes.wire(this.preDelay.output, nodes.bus(0), this.output);
     this.chambers = [0, 1].map(() => new Chamber(nodes, this.preDelay.output, this.output));
   }
 
