@@ -1,39 +1,65 @@
-// Runs every check, or those named: npm test -- unit browser
+// Runs every check, or the checks, test files and folders named: npm test -- lint __tests__/unit/flows
 import {spawnSync} from 'node:child_process';
-import {readdirSync} from 'node:fs';
-import {join} from 'node:path';
-
-function nodeTests(folder: string, flags = '--test-reporter=spec'): string {
-  const files = readdirSync(folder, {recursive: true, encoding: 'utf8'})
-    .filter(file => file.endsWith('.test.ts'))
-    .map(file => join(folder, file));
-  return `node --expose-gc --import tsx --test ${flags} ${files.join(' ')}`;
-}
+import {existsSync, readdirSync} from 'node:fs';
+import {join, relative, sep} from 'node:path';
 
 const BUILD = 'vite build --config web/vite.config.mts --logLevel error';
 // For tests that play in real time.
 const ALONE = '--test-concurrency=1';
+const SPEC = '--test-reporter=spec';
 
-const CHECKS: Record<string, string> = {
-  lint: 'npm run -s lint',
-  types: 'tsc',
-  unit: 'jest',
-  native: nodeTests('__tests__/native'),
-  audio: nodeTests('__tests__/audio'),
-  browser: `${BUILD} && ${nodeTests('__tests__/browser', `${ALONE} --test-reporter=spec`)}`,
-  acceptance: `${BUILD} && ${nodeTests('__tests__/acceptance', `${ALONE} --test-reporter=./tools/tally.mjs`)}`,
+const nodeTests = (files: string, flags: string): string =>
+  `node --expose-gc --import tsx --test ${flags} ${files}`;
+
+const CHECKS: Record<string, string> = {lint: 'npm run -s lint', types: 'tsc'};
+
+/** How to run test files, by their folder in __tests__. */
+const SUITES: Record<string, (files: string) => string> = {
+  unit: files => `jest --runTestsByPath ${files}`,
+  native: files => nodeTests(files, SPEC),
+  audio: files => nodeTests(files, SPEC),
+  browser: files => `${BUILD} && ${nodeTests(files, `${ALONE} ${SPEC}`)}`,
+  acceptance: files =>
+    `${BUILD} && ${nodeTests(files, `${ALONE} --test-reporter=./tools/tally.mjs`)}`,
 };
 
-const asked = process.argv.slice(2);
-const unknown = asked.find(name => !(name in CHECKS));
+const NAMES = [...Object.keys(CHECKS), ...Object.keys(SUITES)];
+const TEST_FILES = readdirSync('__tests__', {recursive: true, encoding: 'utf8'})
+  .filter(file => /\.test\.tsx?$/.test(file))
+  .map(file => join('__tests__', file))
+  .sort();
+
+function filesIn(place: string): string[] {
+  const path = relative('.', place in SUITES ? join('__tests__', place) : place);
+  return TEST_FILES.filter(file => file === path || file.startsWith(path + sep));
+}
+
+const asked = process.argv.length > 2 ? process.argv.slice(2) : NAMES;
+const unknown = asked.find(name => !(name in CHECKS) && filesIn(name).length === 0);
 if (unknown) {
-  console.error(`There is no check "${unknown}". Choose from: ${Object.keys(CHECKS).join(', ')}.`);
+  console.error(
+    existsSync(unknown)
+      ? `"${unknown}" holds no tests.`
+      : `"${unknown}" is not a test file or folder, nor one of: ${NAMES.join(', ')}.`,
+  );
   process.exit(2);
 }
 
-const failed = (asked.length ? asked : Object.keys(CHECKS)).filter(name => {
+function commandFor(name: string): string | undefined {
+  if (name in CHECKS) {
+    return asked.includes(name) ? CHECKS[name] : undefined;
+  }
+  const files = filesIn(name).filter(file => asked.some(place => filesIn(place).includes(file)));
+  return files.length > 0 ? SUITES[name](files.join(' ')) : undefined;
+}
+
+const failed = NAMES.filter(name => {
+  const command = commandFor(name);
+  if (!command) {
+    return false;
+  }
   console.log(`\n== ${name}`);
-  return spawnSync(CHECKS[name], {shell: true, stdio: 'inherit'}).status !== 0;
+  return spawnSync(command, {shell: true, stdio: 'inherit'}).status !== 0;
 });
 if (failed.length > 0) {
   console.error(`\nFailed: ${failed.join(', ')}`);
