@@ -1,5 +1,5 @@
+import type {Beats} from '../records/beats';
 import type {EffectSlot} from '../records/effectSlot';
-import type {PlaybackSettings} from '../records/playback';
 
 export interface Track {
   url: string;
@@ -7,6 +7,16 @@ export interface Track {
   bassUrl?: string;
   /** The part of the decoded files that is the song. A track with a cut repeats without a gap. */
   cut?: {startSec: number; lengthSec: number};
+  /** Called once, when the deck will not read the files again. */
+  close?: () => void;
+}
+
+export interface Playback {
+  speedPct: number;
+  pitchSemitones: number;
+  /** Added to the pitch, to bring a song to A440. */
+  tuneCents?: number;
+  bassMuted: boolean;
 }
 
 export interface Range {
@@ -27,6 +37,8 @@ export type Loaded = Measured | {ok: false; reason: 'superseded'};
 export interface DeckListener {
   /** A song that does not repeat has played to its end. The deck is paused at 0. */
   onEnded(): void;
+  /** The speaker could not be started. The deck is paused where it was. */
+  onSilenced?(): void;
 }
 
 export interface Meters {
@@ -43,23 +55,23 @@ export interface Deck {
   /** A file's length, without loading it. */
   measure(url: string): Promise<Measured>;
   /**
-   * The latest call wins. On success the new song is paused at 0, with no range and no tails. On a
-   * refusal the song before is as it was.
+   * On success the new song is paused at 0, with no range and no tails. On a refusal, or once
+   * `isWanted` says no, the song before is as it was.
    */
-  load(track: Track): Promise<Loaded>;
-  /** Drops the song, and supersedes a load that is under way. */
+  load(track: Track, isWanted?: () => boolean): Promise<Loaded>;
   unload(): void;
-  play(): void;
+  /** With `countIn` and known beats, four clicks come first, even if it is playing already. */
+  play(countIn?: boolean): void;
   pause(): void;
   seek(ms: number): void;
   /** What is being heard now. */
   positionMs(): number;
   samples(): Samples | null;
-  setPlayback(settings: PlaybackSettings): void;
+  setPlayback(settings: Playback): void;
   /** Playback jumps to A on reaching B, and at once if it is past B. */
   setRange(range: Range | null): void;
   setEffects(slots: readonly EffectSlot[]): void;
-  /** The song's own tempo, before speed. */
-  setTempo(bpm: number | null): void;
+  /** The song's own tempo, before speed, and its beats if they can be trusted. */
+  setTempo(bpm: number | null, beats?: Beats | null): void;
   openMeters(): Meters;
 }

@@ -17,7 +17,6 @@ export const REFUSALS: Record<Refusal['reason'], string> = {
 
 type Outcome = Loaded | {ok: false; reason: 'missing'};
 
-const SUPERSEDED: Outcome = {ok: false, reason: 'superseded'};
 const latestRequests = new WeakMap<Services['deck'], symbol>();
 
 async function decode(
@@ -31,17 +30,13 @@ async function decode(
       songFiles.bundledUrl(stemFile(loop, 'band')),
       songFiles.bundledUrl(stemFile(loop, 'bass')),
     ]);
-    return isLatest() ? deck.load({url, bassUrl, cut: cutOf(loop)}) : SUPERSEDED;
+    return deck.load({url, bassUrl, cut: cutOf(loop)}, isLatest);
   }
   const file = song.libraryRef && (await songFiles.open(song.libraryRef, song.fileName ?? ''));
   if (!file) {
     return {ok: false, reason: 'missing'};
   }
-  try {
-    return isLatest() ? await deck.load({url: file.url}) : SUPERSEDED;
-  } finally {
-    file.close();
-  }
+  return deck.load({url: file.url, close: file.close}, isLatest);
 }
 
 export const emptyDeck =

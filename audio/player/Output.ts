@@ -1,6 +1,7 @@
-import type {AudioContext} from 'react-native-audio-api';
+import type {AudioContext, AudioNode} from 'react-native-audio-api';
 import type {EffectSlot} from '../../records/effectSlot';
 import type {Agenda} from '../Agenda';
+import type {BeatClock} from '../beatClock';
 import {EffectChain} from '../effects/EffectChain';
 
 /**
@@ -11,7 +12,7 @@ export class Output {
   private chain: EffectChain | null = null;
   private isAwake = false;
   private slots: readonly EffectSlot[] = [];
-  private bpm: number | null = null;
+  private clock: BeatClock | null = null;
 
   constructor(
     private readonly context: AudioContext,
@@ -24,11 +25,21 @@ export class Output {
     return this.isAwake ? this.chain : null;
   }
 
+  /** How much later the song leaves the effects than it enters them. */
+  get delaySec(): number {
+    return 0;
+  }
+
+  /** For sound that no effect touches, and that is as late as the song. */
+  get dryInput(): AudioNode {
+    return this.context.destination;
+  }
+
   wake(): EffectChain {
     this.chain ??= new EffectChain(this.context, this.agenda, this.context.destination);
     if (!this.isAwake) {
       this.isAwake = true;
-      this.chain.setTempo(this.bpm);
+      this.chain.setTempo(this.clock?.bpm ?? null);
       this.chain.setSlots(this.slots);
     }
     this.onWake();
@@ -44,8 +55,10 @@ export class Output {
     this.running?.setSlots(slots);
   }
 
-  setTempo(bpm: number | null): void {
-    this.bpm = bpm;
-    this.running?.setTempo(bpm);
+  /** Called whenever the clock has changed or jumped, which it does at `fromSec`. */
+  follow(clock: BeatClock | null, fromSec: number): void {
+    this.clock = clock;
+    this.running?.setTempo(clock?.bpm ?? null);
+    this.running?.align(clock?.beatAt(fromSec) ?? NaN, fromSec);
   }
 }

@@ -1,29 +1,31 @@
 import type {AudioContext} from 'react-native-audio-api';
+import {beatAt, type Beats} from '../../records/beats';
 import type {EffectSlot} from '../../records/effectSlot';
-import {DEFAULT_PLAYBACK, type PlaybackSettings} from '../../records/playback';
+import {DEFAULT_PLAYBACK} from '../../records/playback';
 import type {Agenda} from '../Agenda';
 import type {Deck, DeckListener, Loaded, Measured} from '../contract';
-import type {Meters, Range, Samples, Track} from '../contract';
+import type {Meters, Playback, Range, Samples, Track} from '../contract';
 import {paceOf} from './course';
 import type {Output} from './Output';
-import {decodeSong, measureFile, type Song, type Span} from './song';
+import type {Song, Span} from './song';
+import {SongLoader} from './SongLoader';
 import type {Sources} from './sourceContract';
 import {createSources} from './sources';
 import {type Cue, Transport} from './Transport';
 
-const SUPERSEDED: Loaded = {ok: false, reason: 'superseded'};
-
 export class Player implements Deck {
   private readonly sources: Sources;
   private readonly transport: Transport;
+  private readonly loader: SongLoader;
   private song: Song | null = null;
   private range: Span | null = null;
   private pausedFrame = 0;
-  private playback = DEFAULT_PLAYBACK;
+  private playback: Playback = DEFAULT_PLAYBACK;
   private bpm: number | null = null;
-  private latestLoad = 0;
-  private loadsUnderWay = 0;
-  private loading: Promise<unknown> = Promise.resolve();
+  private beats: Beats | null = null;
+  private isAside = false;
+  /** Whether to play once a song that is set aside is back. */
+  private resumes = false;
 
   constructor(
     private readonly context: AudioContext,
@@ -33,57 +35,56 @@ export class Player implements Deck {
   ) {
     this.sources = createSources(context);
     this.transport = new Transport(context, agenda, this.sources, output, {
-      onPass: (frame, atSec) => this.align(frame, atSec),
+      onPass: (_, atSec) => this.sendClock(atSec),
       onEnd: () => {
         this.transport.stop();
         this.pausedFrame = this.frameOf(0);
         listener.onEnded();
       },
     });
+    this.loader = new SongLoader(context, {
+      prepare: song => this.sources.prepare(song),
+      replace: song => this.replaceSong(song),
+      setAside: () => {
+        const {isPlaying} = this.transport;
+        this.pause();
+        this.sources.release();
+        [this.isAside, this.resumes] = [true, isPlaying];
+      },
+      bringBack: song => {
+        [this.song, this.isAside] = [song, false];
+        if (this.resumes) {
+          this.play();
+        }
+      },
+    });
   }
 
   get isLoading(): boolean {
-    return this.loadsUnderWay > 0;
+    return this.loader.isLoading;
   }
 
   measure(url: string): Promise<Measured> {
-    return measureFile(this.context, url);
+    return this.loader.measure(url);
   }
 
-  /** Loads wait in line, so that quick taps never decode several songs at once. */
-  load(track: Track): Promise<Loaded> {
-    const ticket = ++this.latestLoad;
-    const loaded = this.loading.then(async () => {
-      const decoded = ticket === this.latestLoad && (await decodeSong(this.context, track));
-      if (decoded && decoded.ok) {
-        await this.sources.prepare(decoded.song);
-      }
-      if (!decoded || ticket !== this.latestLoad) {
-        return SUPERSEDED;
-      }
-      if (!decoded.ok) {
-        return decoded;
-      }
-      this.replaceSong(decoded.song);
-      return {ok: true, durationMs: decoded.durationMs} as const;
-    });
-    this.loadsUnderWay++;
-    this.loading = loaded.catch(() => {}).then(() => this.loadsUnderWay--);
-    return loaded;
+  load(track: Track, isWanted = () => true): Promise<Loaded> {
+    return this.loader.load(track, isWanted);
   }
 
   unload(): void {
-    this.latestLoad++;
-    this.replaceSong(null);
+    this.loader.unload();
   }
 
   play(): void {
+    this.resumes = true;
     if (!this.transport.isPlaying) {
       this.playFrom(this.pausedFrame);
     }
   }
 
   pause(): void {
+    this.resumes = false;
     this.pausedFrame = this.frameHeard();
     this.transport.stop();
   }
@@ -100,10 +101,10 @@ export class Player implements Deck {
   }
 
   samples(): Samples | null {
-    return this.song?.samples ?? null;
+    return this.isAside ? null : (this.song?.samples ?? null);
   }
 
-  setPlayback(settings: PlaybackSettings): void {
+  setPlayback(settings: Playback): void {
     const before = this.playback;
     this.playback = settings;
     if (settings.bassMuted !== before.bassMuted) {
@@ -113,7 +114,7 @@ export class Player implements Deck {
       settings.speedPct !== before.speedPct ||
       settings.pitchSemitones !== before.pitchSemitones
     ) {
-      this.sendTempo();
+      this.sendClock();
       this.carryOn();
     }
   }
@@ -136,12 +137,10 @@ export class Player implements Deck {
     this.output.setSlots(slots);
   }
 
-  setTempo(bpm: number | null): void {
+  setTempo(bpm: number | null, beats: Beats | null = null): void {
     this.bpm = bpm;
-    this.sendTempo();
-    if (this.transport.isPlaying) {
-      this.align(this.frameHeard(), this.context.currentTime);
-    }
+    this.beats = beats;
+    this.sendClock();
   }
 
   openMeters(): Meters {
@@ -153,6 +152,7 @@ export class Player implements Deck {
     this.output.running?.clearTails();
     this.sources.release();
     this.song = song;
+    this.isAside = false;
     this.range = null;
     this.pausedFrame = this.frameOf(0);
   }
@@ -163,7 +163,7 @@ export class Player implements Deck {
   }
 
   private playFrom(frame: number): void {
-    if (this.song) {
+    if (this.song && !this.isAside) {
       const cue = this.cue(this.song);
       this.transport.jump(cue, cue.loop && frame >= cue.loop.end ? cue.loop.start : frame);
     }
@@ -175,12 +175,18 @@ export class Player implements Deck {
     }
   }
 
-  private sendTempo(): void {
-    this.output.setTempo(this.bpm && this.bpm * paceOf(this.playback).rate);
-  }
-
-  private align(frame: number, atSec: number): void {
-    this.output.running?.align((this.msOf(frame) / 60_000) * (this.bpm ?? 0), atSec);
+  private sendClock(fromSec = this.context.currentTime): void {
+    const {bpm} = this;
+    if (!bpm) {
+      this.output.follow(null, fromSec);
+      return;
+    }
+    const beats = this.beats ?? [0, 60_000 / bpm];
+    const beatAtSec = (contextSec: number): number | null => {
+      const frame = this.transport.frameHeard(contextSec + 1e-9);
+      return frame === null ? null : beatAt(beats, this.msOf(frame));
+    };
+    this.output.follow({bpm: bpm * paceOf(this.playback).rate, beatAt: beatAtSec}, fromSec);
   }
 
   private frameHeard(): number {

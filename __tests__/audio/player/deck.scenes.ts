@@ -1,4 +1,4 @@
-import type {Deck} from '../../../audio/contract';
+import type {Deck, Track} from '../../../audio/contract';
 import {createDeck} from '../../../audio/createDeck';
 import type {Rig} from '../../../tools/engine/rig';
 
@@ -22,6 +22,8 @@ export async function playSteps(rig: Rig, steps: Step[]) {
     }),
   );
 
+  let turn = 0;
+
   async function call([name, ...args]: Call) {
     if (name === 'positionMs') {
       log.positions.push({atSec: rig.context.currentTime, ms: deck.positionMs()});
@@ -34,7 +36,12 @@ export async function playSteps(rig: Rig, steps: Step[]) {
     } else if (name === 'measure' && rig.engine === 'chromium') {
       // As the app hands over an import. The scene server's streams hide a file's length.
       return deck.measure(URL.createObjectURL(await (await fetch(args[0] as string)).blob()));
+    } else if (name === 'load') {
+      // As in the app, the latest load or unload wins.
+      const mine = ++turn;
+      return deck.load(args[0] as Track, () => mine === turn);
     } else {
+      turn += name === 'unload' ? 1 : 0;
       return (deck[name] as (...all: unknown[]) => unknown)(...args);
     }
   }

@@ -35,7 +35,6 @@ const wait = ms => new Promise(resolve => setTimeout(resolve, ms));
 
 /** `disk` maps a file's name to `{durationMs}` or `{reason}`, and optionally `decodeMs`. */
 function fakeDeck(disk) {
-  let loads = 0;
   const measure = url => {
     const {durationMs = 32000, reason} = disk[url] ?? {};
     return reason ? {ok: false, reason} : {ok: true, durationMs};
@@ -46,17 +45,16 @@ function fakeDeck(disk) {
     position: 0,
     range: null,
     measure: async url => measure(url),
-    async load({url}) {
-      const turn = ++loads;
+    async load({url, close}, isWanted = () => true) {
       await wait(disk[url]?.decodeMs ?? 10);
-      const result = turn === loads ? measure(url) : {ok: false, reason: 'superseded'};
+      close?.();
+      const result = isWanted() ? measure(url) : {ok: false, reason: 'superseded'};
       if (result.ok) {
         Object.assign(deck, {url, playing: false, position: 0, range: null});
       }
       return result;
     },
     unload() {
-      loads++;
       Object.assign(deck, {url: null, playing: false});
     },
     play: () => (deck.playing = true),
