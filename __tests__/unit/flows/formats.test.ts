@@ -1,7 +1,8 @@
 // What a released version stored must open whole in every later one. Add fixtures; never edit them.
 import {readFileSync} from 'node:fs';
 import {pickBackup, restoreBackup} from '../../../flows/backup/restore';
-import {fakeStorage, launch} from '../support/fakeEdge';
+import {launch} from '../support/fakeEdge';
+import {fakeStorage} from '../support/fakeStorage';
 
 jest.useFakeTimers();
 

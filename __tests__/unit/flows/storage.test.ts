@@ -7,7 +7,8 @@ import {effectChanged} from '../../../slices/effects';
 import {playbackChanged} from '../../../slices/playback';
 import {scaleChanged} from '../../../slices/scale';
 import {songStored} from '../../../slices/songs';
-import {fakeStorage, launch, settle} from '../support/fakeEdge';
+import {launch, settle} from '../support/fakeEdge';
+import {fakeStorage} from '../support/fakeStorage';
 
 jest.useFakeTimers();
 

@@ -1,37 +1,9 @@
 // The device's edge, for tests of flows. Sound itself is tested on the engines, in __tests__/audio.
 import {importSongs} from '../../../flows/importSongs';
 import {startApp} from '../../../Store';
-
-export function fakeStorage(initial = {}) {
-  const storage = {
-    data: {...initial},
-    writes: [],
-    /** Names of the methods that reject. */
-    broken: [],
-  };
-  const method = (name, body) => async arg => {
-    if (storage.broken.includes(name)) {
-      throw new Error('The disk is full.');
-    }
-    if (arg?.length > 999) {
-      throw new Error('too many SQL variables');
-    }
-    return body(arg);
-  };
-  return Object.assign(storage, {
-    getAllKeys: method('getAllKeys', () => Object.keys(storage.data)),
-    getMany: method('getMany', keys =>
-      Object.fromEntries(keys.map(key => [key, storage.data[key] ?? null])),
-    ),
-    setMany: method('setMany', entries => {
-      storage.writes.push(Object.keys(entries));
-      Object.assign(storage.data, entries);
-    }),
-    removeMany: method('removeMany', keys => keys.forEach(key => delete storage.data[key])),
-  });
-}
-
-const wait = ms => new Promise(resolve => setTimeout(resolve, ms));
+import {fakeBackupFiles, fakeSongFiles} from './fakeFiles';
+import {fakeStorage} from './fakeStorage';
+import {wait} from './wait';
 
 /** `disk` maps a file's name to `{durationMs}` or `{reason}`, and optionally `decodeMs`. */
 function fakeDeck(disk) {
@@ -77,50 +49,6 @@ function fakeDeck(disk) {
     },
   };
   return deck;
-}
-
-function fakeSongFiles(disk) {
-  const files = {
-    nextPick: [],
-    denied: false,
-    released: [],
-    openCopies: 0,
-    pick: async () => ({
-      songs: files.nextPick.map(fileName => ({
-        fileName,
-        fileSize: 1000,
-        libraryRef: `ref:${fileName}`,
-      })),
-      failures: [],
-      denied: files.denied,
-    }),
-    async open(ref) {
-      const url = ref.slice('ref:'.length);
-      await wait(disk[url]?.copyMs ?? 1);
-      if (!disk[url]) {
-        return null;
-      }
-      files.openCopies++;
-      return {url, close: () => files.openCopies--};
-    },
-    release: async ref => files.released.push(ref),
-    bundledUrl: async name => name,
-  };
-  return files;
-}
-
-function fakeBackupFiles() {
-  const files = {
-    saved: [],
-    shared: [],
-    /** What the picker gives: a file's text, or a refusal. */
-    nextPick: {ok: false, reason: 'cancelled'},
-    save: async (fileName, text) => `${files.saved.push({fileName, text})}`,
-    share: async (fileName, text) => files.shared.push({fileName, text}) > 0,
-    pick: async () =>
-      typeof files.nextPick === 'string' ? {ok: true, text: files.nextPick} : files.nextPick,
-  };
-  return files;
 }
 
 /** Lets timers and promises run. Needs Jest's fake timers. */
