@@ -5,27 +5,36 @@ import styled from 'styled-components/native';
 export const TARGET = 44;
 export const GAP = 6;
 
+/** Every size of type, in points. Only the lettering of a drawing scales with the drawing. */
+export const TYPE = {title: 24, heading: 20, body: 18, detail: 15} as const;
+export type TypeSize = (typeof TYPE)[keyof typeof TYPE];
+
 /** Text in a drawing, which a browser would otherwise set in a serif. */
 export const DRAWING_FONT = Platform.select({web: '-apple-system, "Segoe UI", Roboto, sans-serif'});
 
 export const Body = styled.Text.attrs({maxFontSizeMultiplier: 1.8})`
   color: ${({theme}) => theme.ink};
-  font-size: 18px;
+  font-size: ${TYPE.body}px;
 `;
 
 export const Detail = styled(Body)`
   color: ${({theme}) => theme.faintInk};
-  font-size: 15px;
+  font-size: ${TYPE.detail}px;
 `;
 
 export const Heading = styled(Body).attrs({maxFontSizeMultiplier: 1.3})`
-  font-size: 20px;
+  font-size: ${TYPE.heading}px;
   font-weight: 500;
+`;
+
+export const Title = styled(Heading)`
+  font-size: ${TYPE.title}px;
+  font-weight: 400;
 `;
 
 /** What an empty list says. */
 export const Sentence = styled(Body)`
-  font-size: 20px;
+  font-size: ${TYPE.heading}px;
   padding: 24px 16px;
   text-align: center;
 `;

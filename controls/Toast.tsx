@@ -1,40 +1,46 @@
 import {type ReactElement, useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import styled from 'styled-components/native';
-import {Body, Detail, GAP} from '../Primitives';
+import {Body, Detail, GAP, Row} from '../Primitives';
+import {Button} from './Button';
 
-const Card = styled.Pressable<{$isError?: boolean}>`
+/** Time to put the bass down and reach the screen. */
+const UNDO_MS = 8000;
+
+const Card = styled(Row)<{$isError?: boolean}>`
   background-color: ${({theme}) => theme.panel};
   border: 2px solid ${({theme, $isError}) => ($isError ? theme.danger : theme.attention)};
   border-radius: 4px;
   margin: ${GAP}px;
+  padding-right: ${GAP}px;
+`;
+
+const Message = styled.Pressable`
+  flex: 1;
   padding: 12px;
 `;
 
 interface ToastProps {
   toast: {text: string; detail?: string; isError?: boolean};
   onDismiss(): void;
+  onUndo?(): void;
 }
 
-export function Toast({toast, onDismiss}: ToastProps): ReactElement {
+export function Toast({toast, onDismiss, onUndo}: ToastProps): ReactElement {
   const {text, detail = '', isError} = toast;
+  const showMs = 2000 + 45 * (text.length + detail.length) + (onUndo ? UNDO_MS : 0);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${text}. ${detail}`);
-    const readingMs = 2000 + 45 * (text.length + detail.length);
-    const timer = setTimeout(onDismiss, readingMs);
+    const timer = setTimeout(onDismiss, showMs);
     return () => clearTimeout(timer);
-  }, [toast, text, detail, onDismiss]);
+  }, [toast, text, detail, showMs, onDismiss]);
   return (
-    <View role="alert">
-      <Card
-        role="button"
-        accessibilityHint="Dismisses the message"
-        $isError={isError}
-        onPress={onDismiss}
-      >
+    <Card role="alert" $isError={isError}>
+      <Message role="button" accessibilityHint="Dismisses the message" onPress={onDismiss}>
         <Body>{text}</Body>
         {detail !== '' && <Detail numberOfLines={12}>{detail}</Detail>}
-      </Card>
-    </View>
+      </Message>
+      {onUndo && <Button label="Undo" text="Undo" onPress={onUndo} />}
+    </Card>
   );
 }

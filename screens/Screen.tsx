@@ -5,7 +5,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import styled, {useTheme} from 'styled-components/native';
 import {Button} from '../controls/Button';
 import {Toast} from '../controls/Toast';
-import {Ground, Heading, Panel, Row, TARGET} from '../Primitives';
+import {Ground, Panel, Row, TARGET, Title} from '../Primitives';
 import {toastDismissed} from '../slices/toast';
 import {useAppDispatch, useAppSelector, useRoutes} from './hooks';
 
@@ -14,9 +14,13 @@ function Toasts(): ReactElement | null {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);
   const dismiss = useCallback(() => void dispatch(toastDismissed()), [dispatch]);
+  function undo(): void {
+    dismiss();
+    toast?.undo?.forEach(action => dispatch(action));
+  }
   return useIsFocused() && toast ? (
     <View style={styles.toast}>
-      <Toast toast={toast} onDismiss={dismiss} />
+      <Toast toast={toast} onDismiss={dismiss} onUndo={toast.undo && undo} />
     </View>
   ) : null;
 }
@@ -42,10 +46,8 @@ export function Screen({top, bottom, children}: ScreenProps): ReactElement {
   );
 }
 
-const Title = styled(Heading)`
+const Name = styled(Title)`
   flex: 1;
-  font-size: 24px;
-  font-weight: 400;
   text-align: center;
 `;
 
@@ -59,9 +61,9 @@ export function TitleBar({title, children}: {title: string; children?: ReactNode
         icon="arrow-left"
         onPress={() => routes.canGoBack() && routes.goBack()}
       />
-      <Title role="heading" numberOfLines={1}>
+      <Name role="heading" numberOfLines={1}>
         {title}
-      </Title>
+      </Name>
       {children ?? <View style={{width: TARGET}} />}
     </Row>
   );

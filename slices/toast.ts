@@ -1,10 +1,12 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction, type UnknownAction} from '@reduxjs/toolkit';
 
 interface Toast {
   text: string;
   /** A second line, such as the cause of an error. */
   detail?: string;
   isError?: boolean;
+  /** Adds an Undo button, which dismisses the toast and dispatches these in order. */
+  undo?: UnknownAction[];
 }
 
 export const toastSlice = createSlice({
