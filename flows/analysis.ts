@@ -14,7 +14,7 @@ const TURN_MS = 5;
 
 /** Stops the run that is under way. Its song is analysed afresh at its next load. */
 export const cancelAnalysis = (): Flow => (dispatch, getState) => {
-  const run = getState().analysis;
+  const {run} = getState().analysis;
   if (run) {
     dispatch(runChanged(null));
     dispatch(songChanged({id: run.songId, analysisState: 'pending'}));
@@ -46,7 +46,7 @@ export const analyseSong =
       return;
     }
     const runId = nanoid();
-    const isWanted = (): boolean => getState().analysis?.runId === runId;
+    const isWanted = (): boolean => getState().analysis.run?.runId === runId;
     dispatch(cancelAnalysis());
     dispatch(runChanged({runId, songId, percent: 0}));
     dispatch(songChanged({id: songId, analysisState: 'running'}));
@@ -70,7 +70,7 @@ export const analyseSong =
           return dispatch(store(songId, step.value));
         }
         const percent = 5 * Math.floor(step.value * 20);
-        if (percent !== getState().analysis?.percent) {
+        if (percent !== getState().analysis.run?.percent) {
           dispatch(runChanged({runId, songId, percent}));
         }
       }

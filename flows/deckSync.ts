@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {State} from '../slices/root';
-import {selectLoopedRange, selectSong, selectTempo} from '../slices/selectors';
+import {selectBeats, selectLoopedRange, selectSong, selectTempo} from '../slices/selectors';
 import {type FlowStore, type Services, watch} from './flow';
 import {pause, play, rememberPosition} from './transport';
 
@@ -14,6 +14,11 @@ const selectNowPlaying = createSelector(
   ],
   (title, artist, playing) => (title === undefined ? null : {title, artist, playing}),
 );
+
+const selectTempoAndBeats = createSelector([selectTempo, selectBeats], (bpm, beats) => ({
+  bpm,
+  beats,
+}));
 
 /** Keeps the deck and the lock screen in step with the store. */
 export function syncDeck(store: FlowStore, {deck, audioSession}: Services): void {
@@ -32,7 +37,7 @@ export function syncDeck(store: FlowStore, {deck, audioSession}: Services): void
     state => state.effects,
     slots => deck.setEffects(slots),
   );
-  watch(store, selectTempo, bpm => deck.setTempo(bpm));
+  watch(store, selectTempoAndBeats, ({bpm, beats}) => deck.setTempo(bpm, beats));
   watch(store, selectLoopedRange, range => deck.setRange(range));
 
   let timer: ReturnType<typeof setInterval> | undefined;

@@ -8,7 +8,8 @@ import {patternStepped, viewStepped} from '../slices/scale';
 import {toastShown} from '../slices/toast';
 import {type Dispatch, type Flow, type FlowStore, watch} from './flow';
 import {stepMarkers} from './markers';
-import {togglePlay} from './transport';
+import {skip} from './queue';
+import {restart, togglePlay} from './transport';
 
 const ACTIONS: Record<PedalAction, (dispatch: Dispatch) => unknown> = {
   playPause: dispatch => dispatch(togglePlay()),
@@ -16,6 +17,8 @@ const ACTIONS: Record<PedalAction, (dispatch: Dispatch) => unknown> = {
   prevView: dispatch => dispatch(viewStepped(-1)),
   nextPattern: dispatch => dispatch(patternStepped(1)),
   setAB: dispatch => dispatch(stepMarkers()),
+  restart: dispatch => dispatch(restart()),
+  nextSong: dispatch => dispatch(skip(1)),
 };
 
 const press =

@@ -6,6 +6,8 @@ export const PEDAL_ACTION_NAMES: Record<PedalAction, string> = {
   prevView: 'Previous view',
   nextPattern: 'Next pattern',
   setAB: 'Set A, set B, clear',
+  restart: 'Restart',
+  nextSong: 'Next song',
 };
 
 /** "ArrowDown" is "Arrow Down". */

@@ -1,7 +1,15 @@
 import * as v from 'valibot';
 import {noRepeats} from './fields';
 
-export const PEDAL_ACTIONS = ['playPause', 'nextView', 'prevView', 'nextPattern', 'setAB'] as const;
+export const PEDAL_ACTIONS = [
+  'playPause',
+  'nextView',
+  'prevView',
+  'nextPattern',
+  'setAB',
+  'restart',
+  'nextSong',
+] as const;
 
 export type PedalAction = (typeof PEDAL_ACTIONS)[number];
 

@@ -1,10 +1,21 @@
 import * as v from 'valibot';
 
+const offUnlessSet = v.optional(v.boolean(), false);
+
 export const preferencesSchema = v.object({
   followPitch: v.boolean(),
+  snapToBeat: offUnlessSet,
+  countIn: offUnlessSet,
+  leftHanded: offUnlessSet,
   theme: v.picklist(['dark', 'light']),
 });
 
 export type Preferences = v.InferOutput<typeof preferencesSchema>;
 
-export const DEFAULT_PREFERENCES: Preferences = {followPitch: false, theme: 'dark'};
+export const DEFAULT_PREFERENCES: Preferences = {
+  followPitch: false,
+  snapToBeat: false,
+  countIn: false,
+  leftHanded: false,
+  theme: 'dark',
+};

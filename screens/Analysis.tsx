@@ -15,7 +15,7 @@ import {TempoButtons} from './player/TempoButtons';
 function Progress(): ReactElement {
   const dispatch = useAppDispatch();
   const theme = useTheme();
-  const percent = useAppSelector(state => state.analysis?.percent ?? 0);
+  const percent = useAppSelector(state => state.analysis.run?.percent ?? 0);
   return (
     <Row>
       <View style={{flex: 1, gap: 6}}>

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {type ABLoop, rangeOf} from '../records/abLoop';
+import type {Beats} from '../records/beats';
 import {type Song, tempoOf} from '../records/song';
 import {pitchClass, type Scale} from '../theory/scales';
 import type {State} from './root';
@@ -39,3 +40,41 @@ export const selectAbLoop = createSelector(
 export const selectLoopedRange = createSelector([selectAbLoop], loop =>
   loop?.enabled ? rangeOf(loop) : null,
 );
+
+/** From bar 1 at 0 ms to the beat on which the loop comes round. */
+const selectLoopBeats = createSelector(
+  [
+    (state: State) => selectSong(state)?.source === 'loop',
+    (state: State) => selectSong(state)?.bpm,
+    (state: State) => selectSong(state)?.durationMs ?? 0,
+  ],
+  (isLoop, bpm, durationMs): Beats | null =>
+    isLoop && bpm
+      ? Array.from(
+          {length: Math.round((durationMs * bpm) / 60000) + 1},
+          (_, n) => (n * 60000) / bpm,
+        )
+      : null,
+);
+
+/** Undefined until the loaded song has been tracked at its present tempo. */
+function selectTrackedBeats(state: State): Beats | null | undefined {
+  const {tracked} = state.analysis;
+  return tracked?.songId === state.transport.songId && tracked.bpm === selectTempo(state)
+    ? tracked.beats
+    : undefined;
+}
+
+/** The loaded song's beats; null where there is no trustworthy beat, or none yet. */
+export function selectBeats(state: State): Beats | null {
+  return selectLoopBeats(state) ?? selectTrackedBeats(state) ?? null;
+}
+
+/** With 'bars', the first beat and every fourth after it starts a bar. */
+export function selectBeatStatus(state: State): 'bars' | 'beats' | 'tracking' | 'none' {
+  if (selectBeats(state)) {
+    return selectLoopBeats(state) ? 'bars' : 'beats';
+  }
+  const isDue = selectTempo(state) !== null && selectTrackedBeats(state) === undefined;
+  return isDue || state.analysis.run ? 'tracking' : 'none';
+}
