@@ -28,7 +28,7 @@ export const removeSong =
   async (dispatch, getState, {songFiles}) => {
     const {songs, transport, analysis} = getState();
     const {libraryRef} = songs[id] ?? {};
-    if (analysis?.songId === id) {
+    if (analysis.run?.songId === id) {
       dispatch(cancelAnalysis());
     }
     if (transport.songId === id) {
