@@ -1,11 +1,11 @@
 import type {Key} from '../theory/scales';
 import {chromaOf} from './chroma';
 import {keyOfChroma} from './key';
-import {pulseOf} from './pulse';
+import {repetitionOf} from './repetition';
 import type {Analysis} from './result';
 import {type Slices, within} from './slices';
 import {type Samples, surveyOf} from './survey';
-import {tempoOfPulse} from './tempo';
+import {tempoOf} from './tempo';
 
 // The share of the work that is done after each of the first two stages.
 const SURVEYED = 0.03;
@@ -18,8 +18,14 @@ const KEY_FOUND = 0.45;
 export function* analyse(samples: Samples, known?: Key & {bpm: number}): Slices<Analysis> {
   const survey = yield* within(0, SURVEYED, surveyOf(samples));
   const chroma = yield* within(SURVEYED, KEY_FOUND, chromaOf(survey));
-  const key = keyOfChroma(chroma, known);
-  const pulse = yield* within(KEY_FOUND, 1, pulseOf(survey));
+  const keys = keyOfChroma(chroma, known);
+  const repetition = yield* within(KEY_FOUND, 1, repetitionOf(survey));
   yield 1;
-  return {key, bpm: tempoOfPulse(pulse, known?.bpm)};
+  const bpm = tempoOf(repetition, known?.bpm);
+  return {
+    ...keys,
+    bpm,
+    bpmGuesses: bpm ? [bpm] : [],
+    cents: keys.keyGuesses.length ? chroma.cents : null,
+  };
 }

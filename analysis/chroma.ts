@@ -8,6 +8,8 @@ import {excerptStarts, type Survey} from './survey';
 export interface Chroma {
   all: number[];
   bass: number[];
+  /** How far the grid of semitones lies above A440's, from -50 to 50. */
+  cents: number;
   /** From 0 to 1: how closely the spectral peaks keep to one grid of semitones. */
   inTune: number;
   /** How much stands in peaks on that grid, in the mean window. It does not depend on volume. */
@@ -75,6 +77,7 @@ function tuned(all: Float64Array, bass: Float64Array, windows: number): Chroma {
   return {
     all: fold(all),
     bass: fold(bass),
+    cents: 100 * tuning,
     inTune: Math.hypot(x, y) / total || 0,
     pitched: Math.hypot(x, y) / windows || 0,
   };

@@ -1,6 +1,6 @@
 import {type Key, type Mode, MODES, pitchClass} from '../theory/scales';
 import type {Chroma} from './chroma';
-import type {Analysis} from './result';
+import {type Analysis, GUESSES} from './result';
 
 /** The numbers that were tuned on labelled music. The accuracy benchmark cross-validates them. */
 export interface KeyWeights {
@@ -66,13 +66,10 @@ function isKin(key: Key, other: Key): boolean {
   return apart === 0 || (key.mode !== other.mode && apart === (key.mode === 'major' ? 9 : 3));
 }
 
-/** Null if no pitch sounds. `known` is taken if the best guess is of its kin, and with all their odds. */
-export function keyOfChroma(chroma: Chroma, known?: Key, weights = KEY_WEIGHTS): Analysis['key'] {
-  if (sum(chroma.all) === 0) {
-    return null;
-  }
+/** All 24 keys, likeliest first, each with its odds against there being no key. */
+function ranked(chroma: Chroma, weights: KeyWeights): (Key & {odds: number})[] {
   const [all, bass] = [chroma.all, chroma.bass].map(standardised);
-  const candidates = MODES.flatMap(mode => {
+  return MODES.flatMap(mode => {
     const profile = profileOf(mode, weights.overtones);
     return all.map((_, keyRoot) => {
       const fit =
@@ -82,6 +79,18 @@ export function keyOfChroma(chroma: Chroma, known?: Key, weights = KEY_WEIGHTS):
       return {keyRoot, mode, odds: Math.exp((fit - KEYLESS_FIT) / FIT_SCALE)};
     });
   }).sort((a, b) => b.odds - a.odds);
+}
+
+/** No key if no pitch sounds. `known` is taken if the best guess is of its kin, and with all their odds. */
+export function keyOfChroma(
+  chroma: Chroma,
+  known?: Key,
+  weights = KEY_WEIGHTS,
+): Pick<Analysis, 'key' | 'keyGuesses'> {
+  if (sum(chroma.all) === 0) {
+    return {key: null, keyGuesses: []};
+  }
+  const candidates = ranked(chroma, weights);
   const [best] = candidates;
   const settled = known && isKin(known, best);
   const {keyRoot, mode} = settled ? known : best;
@@ -89,5 +98,12 @@ export function keyOfChroma(chroma: Chroma, known?: Key, weights = KEY_WEIGHTS):
     ? sum(candidates.filter(each => isKin(known, each)).map(each => each.odds))
     : best.odds;
   const share = odds / (1 + sum(candidates.map(each => each.odds)));
-  return {keyRoot, mode, confidence: share * tonalityOf(chroma)};
+  const tonality = tonalityOf(chroma);
+  const others = candidates
+    .filter(each => each.keyRoot !== keyRoot || each.mode !== mode)
+    .map(each => ({keyRoot: each.keyRoot, mode: each.mode}));
+  return {
+    key: {keyRoot, mode, confidence: share * tonality},
+    keyGuesses: tonality > 0 ? [{keyRoot, mode}, ...others].slice(0, GUESSES) : [],
+  };
 }

@@ -1,4 +1,4 @@
-import type {Pulse} from './pulse';
+import type {Repetition} from './repetition';
 
 /** The numbers that were tuned on labelled music. The accuracy benchmark cross-validates them. */
 export interface TempoWeights {
@@ -26,31 +26,36 @@ const EMPTY = 0.02;
 const PEAK_LAGS = [-2, -1, 0, 1, 2];
 const SAME_TEMPO = 0.02;
 
-function likenessAt({likeness}: Pulse, lag: number): number {
+function likenessAt({likeness}: Repetition, lag: number): number {
   const whole = Math.floor(lag);
   return likeness[whole] + (likeness[whole + 1] - likeness[whole]) * (lag - whole) || 0;
 }
 
 /** How well the onsets repeat after one, two and four beats. */
-function strengthOf(pulse: Pulse, beat: number): number {
-  return (likenessAt(pulse, beat) + likenessAt(pulse, 2 * beat) + likenessAt(pulse, 4 * beat)) / 3;
+function strengthOf(repetition: Repetition, beat: number): number {
+  return (
+    (likenessAt(repetition, beat) +
+      likenessAt(repetition, 2 * beat) +
+      likenessAt(repetition, 4 * beat)) /
+    3
+  );
 }
 
 /** From about 0 if every other step is empty, to 1 if all steps are alike. */
-function evennessOf(pulse: Pulse, step: number): number {
+function evennessOf(repetition: Repetition, step: number): number {
   // A peak's area, since its height depends on how the step falls between lags.
   const area = (steps: number): number =>
-    PEAK_LAGS.reduce((sum, lags) => sum + likenessAt(pulse, steps * step + lags), 0);
+    PEAK_LAGS.reduce((sum, lags) => sum + likenessAt(repetition, steps * step + lags), 0);
   return (area(1) + area(3)) / (area(2) + area(4));
 }
 
-function likeliestBeat(pulse: Pulse, {spread, division}: TempoWeights): number {
+function likeliestBeat(repetition: Repetition, {spread, division}: TempoWeights): number {
   let best = {beat: 0, score: -Infinity};
   for (let bpm = SLOWEST; bpm <= FASTEST; bpm *= SEARCH_STEP) {
-    const beat = (60 * pulse.lagsPerSec) / bpm;
-    const divided = Math.max(likenessAt(pulse, beat / 2), likenessAt(pulse, beat / 3));
+    const beat = (60 * repetition.lagsPerSec) / bpm;
+    const divided = Math.max(likenessAt(repetition, beat / 2), likenessAt(repetition, beat / 3));
     const preference = Math.exp(-0.5 * (Math.log2(bpm / PREFERRED) / spread) ** 2);
-    const score = (strengthOf(pulse, beat) + division * divided) * preference;
+    const score = (strengthOf(repetition, beat) + division * divided) * preference;
     if (score > best.score) {
       best = {beat, score};
     }
@@ -59,7 +64,7 @@ function likeliestBeat(pulse: Pulse, {spread, division}: TempoWeights): number {
 }
 
 /** Fits a line through the peaks at each multiple of the beat, each placed between lags by a parabola. */
-function refined({likeness}: Pulse, beat: number): number {
+function refined({likeness}: Repetition, beat: number): number {
   let [moment, weight] = [0, 0];
   for (let beats = 1; beats * beat < likeness.length; beats++) {
     const near = Math.round(beats * beat);
@@ -74,22 +79,22 @@ function refined({likeness}: Pulse, beat: number): number {
 }
 
 /** Null if nothing repeats. `knownBpm` is taken if it is what was heard, or its half or double. */
-export function tempoOfPulse(
-  pulse: Pulse,
+export function tempoOf(
+  repetition: Repetition,
   knownBpm?: number,
   weights = TEMPO_WEIGHTS,
 ): number | null {
-  const beat = likeliestBeat(pulse, weights);
-  const significance = strengthOf(pulse, beat) * Math.sqrt(pulse.hops);
-  if (!(significance > SIGNIFICANT && pulse.contrast > LEAST_CONTRAST)) {
+  const beat = likeliestBeat(repetition, weights);
+  const significance = strengthOf(repetition, beat) * Math.sqrt(repetition.hops);
+  if (!(significance > SIGNIFICANT && repetition.contrast > LEAST_CONTRAST)) {
     return null;
   }
-  const heard = (60 * pulse.lagsPerSec) / refined(pulse, beat);
+  const heard = (60 * repetition.lagsPerSec) / refined(repetition, beat);
   if (knownBpm && [0.5, 1, 2].some(n => Math.abs((n * heard) / knownBpm - 1) < SAME_TEMPO)) {
     return knownBpm;
   }
-  if (2 * heard <= FASTEST && evennessOf(pulse, beat / 2) > weights.doubling) {
+  if (2 * heard <= FASTEST && evennessOf(repetition, beat / 2) > weights.doubling) {
     return 2 * heard;
   }
-  return heard / 2 >= SLOWEST && evennessOf(pulse, beat) < EMPTY ? heard / 2 : heard;
+  return heard / 2 >= SLOWEST && evennessOf(repetition, beat) < EMPTY ? heard / 2 : heard;
 }

@@ -54,7 +54,13 @@ describe('a song in A minor at 98 BPM is found', () => {
 describe('with little to go on', () => {
   it('silence and an empty file have neither key nor tempo', () => {
     for (const samples of [silence(0), silence(1), silence(100)]) {
-      assert.deepEqual(analysed([samples]), {key: null, bpm: null});
+      assert.deepEqual(analysed([samples]), {
+        key: null,
+        bpm: null,
+        keyGuesses: [],
+        bpmGuesses: [],
+        cents: null,
+      });
     }
   });
 

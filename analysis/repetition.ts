@@ -4,7 +4,7 @@ import {type Slices, within} from './slices';
 import {excerptStarts, type Survey} from './survey';
 
 /** How alike a song's onsets are to themselves some time later. */
-export interface Pulse {
+export interface Repetition {
   /** The correlation at each lag, from 1 at none. */
   likeness: Float64Array;
   lagsPerSec: number;
@@ -38,7 +38,7 @@ function detrended(onsets: Float64Array): Float64Array {
 }
 
 /** Autocorrelates the onsets of a few excerpts, by way of their summed power spectrum. */
-export function* pulseOf(survey: Survey): Slices<Pulse> {
+export function* repetitionOf(survey: Survey): Slices<Repetition> {
   const hopFrames = framesPerHop(survey.sampleRate);
   const hops = Math.min(EXCERPT_HOPS, Math.ceil(survey.channels[0].length / hopFrames));
   const starts = excerptStarts(survey, hops * hopFrames, EXCERPTS);
