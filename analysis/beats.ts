@@ -1,4 +1,3 @@
-import type {Beats} from '../records/beats';
 import type {Rhythm} from './rhythm';
 import type {Slices} from './slices';
 
@@ -7,7 +6,7 @@ const STRAY = 0.15;
 const TIGHTNESS = 300;
 
 /** The beats of a song whose tempo is about `bpm`. Null if there are none to trust. */
-export function* beatsOf({onsets, hopMs}: Rhythm, bpm: number): Slices<Beats | null> {
+export function* beatsOf({onsets, hopMs}: Rhythm, bpm: number): Slices<number[] | null> {
   const period = 60000 / bpm / hopMs;
   const scores = new Float64Array(onsets.length);
   const before = new Int32Array(onsets.length).fill(-1);
