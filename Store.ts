@@ -8,7 +8,8 @@ import {reopenLastSong} from './flows/library';
 import {routePedals} from './flows/pedals';
 import {songEnded} from './flows/queue';
 import {Archive, type KeyValueStore} from './flows/storage/Archive';
-import {keepSaving, readSaved} from './flows/storage/saving';
+import {readSaved} from './flows/storage/opening';
+import {keepSaving} from './flows/storage/saving';
 import {rememberPosition} from './flows/transport';
 import {rootReducer, type State} from './slices/root';
 

@@ -2,14 +2,11 @@ import * as v from 'valibot';
 import {abLoopSchema} from './abLoop';
 import {effectSlotSchema} from './effectSlot';
 import {dateTimeSchema, noRepeats} from './fields';
-import {pedalMappingsSchema} from './pedalMapping';
-import {playbackSchema} from './playback';
+import {FORMAT_VERSION, migrated, versionSchema} from './migration';
 import {playlistSchema} from './playlist';
-import {preferencesSchema} from './preferences';
-import {scaleSelectionSchema} from './scaleSelection';
+import {SETTINGS} from './saved';
 import {isUsableTempo, songSchema} from './song';
 
-export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_MB = 10;
 
 // A reference means nothing on another phone, and is never to be opened from a file's say-so.
@@ -22,7 +19,7 @@ const backedUpSongSchema = v.pipe(
 );
 
 const backupSchema = v.object({
-  version: v.literal(BACKUP_VERSION),
+  version: v.literal(FORMAT_VERSION),
   createdAt: dateTimeSchema,
   playlists: v.pipe(
     v.array(playlistSchema),
@@ -33,14 +30,11 @@ const backupSchema = v.object({
     noRepeats('song', song => song.id),
   ),
   settings: v.object({
-    scale: scaleSelectionSchema,
-    playback: playbackSchema,
-    preferences: preferencesSchema,
+    ...SETTINGS,
     effects: v.pipe(
       v.array(effectSlotSchema),
       noRepeats('effect', slot => slot.kind),
     ),
-    pedalMappings: pedalMappingsSchema,
     abLoops: v.pipe(
       v.array(abLoopSchema),
       noRepeats('song', loop => loop.songId),
@@ -49,6 +43,19 @@ const backupSchema = v.object({
 });
 
 export type Backup = v.InferOutput<typeof backupSchema>;
+
+const anyVersionSchema = v.looseObject({version: versionSchema, settings: v.looseObject({})});
+
+function upToDate(json: unknown): unknown {
+  if (!v.is(anyVersionSchema, json)) {
+    return json;
+  }
+  const {songs, playlists, ...settings} = migrated(
+    {...json.settings, songs: json.songs, playlists: json.playlists},
+    json.version,
+  );
+  return {...json, version: FORMAT_VERSION, songs, playlists, settings};
+}
 
 /** Throws an error that names the cause. `loopIds` are songs that every install has. */
 export function parseBackup(text: string, loopIds: readonly string[]): Backup {
@@ -59,12 +66,12 @@ export function parseBackup(text: string, loopIds: readonly string[]): Backup {
   } catch (error) {
     throw new Error(`It is not valid JSON in UTF-8: ${(error as Error).message}`);
   }
-  if (v.is(v.object({version: v.pipe(v.number(), v.gtValue(BACKUP_VERSION))}), json)) {
+  if (v.is(v.object({version: v.pipe(v.number(), v.gtValue(FORMAT_VERSION))}), json)) {
     throw new Error(
       `It was made by a newer version of the app (format ${json.version}). Update the app to restore it.`,
     );
   }
-  const {success, output, issues} = v.safeParse(backupSchema, json, {abortEarly: true});
+  const {success, output, issues} = v.safeParse(backupSchema, upToDate(json), {abortEarly: true});
   if (!success) {
     throw new Error(`${v.getDotPath(issues[0]) ?? 'It is not a backup'}: ${issues[0].message}`);
   }

@@ -58,24 +58,9 @@ export function canScaleTempo(song: Song, factor: 0.5 | 2): boolean {
   return isUsableTempo((tempoOf(song) ?? 0) * factor);
 }
 
-/** Files of the same name and size are the same song. Apple's file systems decompose accents. */
-export function fileIdentity(song: Partial<Pick<Song, 'id' | 'fileName' | 'fileSize'>>): string {
-  return `${song.fileSize}/${song.fileName?.normalize() ?? song.id}`;
-}
-
 /** Null when the key is unknown or uncertain. */
 export function keyOf({detectedKeyRoot, detectedMode, keyConfidence = 0}: Song): Key | null {
   return detectedKeyRoot === undefined || !detectedMode || keyConfidence < CONFIDENT
     ? null
     : {keyRoot: detectedKeyRoot, mode: detectedMode};
-}
-
-/** Reads "Artist - Title.mp3". A leading track number is no artist. */
-export function namesFromFile(fileName: string): Pick<Song, 'title' | 'artist'> {
-  const stem = fileName.replace(/\.[a-z\d]{2,5}$/i, '').trim() || fileName;
-  const [, artist, title] = /^(?:\d{1,2} - )?(.+?) [-–] (.+)$/.exec(stem) ?? [];
-  if (!title) {
-    return {title: stem};
-  }
-  return /^\d{1,2}$/.test(artist) ? {title} : {title, artist};
 }

@@ -1,4 +1,5 @@
 import {combineSlices, createAction, type UnknownAction} from '@reduxjs/toolkit';
+import type {Saved} from '../records/saved';
 import {abLoopsSlice} from './abLoops';
 import {analysisSlice} from './analysis';
 import {effectsSlice} from './effects';
@@ -7,6 +8,7 @@ import {pedalsSlice} from './pedals';
 import {playbackSlice} from './playback';
 import {playlistsSlice} from './playlists';
 import {preferencesSlice} from './preferences';
+import {withSaved} from './saved';
 import {scaleSlice} from './scale';
 import {songsSlice} from './songs';
 import {toastSlice} from './toast';
@@ -29,10 +31,10 @@ const slices = combineSlices(
 
 export type State = ReturnType<typeof slices>;
 
-/** Replaces whole slices in one step. */
-export const stateReplaced = createAction<Partial<State>>('stateReplaced');
+/** Replaces all that is saved, in one step. */
+export const savedReplaced = createAction<Saved>('savedReplaced');
 
 export function rootReducer(state: State | undefined, action: UnknownAction): State {
   const next = slices(state, action);
-  return stateReplaced.match(action) ? {...next, ...action.payload} : next;
+  return savedReplaced.match(action) ? withSaved(next, action.payload) : next;
 }

@@ -2,6 +2,7 @@ import type {Connectivity} from '../../device/contract';
 import {fileStamp} from '../../labels/time';
 import {noticesChanged} from '../../slices/notices';
 import type {State} from '../../slices/root';
+import {savedOf} from '../../slices/saved';
 import {errorShown, toastShown} from '../../slices/toast';
 import type {Flow, FlowStore} from '../flow';
 import {backupOf} from './contents';
@@ -9,7 +10,7 @@ import {backupOf} from './contents';
 function backupFile(state: State): [fileName: string, text: string] {
   return [
     `bass-scale-trainer-${fileStamp(new Date())}.json`,
-    JSON.stringify(backupOf(state), null, 1),
+    JSON.stringify(backupOf(savedOf(state)), null, 1),
   ];
 }
 

@@ -1,12 +1,13 @@
 import {LOOPS} from '../../loops/catalogue';
 import {type Backup, MAX_BACKUP_MB, parseBackup} from '../../records/backup';
-import {stateReplaced} from '../../slices/root';
+import type {Saved} from '../../records/saved';
+import {savedReplaced} from '../../slices/root';
+import {savedOf} from '../../slices/saved';
 import {errorShown, toastShown} from '../../slices/toast';
 import {queueChanged} from '../../slices/transport';
 import type {Flow} from '../flow';
-import {entriesOf} from '../storage/layout';
 import {rememberPosition} from '../transport';
-import {restoredSlices} from './contents';
+import {restored} from './contents';
 
 const INVALID = 'Backup file invalid';
 
@@ -36,12 +37,10 @@ export const pickBackup =
 export const restoreBackup =
   (backup: Backup): Flow<Promise<void>> =>
   async (dispatch, getState, {archive}) => {
-    const slices = restoredSlices(getState(), backup);
+    // Worked out again after the write, since an import may have added songs meanwhile.
+    const result = (): Saved => restored(savedOf(getState()), backup);
     try {
-      await archive.write(
-        () => entriesOf({...getState(), ...slices}),
-        () => dispatch(stateReplaced(slices)),
-      );
+      await archive.write(result, () => dispatch(savedReplaced(result())));
       dispatch(queueChanged(null));
       // The loaded song is where the deck has it, not where the backup had it.
       dispatch(rememberPosition());

@@ -1,74 +1,90 @@
 import * as v from 'valibot';
 import {abLoopSchema} from '../../records/abLoop';
 import {effectSlotSchema} from '../../records/effectSlot';
-import {idSchema} from '../../records/fields';
-import {pedalMappingsSchema} from '../../records/pedalMapping';
-import {playbackSchema} from '../../records/playback';
+import {FORMAT_VERSION, migrated, versionSchema} from '../../records/migration';
+import type {Fields} from '../../records/migrationStep';
 import {playlistSchema} from '../../records/playlist';
-import {preferencesSchema} from '../../records/preferences';
-import {scaleSelectionSchema} from '../../records/scaleSelection';
+import {LAUNCH_RECORDS, type Saved, SETTINGS, type SomeSaved} from '../../records/saved';
 import {songSchema} from '../../records/song';
-import type {State} from '../../slices/root';
-import type {Entries} from './Archive';
+
+/** By key. An empty text is a record that has been removed. */
+export type Texts = Record<string, string>;
 
 /** A key for each song, playlist and effect, so that a write is small and one bad record costs no other. */
-export function entriesOf(state: State): Entries {
-  return new Map<string, unknown>([
-    ['scale', state.scale],
-    ['playback', state.playback],
-    ['preferences', state.preferences],
-    ['abLoops', state.abLoops],
-    ['lastSongId', state.transport.lastSongId],
-    ['pedalMappings', state.pedals.mappings],
-    ['cloudCopyQueued', state.notices.cloudCopyQueued],
-    ...state.playlists.map(playlist => [`playlist/${playlist.slot}`, playlist] as const),
-    ...state.effects.map(slot => [`effect/${slot.kind}`, slot] as const),
-    ...Object.values(state.songs).map(song => [`song/${song.id}`, song] as const),
-  ]);
+const FOLDERS = new Map([
+  ['song', 'songs'],
+  ['playlist', 'playlists'],
+  ['effect', 'effects'],
+]);
+
+const envelopeSchema = v.object({version: versionSchema, value: v.unknown()});
+
+const someSavedSchema = v.partial(
+  v.strictObject({
+    ...SETTINGS,
+    ...LAUNCH_RECORDS,
+    songs: v.array(songSchema),
+    playlists: v.array(playlistSchema),
+    effects: v.array(effectSlotSchema),
+    abLoops: v.array(abLoopSchema),
+  }),
+);
+
+export function textOf(value: unknown): string {
+  return JSON.stringify({version: FORMAT_VERSION, value});
 }
 
-/** Puts a stored record into `draft`, whose songs and playlists are its own. Throws if it is not valid. */
-export function placeEntry(draft: State, key: string, value: unknown): void {
-  switch (key.split('/')[0]) {
-    case 'scale':
-      draft.scale = v.parse(scaleSelectionSchema, value);
-      break;
-    case 'playback':
-      draft.playback = v.parse(playbackSchema, value);
-      break;
-    case 'preferences':
-      draft.preferences = v.parse(preferencesSchema, value);
-      break;
-    case 'abLoops':
-      draft.abLoops = v.parse(v.record(idSchema, abLoopSchema), value);
-      break;
-    case 'lastSongId':
-      draft.transport = {...draft.transport, lastSongId: v.parse(v.nullable(idSchema), value)};
-      break;
-    case 'pedalMappings':
-      draft.pedals = {...draft.pedals, mappings: v.parse(pedalMappingsSchema, value)};
-      break;
-    case 'cloudCopyQueued':
-      draft.notices = {...draft.notices, cloudCopyQueued: v.parse(v.boolean(), value)};
-      break;
-    case 'playlist': {
-      const playlist = v.parse(playlistSchema, value);
-      draft.playlists[playlist.slot - 1] = playlist;
-      break;
-    }
-    case 'effect': {
-      const stored = v.parse(effectSlotSchema, value);
-      draft.effects = draft.effects.map(slot => (slot.kind === stored.kind ? stored : slot));
-      break;
-    }
-    case 'song': {
-      const song = v.parse(songSchema, value);
-      // A run that was cut off by closing the app starts again.
-      draft.songs[song.id] =
-        song.analysisState === 'running' ? {...song, analysisState: 'pending'} : song;
-      break;
-    }
+function recordsOf(saved: Saved, name: keyof Saved): Map<string, unknown> {
+  switch (name) {
+    case 'songs':
+      return new Map(Object.values(saved.songs).map(song => [`song/${song.id}`, song]));
+    case 'playlists':
+      return new Map(saved.playlists.map(playlist => [`playlist/${playlist.slot}`, playlist]));
+    case 'effects':
+      return new Map(saved.effects.map(slot => [`effect/${slot.kind}`, slot]));
     default:
-      throw new Error(`Unknown key ${key}`);
+      return new Map([[name, saved[name]]]);
   }
+}
+
+/** Values are immutable, so identity shows what has changed. */
+export function changedNames(before: Saved, after: Saved): (keyof Saved)[] {
+  return (Object.keys(after) as (keyof Saved)[]).filter(name => before[name] !== after[name]);
+}
+
+/** What to write to get from `before` to `after`, and also each record whose key is in `stale`. */
+export function textsBetween(before: Saved, after: Saved, stale: readonly string[]): Texts {
+  const texts: Texts = {};
+  const names =
+    stale.length > 0 ? (Object.keys(after) as (keyof Saved)[]) : changedNames(before, after);
+  const rewritten = new Set(stale);
+  for (const name of names) {
+    const [was, now] = [recordsOf(before, name), recordsOf(after, name)];
+    for (const key of new Set([...now.keys(), ...was.keys()])) {
+      if (was.get(key) !== now.get(key) || rewritten.has(key)) {
+        texts[key] = now.has(key) ? textOf(now.get(key)) : '';
+      }
+    }
+  }
+  return texts;
+}
+
+export interface Unchecked {
+  version: number;
+  /** The record under its name in `Saved`, in a list if it is one of many. */
+  fields: Fields;
+}
+
+/** Throws if `text` is not a record of a version that this app knows. */
+export function unwrap(key: string, text: string): Unchecked {
+  const {version, value} = v.parse(envelopeSchema, JSON.parse(text));
+  const list = FOLDERS.get(key.split('/')[0]);
+  const whole = key === 'abLoops' ? Object.values(v.parse(v.looseObject({}), value)) : value;
+  return {version, fields: list ? {[list]: [value]} : {[key]: whole}};
+}
+
+/** Throws if the record is not valid. `settings` are the others that were saved at its version. */
+export function check({version, fields}: Unchecked, settings: Fields): SomeSaved {
+  const [name] = Object.keys(fields);
+  return v.parse(someSavedSchema, {[name]: migrated({...settings, ...fields}, version)[name]});
 }

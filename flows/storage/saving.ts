@@ -1,45 +1,20 @@
-import {countLabel} from '../../labels/units';
-import {withLoops} from '../../loops/songs';
-import {emptyPlaylist, SLOTS} from '../../records/playlist';
-import {stateReplaced} from '../../slices/root';
+import type {Saved} from '../../records/saved';
+import {savedOf} from '../../slices/saved';
 import {errorShown} from '../../slices/toast';
-import type {Flow, FlowStore} from '../flow';
-import type {Archive, Entries} from './Archive';
-import {entriesOf, placeEntry} from './layout';
+import {type FlowStore, watch} from '../flow';
+import type {Archive} from './Archive';
+import {RETRY_MS} from './opening';
 
 const GATHER_MS = 300;
-const RETRY_MS = 5000;
-
-export const readSaved =
-  (): Flow<Promise<void>> =>
-  async (dispatch, getState, {archive}) => {
-    const draft = {...getState(), songs: {}, playlists: SLOTS.map(emptyPlaylist)};
-    const problem = await archive
-      .read((key, value) => placeEntry(draft, key, value))
-      .then(
-        count =>
-          count > 0 &&
-          errorShown(
-            'Some saved data could not be read',
-            `${countLabel(count, 'record')} set aside, not deleted.`,
-          ),
-        error => errorShown('Saved data could not be read', error),
-      );
-    dispatch(stateReplaced({...draft, songs: withLoops(draft.songs)}));
-    archive.startFrom(entriesOf(getState()));
-    if (problem) {
-      dispatch(problem);
-    }
-  };
 
 /**
  * Saves a change at once, then gathers those that follow, so that a single edit survives an
  * immediate close and a slider drag is a few writes. Returns a function that saves now.
  */
 export function keepSaving(store: FlowStore, archive: Archive): () => void {
-  const entries = (): Entries => entriesOf(store.getState());
+  const saved = (): Saved => savedOf(store.getState());
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let failing = false;
+  let warned = false;
 
   function holdOff(ms: number): void {
     clearTimeout(timer);
@@ -50,29 +25,36 @@ export function keepSaving(store: FlowStore, archive: Archive): () => void {
   }
 
   function saveIfDue(): void {
-    if (timer === undefined && archive.isBehind(entries())) {
+    if (timer === undefined && archive.isBehind(saved())) {
       save();
     }
   }
 
   function save(): void {
     holdOff(GATHER_MS);
-    archive.write(entries).then(
+    archive.write(saved).then(
       () => {
-        failing = false;
+        warned = false;
         // A change may have been undone while it was being written.
         saveIfDue();
       },
       error => {
         holdOff(RETRY_MS);
-        if (!failing) {
-          failing = true;
+        if (!warned) {
+          warned = true;
           store.dispatch(errorShown('Could not save your changes. Trying again.', error));
         }
       },
     );
   }
 
+  // "Added to…" must not be the last word while nothing is being saved.
+  watch(
+    store,
+    state => state.toast,
+    toast => (warned &&= !toast || Boolean(toast.isError)),
+  );
   store.subscribe(saveIfDue);
+  saveIfDue();
   return save;
 }

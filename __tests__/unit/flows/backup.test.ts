@@ -111,7 +111,7 @@ test.each([
   ['an empty file', () => '', /not valid JSON/],
   ['other JSON', () => '"hello"', /not a backup/],
   ['too large a file', () => ({ok: false, reason: 'tooLarge'}), /10 MB/],
-  ['a newer version', edited(b => (b.version = 2)), /newer version/],
+  ['a newer version', edited(b => (b.version = 99)), /newer version/],
   ['no playlists', edited(b => delete b.playlists), /^playlists/],
   ['a repeated slot', edited(b => (b.playlists[0].slot = 3)), /slot 3 is repeated/],
   ['slot 17', edited(b => (b.playlists[0].slot = 17)), /playlists.0.slot.*17/],

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {importSongs} from '../../../flows/importSongs';
 import {loadSong} from '../../../flows/loadSong';
-import {namesFromFile} from '../../../records/song';
+import {namesFromFile} from '../../../records/songFile';
 import {selectSong} from '../../../slices/selectors';
 import {settle, withImports} from '../support/fakeEdge';
 

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {loadSong} from '../../../flows/loadSong';
 import {setMarker} from '../../../flows/markers';
+import {addToPlaylist} from '../../../flows/playlists';
 import {LOOPS} from '../../../loops/catalogue';
 import {defaultSlot} from '../../../records/effectSlot';
 import {effectChanged} from '../../../slices/effects';
@@ -74,7 +75,7 @@ const delay = params =>
 test.each([
   ['cut-off text', 'scale', '{"version":1,"val'],
   ['the wrong shape', 'scale', stored([1, 2])],
-  ['a newer version', 'playback', stored({pitchSemitones: 1, speedPct: 100, bassMuted: false}, 2)],
+  ['a newer version', 'playback', stored({pitchSemitones: 1, speedPct: 100, bassMuted: false}, 99)],
   ['a value out of range', 'effect/delay', delay({feedbackPct: 500})],
   ['a value that is no number', 'effect/delay', delay({timeMs: 'long'})],
   ['an unknown key', 'future', stored(1)],
@@ -94,13 +95,22 @@ test.each([
   expect((await app.relaunch()).state().toast).toBeNull();
 });
 
-test('when storage cannot be read at launch, a later write still destroys nothing', async () => {
-  const storage = fakeStorage({scale: 'precious'});
+test('while storage cannot be read nothing is written, and then old and new are joined', async () => {
+  const before = await launch();
+  await before.run(addToPlaylist(1, LOOPS[0].id));
+  await before.run(scaleChanged({strings: 5}));
+  const storage = fakeStorage(before.storage.data);
   storage.broken = ['getAllKeys'];
   const app = await launch({storage});
-  expect(app.state().toast.text).toBe('Saved data could not be read');
+  expect(app.state().toast.text).toBe('Saved data could not be read. Trying again.');
+  await app.run(addToPlaylist(1, LOOPS[1].id));
   await app.run(scaleChanged({pattern: 2}));
-  expect(setAside(storage)).toEqual(['precious']);
+  expect(storage.writes).toEqual([]);
+  storage.broken = [];
+  await settle(6000);
+  const {playlists, scale} = (await app.relaunch()).state();
+  expect(playlists[0].songIds).toEqual([LOOPS[0].id, LOOPS[1].id]);
+  expect(scale).toMatchObject({strings: 5, pattern: 2});
 });
 
 test('a failed write is shown and tried again', async () => {

@@ -1,0 +1,3 @@
+import type {Step} from './migrationStep';
+
+export const fromVersion1: Step = {};

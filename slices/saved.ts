@@ -1,0 +1,29 @@
+import type {Saved} from '../records/saved';
+import type {State} from './root';
+
+export function savedOf(state: State): Saved {
+  const {songs, playlists, effects, abLoops, scale, playback, preferences} = state;
+  return {
+    songs,
+    playlists,
+    effects,
+    abLoops,
+    scale,
+    playback,
+    preferences,
+    pedalMappings: state.pedals.mappings,
+    lastSongId: state.transport.lastSongId,
+    cloudCopyQueued: state.notices.cloudCopyQueued,
+  };
+}
+
+export function withSaved(state: State, saved: Saved): State {
+  const {pedalMappings, lastSongId, cloudCopyQueued, ...slices} = saved;
+  return {
+    ...state,
+    ...slices,
+    pedals: {...state.pedals, mappings: pedalMappings},
+    transport: {...state.transport, lastSongId},
+    notices: {...state.notices, cloudCopyQueued},
+  };
+}
