@@ -18,6 +18,8 @@ const dark = {
   rootNote: '#daa520',
   chordNote: '#5f9ea0',
   scaleNote: '#e8e8e8',
+  /** The playing chord's name, and the ring round its root. */
+  chordRing: '#ff6ad5',
   noteInk: '#000000',
   noteEdge: '#000000',
 };
@@ -43,6 +45,7 @@ const light: Palette = {
   rootNote: '#e6b22b',
   chordNote: '#7dbcbe',
   scaleNote: '#ffffff',
+  chordRing: '#b0107a',
   noteInk: '#000000',
   noteEdge: '#333333',
 };

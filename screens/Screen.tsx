@@ -5,7 +5,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import styled, {useTheme} from 'styled-components/native';
 import {Button} from '../controls/Button';
 import {Toast} from '../controls/Toast';
-import {Ground, Panel, Row, TARGET, Title} from '../Primitives';
+import {Detail, Ground, Heading, Panel, Row, TARGET, Title} from '../Primitives';
 import {toastDismissed} from '../slices/toast';
 import {useAppDispatch, useAppSelector, useRoutes} from './hooks';
 
@@ -46,13 +46,20 @@ export function Screen({top, bottom, children}: ScreenProps): ReactElement {
   );
 }
 
-const Name = styled(Title)`
+const Names = styled.View`
   flex: 1;
-  text-align: center;
 `;
 
+interface TitleBarProps {
+  title: string;
+  /** A second line. */
+  detail?: string;
+  children?: ReactNode;
+}
+
 /** A way back, the screen's name, and one action or room for one. */
-export function TitleBar({title, children}: {title: string; children?: ReactNode}): ReactElement {
+export function TitleBar({title, detail, children}: TitleBarProps): ReactElement {
+  const Name = detail === undefined ? Title : Heading;
   const routes = useRoutes();
   return (
     <Row>
@@ -61,14 +68,22 @@ export function TitleBar({title, children}: {title: string; children?: ReactNode
         icon="arrow-left"
         onPress={() => routes.canGoBack() && routes.goBack()}
       />
-      <Name role="heading" numberOfLines={1}>
-        {title}
-      </Name>
+      <Names>
+        <Name role="heading" numberOfLines={1} style={styles.centred}>
+          {title}
+        </Name>
+        {detail !== undefined && (
+          <Detail numberOfLines={1} style={styles.centred}>
+            {detail}
+          </Detail>
+        )}
+      </Names>
       {children ?? <View style={{width: TARGET}} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  centred: {textAlign: 'center'},
   toast: {alignSelf: 'center', maxWidth: 480, position: 'absolute', top: 0, width: '100%'},
 });
