@@ -5,7 +5,23 @@ import {BLOCK_FRAMES, createRig, type Load, type Rig, SAMPLE_RATE, type Stereo} 
 
 const BLOCK_SEC = BLOCK_FRAMES / SAMPLE_RATE;
 
+export interface SpeakerHabits {
+  /**
+   * It pulls this many frames at a time, in whole blocks. JavaScript gets no turn within a pull, so
+   * `advance` runs on to the end of one.
+   */
+  pullFrames?: number;
+  /** Only reported: `output()` stays on the context's clock, and is heard this much later. */
+  delaySec?: number;
+  /** It refuses to start. */
+  isBroken?: boolean;
+}
+
 export interface PhoneRig extends Rig {
+  /** Replaces the speaker's habits, from now on. */
+  setSpeaker(habits: SpeakerHabits): void;
+  /** The worst timing: `act` reads the clock just before a pull, and its commands land after it. */
+  overtake(act: () => void): Promise<void>;
   /**
    * Native nodes still alive after a garbage collection, which needs `node --expose-gc`. Nodes are
    * freed link by link as blocks are rendered, so this moves the clock on a little.
@@ -41,6 +57,7 @@ export async function openPhoneRig(given?: AudioContext): Promise<PhoneRig> {
   }
   const native = (context as unknown as {context: object}).context;
   let blockSeconds: number[] = [];
+  let speaker: SpeakerHabits = {};
 
   function render(frames: number): Stereo {
     const [left, right] = [new Float32Array(frames), new Float32Array(frames)];
@@ -59,6 +76,7 @@ export async function openPhoneRig(given?: AudioContext): Promise<PhoneRig> {
   const rig = createRig({
     engine: 'phone',
     context,
+    pullFrames: () => speaker.pullFrames,
     async step(frames) {
       await settleEngine();
       const piece = render(frames);
@@ -73,6 +91,19 @@ export async function openPhoneRig(given?: AudioContext): Promise<PhoneRig> {
     },
   });
 
+  function setSpeaker(habits: SpeakerHabits): void {
+    const {pullFrames = 0, delaySec = 0, isBroken} = (speaker = habits);
+    addon().setSpeaker(native, pullFrames / SAMPLE_RATE, delaySec, !isBroken);
+  }
+
+  async function overtake(act: () => void): Promise<void> {
+    const staleSec = context.currentTime;
+    await rig.advance((speaker.pullFrames ?? BLOCK_FRAMES) / SAMPLE_RATE);
+    Object.defineProperty(context, 'currentTime', {value: staleSec, configurable: true});
+    act();
+    Reflect.deleteProperty(context, 'currentTime');
+  }
+
   async function countNodes(): Promise<number> {
     const counts: number[] = [];
     while (counts.length < 4 || counts.at(-1) !== counts.at(-4)) {
@@ -83,5 +114,5 @@ export async function openPhoneRig(given?: AudioContext): Promise<PhoneRig> {
     return counts[counts.length - 1];
   }
 
-  return {...rig, countNodes, takeLoad, close: () => context.close()};
+  return {...rig, setSpeaker, overtake, countNodes, takeLoad, close: () => context.close()};
 }

@@ -9,6 +9,7 @@ import {SAMPLE_RATE} from './rig';
 /** See addon/module.cpp. `context` is the JSI object behind an AudioContext. */
 interface Addon {
   render(context: object, left: ArrayBuffer, right: ArrayBuffer, blockSeconds: ArrayBuffer): void;
+  setSpeaker(context: object, bufferSec: number, delaySec: number, canStart: boolean): void;
   countNodes(context: object): number;
   flushEvents(done: () => void): boolean;
   watchPromises(watcher: (promise: Promise<unknown>) => void): void;

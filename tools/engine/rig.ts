@@ -39,7 +39,9 @@ export interface Rig {
 export interface Driver {
   engine: Engine;
   context: AudioContext;
-  /** Renders at most STEP_FRAMES, and resolves once the events that they caused are delivered. */
+  /** The size of the next step, where the speaker sets it. Otherwise it is at most STEP_FRAMES. */
+  pullFrames?(): number | undefined;
+  /** Resolves once the events that the frames caused are delivered. */
   step(frames: number): Promise<Stereo>;
   measureLoad(frames: number): Promise<Load>;
 }
@@ -58,7 +60,7 @@ function joined(pieces: Float32Array[]): Float32Array {
   return whole;
 }
 
-export function createRig({engine, context, step, measureLoad}: Driver): Rig {
+export function createRig({engine, context, pullFrames, step, measureLoad}: Driver): Rig {
   const agenda = new Agenda(context);
   const pieces: Stereo[] = [];
   const kept: unknown[] = [];
@@ -74,7 +76,8 @@ export function createRig({engine, context, step, measureLoad}: Driver): Rig {
     async advance(seconds) {
       askedSec += seconds;
       while (renderedFrames < wholeBlocks(askedSec)) {
-        const frames = Math.min(STEP_FRAMES, wholeBlocks(askedSec) - renderedFrames);
+        const frames =
+          pullFrames?.() ?? Math.min(STEP_FRAMES, wholeBlocks(askedSec) - renderedFrames);
         renderedFrames += frames;
         sink(...(await step(frames)));
         agenda.runDue();

@@ -30,6 +30,13 @@ void Speaker::render(std::span<float> left, std::span<float> right, std::span<do
   }
 }
 
+void Speaker::behave(double bufferSec, double delaySec, bool canStart) {
+  IOSAudioPlayer &driver = *context_->audioPlayer_;
+  driver.bufferSec = bufferSec;
+  driver.delaySec = delaySec;
+  driver.canStart = canStart;
+}
+
 size_t Speaker::countNodes() const {
   const auto graph = context_->getGraphManager();
   return graph->sourceNodes_.size() + graph->processingNodes_.size();

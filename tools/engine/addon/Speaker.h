@@ -15,6 +15,9 @@ class Speaker {
   /// Renders whole blocks, and notes the CPU seconds that each took.
   void render(std::span<float> left, std::span<float> right, std::span<double> blockSeconds);
 
+  /// What the driver reports, and whether it starts when it is next asked to.
+  void behave(double bufferSec, double delaySec, bool canStart);
+
   /// Nodes that the context has taken in and not yet freed.
   size_t countNodes() const;
 

@@ -36,6 +36,10 @@ void install(NodeRuntime &runtime, const jsi::Object &exports) {
             numbersIn<double>(runtime, args[3]));
     return jsi::Value();
   });
+  exportFunction("setSpeaker", [&runtime](const jsi::Value *args) {
+    Speaker(runtime, args[0]).behave(args[1].asNumber(), args[2].asNumber(), args[3].asBool());
+    return jsi::Value();
+  });
   exportFunction("countNodes", [&runtime](const jsi::Value *args) {
     return jsi::Value(static_cast<double>(Speaker(runtime, args[0]).countNodes()));
   });
