@@ -4,20 +4,23 @@ import assert from 'node:assert/strict';
 import {it, type TestContext} from 'node:test';
 import {AudioContext} from 'react-native-audio-api';
 import {openLiveDeck} from '../../../audio/liveDeck';
+import {bufferSec, outputDelaySec} from '../../../audio/player/speaker';
 import {DEFAULT_EFFECTS} from '../../../records/effectSlot';
+import {settleEngine} from '../../../tools/engine/phoneLibrary';
 import {floatWav} from '../../../tools/render/floatWav';
 import {between, peak} from '../support/measure';
 import {SAMPLE_RATE, tone} from '../support/signals';
 import {wavUrl} from './playDeck';
 
 async function openDeck(test: TestContext, songSec: number) {
+  test.mock.timers.enable({apis: ['setTimeout']});
   const context = new AudioContext({sampleRate: SAMPLE_RATE});
-  const onEnded = test.mock.fn();
-  const deck = openLiveDeck({onEnded}, context);
+  const [onEnded, onSilenced] = [test.mock.fn(), test.mock.fn()];
+  const deck = openLiveDeck({onEnded, onSilenced}, context);
   const rig = await openPhoneRig(context);
   test.after(rig.close);
   await deck.load({url: wavUrl('phone', tone(110, songSec))});
-  return {context, deck, rig, onEnded};
+  return {context, deck, rig, onEnded, onSilenced};
 }
 
 const allOn = (enabled: boolean) => DEFAULT_EFFECTS.map(slot => ({...slot, enabled}));
@@ -99,4 +102,72 @@ it('frees the nodes of every seek and change, even if nothing was heard of them'
   }
   await rig.advance(1);
   assert.equal(await rig.countNodes(), before);
+});
+
+it('pauses and says so when the speaker will not start, and plays once it will', async test => {
+  const {deck, rig, onSilenced} = await openDeck(test, 10);
+  // A context that has never run starts by another route than one that has slept.
+  for (const round of [1, 2]) {
+    rig.setSpeaker({isBroken: true});
+    deck.seek(1000);
+    deck.play();
+    await rig.advance(0.1);
+    assert.equal(onSilenced.mock.callCount(), round);
+    assert.equal(deck.positionMs(), 1000);
+
+    rig.setSpeaker({});
+    deck.play();
+    await rig.advance(0.5);
+    assert.ok(Math.abs(peak(rig.output()[0].subarray(-4800)) - 0.25) < 0.01);
+    deck.pause();
+    await rig.advance(2.5);
+  }
+});
+
+it('pauses and says so when the speaker stops pulling, and never while it pulls', async test => {
+  const {context, deck, rig, onSilenced} = await openDeck(test, 10);
+  deck.play();
+  for (let n = 0; n < 5; n++) {
+    await rig.advance(0.1);
+    test.mock.timers.tick(4000);
+  }
+  assert.equal(onSilenced.mock.callCount(), 0);
+  test.mock.timers.tick(4000);
+  await new Promise(setImmediate).then(settleEngine);
+  assert.equal(onSilenced.mock.callCount(), 1);
+  assert.equal(context.state, 'suspended');
+  assert.ok(Math.abs(deck.positionMs() - 500) < 60);
+
+  deck.play();
+  await rig.advance(0.5);
+  assert.ok(Math.abs(peak(rig.output()[0].subarray(-4800)) - 0.25) < 0.01);
+  deck.pause();
+  await rig.advance(2.5);
+  test.mock.timers.tick(4000);
+  test.mock.timers.tick(4000);
+  assert.equal(onSilenced.mock.callCount(), 1, 'a sleeping context is not a stalled one');
+});
+
+it('takes any number of calls while nothing pulls, and loses none of them', async test => {
+  const {deck, rig} = await openDeck(test, 10);
+  deck.play();
+  await rig.advance(0.2);
+  const before = await rig.countNodes();
+  for (let n = 0; n < 600; n++) {
+    deck.pause();
+    deck.seek(n);
+    deck.play();
+  }
+  await rig.advance(0.5);
+  assert.ok(Math.abs(peak(rig.output()[0].subarray(-4800)) - 0.25) < 0.01, 'one voice is heard');
+  assert.equal(await rig.countNodes(), before);
+});
+
+it("reads the driver's buffer and delay as they change", async test => {
+  const {context, deck, rig} = await openDeck(test, 1);
+  rig.setSpeaker({pullFrames: 4096, delaySec: 0.2});
+  deck.play();
+  await rig.advance(0.001);
+  assert.equal(context.currentTime, 4096 / SAMPLE_RATE);
+  assert.deepEqual([bufferSec(context), outputDelaySec(context)], [4096 / SAMPLE_RATE, 0.2]);
 });
