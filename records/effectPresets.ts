@@ -1,4 +1,4 @@
-import {cleanParams, type EffectSlot} from './effectSlot';
+import {changedSlot, defaultSlot, type EffectSlot} from './effectSlot';
 import type {EffectKind, ParamsOf} from './effectTable';
 
 export interface Preset<Params = Partial<Record<string, number>>> {
@@ -18,7 +18,8 @@ export const EFFECT_PRESETS: {[Kind in EffectKind]: Preset<Partial<ParamsOf<Kind
   ],
   delay: [
     {name: 'Slapback', params: {timeMs: 100, feedbackPct: 5, mixPct: 40}, bpmSync: false},
-    {name: 'Quarter', params: {}, bpmSync: true},
+    // With no tempo, the synced presets sound as they would at 120 BPM.
+    {name: 'Quarter', params: {timeMs: 500}, bpmSync: true},
     {name: 'Dotted', params: {beats: 3 / 4, feedbackPct: 40, mixPct: 35}, bpmSync: true},
     {
       name: 'Dub',
@@ -65,11 +66,6 @@ export const EFFECT_PRESETS: {[Kind in EffectKind]: Preset<Partial<ParamsOf<Kind
 };
 
 /** Choosing a preset also switches the effect on: it is chosen to be heard. */
-export function withPreset(slot: EffectSlot, preset: Preset): EffectSlot {
-  return {
-    kind: slot.kind,
-    enabled: true,
-    params: cleanParams(slot.kind, preset.params),
-    bpmSync: preset.bpmSync ?? slot.bpmSync,
-  };
+export function withPreset(slot: EffectSlot, {params, bpmSync = slot.bpmSync}: Preset): EffectSlot {
+  return changedSlot(defaultSlot(slot.kind), {enabled: true, params, bpmSync});
 }

@@ -2,11 +2,16 @@ import * as v from 'valibot';
 import {EFFECT_KINDS, type EffectKind, type Param, type ParamsOf, paramsOf} from './effectTable';
 import {numberBetween} from './fields';
 
-export interface EffectSlot {
-  kind: EffectKind;
-  enabled: boolean;
-  params: Record<string, number>;
-  bpmSync: boolean;
+/** Checking `kind` tells which parameters there are. Every one is present and in range. */
+export type EffectSlot<Kind extends EffectKind = EffectKind> = {
+  [Each in Kind]: {kind: Each; enabled: boolean; params: ParamsOf<Each>; bpmSync: boolean};
+}[Kind];
+
+/** What is left out stays as it was. */
+export interface SlotChange {
+  enabled?: boolean;
+  params?: Readonly<Partial<Record<string, number>>>;
+  bpmSync?: boolean;
 }
 
 function cleanValue(param: Param, value: unknown): number {
@@ -21,7 +26,7 @@ function cleanValue(param: Param, value: unknown): number {
   return Math.min(param.max, Math.max(param.min, value));
 }
 
-/** Every parameter of `kind`, in range: the only way from stored values to the graph. */
+/** Every parameter of `kind`, in range. */
 export function cleanParams<Kind extends EffectKind>(
   kind: Kind,
   params: Readonly<Record<string, unknown>> = {},
@@ -30,28 +35,47 @@ export function cleanParams<Kind extends EffectKind>(
   return Object.fromEntries(entries);
 }
 
-export function defaultSlot(kind: EffectKind): EffectSlot {
+export function defaultSlot<Kind extends EffectKind>(kind: Kind): EffectSlot<Kind> {
   return {kind, enabled: false, params: cleanParams(kind), bpmSync: false};
+}
+
+export function changedSlot<Kind extends EffectKind>(
+  slot: EffectSlot<Kind>,
+  {enabled = slot.enabled, params, bpmSync = slot.bpmSync}: SlotChange,
+): EffectSlot<Kind> {
+  const {kind} = slot;
+  return {kind, enabled, params: cleanParams(kind, {...slot.params, ...params}), bpmSync};
+}
+
+/** For code that goes through the table by name. */
+export function valuesOf(slot: EffectSlot): Readonly<Record<string, number>> {
+  return slot.params;
 }
 
 export const DEFAULT_EFFECTS: EffectSlot[] = EFFECT_KINDS.map(defaultSlot);
 
-function valueSchema(param: Param): v.GenericSchema<number> {
-  return 'choices' in param
-    ? v.picklist(param.choices.map(choice => choice.value))
-    : numberBetween(param.min, param.max);
+function valueSchema(param: Param): v.GenericSchema<number | undefined, number> {
+  const allowed =
+    'choices' in param
+      ? v.picklist(param.choices.map(choice => choice.value))
+      : numberBetween(param.min, param.max);
+  return v.optional(allowed, param.initial);
 }
 
-export const effectSlotSchema = v.variant(
-  'kind',
-  EFFECT_KINDS.map(kind =>
-    v.object({
-      kind: v.literal(kind),
-      enabled: v.boolean(),
-      params: v.object(
-        Object.fromEntries(paramsOf(kind).map(([name, param]) => [name, valueSchema(param)])),
-      ),
-      bpmSync: v.boolean(),
-    }),
+/** A parameter that is missing takes its default. One that is out of range is refused. */
+export const effectSlotSchema = v.pipe(
+  v.variant(
+    'kind',
+    EFFECT_KINDS.map(kind =>
+      v.object({
+        kind: v.literal(kind),
+        enabled: v.boolean(),
+        params: v.object(
+          Object.fromEntries(paramsOf(kind).map(([name, param]) => [name, valueSchema(param)])),
+        ),
+        bpmSync: v.boolean(),
+      }),
+    ),
   ),
+  v.transform((stored): EffectSlot => changedSlot(defaultSlot(stored.kind), stored)),
 );

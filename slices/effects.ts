@@ -1,17 +1,14 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {cleanParams, DEFAULT_EFFECTS, type EffectSlot} from '../records/effectSlot';
-
-/** Only the named parameters change. */
-type SlotChange = Pick<EffectSlot, 'kind'> & Partial<EffectSlot>;
+import {changedSlot, DEFAULT_EFFECTS, type SlotChange} from '../records/effectSlot';
+import type {EffectKind} from '../records/effectTable';
 
 export const effectsSlice = createSlice({
   name: 'effects',
   initialState: DEFAULT_EFFECTS,
   reducers: {
-    effectChanged(state, {payload}: PayloadAction<SlotChange>) {
+    effectChanged(state, {payload}: PayloadAction<SlotChange & {kind: EffectKind}>) {
       const index = state.findIndex(slot => slot.kind === payload.kind);
-      const params = cleanParams(payload.kind, {...state[index].params, ...payload.params});
-      state[index] = {...state[index], ...payload, params};
+      state[index] = changedSlot(state[index], payload);
     },
     effectsReset: () => DEFAULT_EFFECTS,
   },

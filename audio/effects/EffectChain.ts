@@ -87,8 +87,9 @@ export class EffectChain {
     }
   }
 
-  clearTails(): void {
-    this.links.forEach(link => link.running()?.clearTail?.());
+  clearTails(kind?: EffectKind): void {
+    const links = this.links.filter(link => !kind || link.kind === kind);
+    links.forEach(link => link.running()?.clearTail?.());
   }
 
   /** How long sound may ring on after the input stops. */

@@ -12,11 +12,11 @@ import {
 } from './dynamics';
 import type {Effect} from './effect';
 import type {Nodes} from './Nodes';
-import {Tap} from './Tap';
+import {Probe} from './Probe';
 
 export interface Compressor extends Effect<ParamsOf<'compressor'>> {
   /** Carries the gain reduction, as a fraction of FULL_DB. */
-  readonly reductionTap: Tap;
+  readonly reductionProbe: Probe;
 }
 
 /** The equalizer can send far more than full scale, and curves stop at 1. */
@@ -92,7 +92,7 @@ export function buildCompressor(nodes: Nodes, input: AudioNode): Compressor {
 
   return {
     output,
-    reductionTap: new Tap(nodes, reduction, output, {fftSize: 32}),
+    reductionProbe: new Probe(nodes, reduction, output, {fftSize: 32}),
     warmUpSec: WARM_UP_SEC,
     wake(): void {
       follower.forget();

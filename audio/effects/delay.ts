@@ -1,16 +1,14 @@
 import type {AudioNode} from 'react-native-audio-api';
 import type {ParamsOf} from '../../records/effectTable';
+import {BLOCK_FRAMES} from '../block';
 import type {Effect} from './effect';
 import type {Nodes} from './Nodes';
 import {SwitchingLine} from './SwitchingLine';
 import {delayTimeMs, MAX_DELAY_MS} from './sync';
 import {passesToFade} from './wetCurves';
 
-/** Both engines add one block to each pass round a cycle. */
-const CYCLE_FRAMES = 128;
-
 export function buildDelay(nodes: Nodes, input: AudioNode): Effect<ParamsOf<'delay'>> {
-  const cycleSec = CYCLE_FRAMES / nodes.context.sampleRate;
+  const cycleSec = BLOCK_FRAMES / nodes.context.sampleRate;
   const [sum, feedback] = [nodes.bus(), nodes.bus()];
   const [lowCut, tone] = [nodes.butterworth('highpass'), nodes.butterworth('lowpass')];
   const line = new SwitchingLine(nodes, nodes.wire(input, sum), MAX_DELAY_MS / 1000);

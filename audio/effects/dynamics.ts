@@ -2,6 +2,7 @@
 // this does its arithmetic with gains and fixed curves. Every control is a gain, which can glide,
 // and every curve turns 0 into 0, so an engine that skips silent nodes gets the same answer.
 import type {AudioNode, GainNode} from 'react-native-audio-api';
+import {BLOCK_FRAMES} from '../block';
 import {fromDb, toDb} from './curves';
 import {LEAD_SEC, type Nodes} from './Nodes';
 
@@ -11,7 +12,6 @@ export const TABLE_SPAN = 256;
 export const FULL_DB = 2 * toDb(TABLE_SPAN);
 
 export const TABLE_POINTS = 2049;
-const CYCLE_FRAMES = 128;
 const SMOOTHING_MS = 0.65;
 
 /** Applies `curve` from −1 to 1 and holds its ends beyond. It overwrites the phone's input. */
@@ -92,7 +92,7 @@ export class Follower {
   }
 
   private shareFor(ms: number): number {
-    const passMs = (1000 * CYCLE_FRAMES) / this.nodes.context.sampleRate + SMOOTHING_MS;
+    const passMs = (1000 * BLOCK_FRAMES) / this.nodes.context.sampleRate + SMOOTHING_MS;
     // The first step comes at once, which puts the steps nearly half a pass ahead of a smooth curve.
     const passes = (ms - SMOOTHING_MS) / passMs + 0.4;
     return 1 - Math.exp(-1 / passes);

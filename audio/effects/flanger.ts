@@ -3,7 +3,7 @@ import type {ParamsOf} from '../../records/effectTable';
 import type {Effect} from './effect';
 import type {Nodes} from './Nodes';
 import {DELAY_GLIDE, Sweep} from './Sweep';
-import {BEATS_PER_SWEEP, flangerRateHz} from './sync';
+import {beatsPerSweep, flangerRateHz} from './sync';
 import {FLANGER_PASSES, flangerWetGain} from './wetCurves';
 
 const MAX_DELAY_SEC = 0.011;
@@ -32,7 +32,7 @@ export function buildFlanger(nodes: Nodes, input: AudioNode): Effect<ParamsOf<'f
     update(params, pulse) {
       sweep.set(
         flangerRateHz(params, pulse?.bpm ?? null),
-        pulse && {cycles: pulse.beat / BEATS_PER_SWEEP, atSec: pulse.atSec},
+        pulse && {cycles: pulse.beat / beatsPerSweep(params), atSec: pulse.atSec},
       );
       nodes.glide(centre.offset, (params.delayMs + params.depthMs / 2) / 1000, DELAY_GLIDE);
       nodes.glide(depth.gain, params.depthMs / 2000, DELAY_GLIDE);

@@ -3,15 +3,15 @@ import type {Meters} from '../contract';
 import type {Compressor} from './compressor';
 import {FULL_DB} from './dynamics';
 import type {Nodes} from './Nodes';
-import {Tap} from './Tap';
+import {Probe} from './Probe';
 
 /** Bins 5.9 Hz apart at 48 kHz: fine enough to show a low E apart from the A above it. */
 const FFT_SIZE = 8192;
 
 /** The live meters. Any number may be open, and they share their analysers. */
 export class MeterBridge {
-  private readonly spectrumTap: Tap;
-  private reductionTap: Tap | undefined;
+  private readonly spectrumProbe: Probe;
+  private reductionProbe: Probe | undefined;
   private readonly opened = new Set<Meters>();
 
   /** `output` is the chain's last bus, and `compressor` gives the compressor while it runs. */
@@ -22,11 +22,11 @@ export class MeterBridge {
     private readonly compressor: () => Compressor | undefined,
   ) {
     const options = {fftSize: FFT_SIZE, smoothingTimeConstant: 0.5};
-    this.spectrumTap = new Tap(nodes, output, destination, options);
+    this.spectrumProbe = new Probe(nodes, output, destination, options);
   }
 
   open(): Meters {
-    const analyser = this.spectrumTap.attach();
+    const analyser = this.spectrumProbe.attach();
     const binsDb = new Float32Array(FFT_SIZE / 2);
     const sample = new Float32Array(1);
     const meters: Meters = {
@@ -42,8 +42,8 @@ export class MeterBridge {
       close: () => {
         this.opened.delete(meters);
         if (this.opened.size === 0) {
-          this.spectrumTap.detach();
-          this.reductionTap?.detach();
+          this.spectrumProbe.detach();
+          this.reductionProbe?.detach();
         }
       },
     };
@@ -53,8 +53,8 @@ export class MeterBridge {
   }
 
   private attachReduction(): AnalyserNode | undefined {
-    const tap = this.compressor()?.reductionTap;
-    this.reductionTap = tap ?? this.reductionTap;
-    return tap?.attach();
+    const probe = this.compressor()?.reductionProbe;
+    this.reductionProbe = probe ?? this.reductionProbe;
+    return probe?.attach();
   }
 }

@@ -1,5 +1,5 @@
 import type {AudioBuffer, AudioNode, ConvolverNode, GainNode} from 'react-native-audio-api';
-import {EFFECT_PARAMS, type ParamsOf} from '../../records/effectTable';
+import {EFFECTS, type ParamsOf} from '../../records/effectTable';
 import type {Effect} from './effect';
 import {type Nodes, SETTLE_SEC} from './Nodes';
 import {type Room, writeResponse} from './reverbResponse';
@@ -86,7 +86,7 @@ class Reverb implements Effect<Params> {
     this.output = nodes.bus();
     this.lowCut = nodes.butterworth('highpass');
     const wet = nodes.wire(input, this.lowCut, nodes.bus());
-    this.preDelay = new SwitchingLine(nodes, wet, EFFECT_PARAMS.reverb.preDelayMs.max / 1000);
+    this.preDelay = new SwitchingLine(nodes, wet, EFFECTS.reverb.params.preDelayMs.max / 1000);
     // Rendered even while no chamber is, or it would start empty and step when the signal came.
     nodes.wire(this.preDelay.output, nodes.bus(0), this.output);
     this.chambers = [0, 1].map(() => new Chamber(nodes, this.preDelay.output, this.output));

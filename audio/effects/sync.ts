@@ -1,3 +1,4 @@
+import {BEATS_PER_BAR} from '../../records/beats';
 import type {ParamsOf} from '../../records/effectTable';
 
 /** A half note at 40 BPM and half speed. */
@@ -8,8 +9,10 @@ export function delayTimeMs(params: ParamsOf<'delay'>, bpm: number | null): numb
   return bpm === null ? params.timeMs : Math.min(MAX_DELAY_MS, (60_000 / bpm) * params.beats);
 }
 
-export const BEATS_PER_SWEEP = 4;
+export function beatsPerSweep({bars}: ParamsOf<'flanger'>): number {
+  return bars * BEATS_PER_BAR;
+}
 
 export function flangerRateHz(params: ParamsOf<'flanger'>, bpm: number | null): number {
-  return bpm === null ? params.rateHz : bpm / 60 / BEATS_PER_SWEEP;
+  return bpm === null ? params.rateHz : bpm / 60 / beatsPerSweep(params);
 }

@@ -1,5 +1,6 @@
 import type {AudioContext, AudioNode} from 'react-native-audio-api';
 import type {EffectSlot} from '../../records/effectSlot';
+import type {EffectKind} from '../../records/effectTable';
 import type {Agenda} from '../Agenda';
 import type {BeatClock} from '../beatClock';
 import {EffectChain} from '../effects/EffectChain';
@@ -54,6 +55,17 @@ export class Output {
     this.slots = slots;
     this.running?.setSlots(slots);
   }
+
+  /** Once the song has stopped, tails fade within four seconds. */
+  setPlaying(_isPlaying: boolean): void {}
+
+  /** Silences the tail of one effect at once, or of all. */
+  clearTails(kind?: EffectKind): void {
+    this.running?.clearTails(kind);
+  }
+
+  /** The loaded song's channels that are heard, for a compressor that follows its level. */
+  setSong(_channels: readonly Float32Array[]): void {}
 
   /** Called whenever the clock has changed or jumped, which it does at `fromSec`. */
   follow(clock: BeatClock | null, fromSec: number): void {

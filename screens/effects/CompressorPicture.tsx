@@ -5,7 +5,6 @@ import {useTheme} from 'styled-components/native';
 import {compressorOutputDb} from '../../audio/effects/curves';
 import {UNIT_LABELS} from '../../labels/units';
 import {Detail} from '../../Primitives';
-import {cleanParams} from '../../records/effectSlot';
 import {Line, type PictureProps, Plot, trace} from './Plot';
 import {useMeters} from './useMeters';
 
@@ -36,9 +35,9 @@ const Reduction = memo(function ReductionView(): ReactElement {
 });
 
 /** Level out against level in, beside the live gain reduction. */
-export function CompressorPicture({slot, width, height}: PictureProps): ReactElement {
+export function CompressorPicture({slot, width, height}: PictureProps<'compressor'>): ReactElement {
   const {track} = useTheme();
-  const params = cleanParams('compressor', slot.params);
+  const {params} = slot;
   const size = {width: width - METER_WIDTH, height};
   return (
     <View style={styles.row}>

@@ -2,16 +2,15 @@ import {type ReactElement, useMemo} from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {delayTimeMs} from '../../audio/effects/sync';
-import {cleanParams} from '../../records/effectSlot';
 import {levelY, type PictureProps, Plot} from './Plot';
 
 const BEATS = 8;
 const NO_TEMPO_BEAT_MS = 500;
 
 /** The dry sound and its echoes, on two bars of beats or, with no tempo, on seconds. */
-export function DelayPicture({slot, bpm, width, height}: PictureProps): ReactElement {
+export function DelayPicture({slot, bpm, width, height}: PictureProps<'delay'>): ReactElement {
   const theme = useTheme();
-  const params = cleanParams('delay', slot.params);
+  const {params} = slot;
   const stepBeats =
     delayTimeMs(params, slot.bpmSync ? bpm : null) /
     (bpm === null ? NO_TEMPO_BEAT_MS : 60_000 / bpm);

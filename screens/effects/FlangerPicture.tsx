@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {flangerRateHz} from '../../audio/effects/sync';
 import {flangerResponseDb} from '../../audio/effects/wetCurves';
-import {cleanParams} from '../../records/effectSlot';
 import {selectTempo} from '../../slices/selectors';
 import {useAppSelector, useReadouts} from '../hooks';
 import {useIsVisible, useTicker} from '../useTicker';
@@ -11,11 +10,11 @@ const {hzAt, ticks} = hertzAxis(40, 2500);
 const levelOf = (db: number): number => (db + 18) / 30;
 
 /** The comb as it sweeps: with the song's bars when synced, and at its own rate when not. */
-export function FlangerPicture({slot, width, height}: PictureProps): ReactElement {
+export function FlangerPicture({slot, width, height}: PictureProps<'flanger'>): ReactElement {
   const readouts = useReadouts();
   const songBpm = useAppSelector(selectTempo);
   const playing = useAppSelector(state => state.transport.playing);
-  const params = cleanParams('flanger', slot.params);
+  const {params} = slot;
   const moving = useIsVisible() && slot.enabled && playing;
   useTicker(moving, 80);
   const bpm = slot.bpmSync ? songBpm : null;

@@ -5,11 +5,12 @@ import {useTheme} from 'styled-components/native';
 import type {Size} from '../../controls/Measured';
 import {DRAWING_FONT} from '../../Primitives';
 import type {EffectSlot} from '../../records/effectSlot';
+import type {EffectKind} from '../../records/effectTable';
 
 const CAPTIONS_HEIGHT = 16;
 
-export interface PictureProps extends Size {
-  slot: EffectSlot;
+export interface PictureProps<Kind extends EffectKind = EffectKind> extends Size {
+  slot: EffectSlot<Kind>;
   /** The tempo as heard, if the song has one. */
   bpm: number | null;
 }

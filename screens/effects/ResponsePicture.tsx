@@ -3,7 +3,6 @@ import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {eqResponseDb, filterResponseDb} from '../../audio/effects/curves';
 import type {Size} from '../../controls/Measured';
-import {cleanParams} from '../../records/effectSlot';
 import {hertzAxis, Line, type PictureProps, Plot, trace} from './Plot';
 import {useMeters} from './useMeters';
 
@@ -34,12 +33,15 @@ const Spectrum = memo(function SpectrumView(size: Size): ReactElement | null {
 });
 
 /** The equalizer's or the filter's curve, over the live spectrum. */
-export function ResponsePicture({slot, width, height}: PictureProps): ReactElement {
-  const [eq, filter] = [cleanParams('eq', slot.params), cleanParams('filter', slot.params)];
+export function ResponsePicture({
+  slot,
+  width,
+  height,
+}: PictureProps<'eq' | 'filter'>): ReactElement {
   const [floorDb, topDb] = slot.kind === 'eq' ? [-24, 24] : [-40, 20];
   const levelOf = (db: number): number => (db - floorDb) / (topDb - floorDb);
   const dbAt = (hz: number): number =>
-    slot.kind === 'eq' ? eqResponseDb(eq, hz) : filterResponseDb(filter, hz);
+    slot.kind === 'eq' ? eqResponseDb(slot.params, hz) : filterResponseDb(slot.params, hz);
   return (
     <Plot {...{width, height, ticks}} rule={levelOf(0)}>
       <Spectrum {...{width, height}} />

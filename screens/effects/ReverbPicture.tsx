@@ -2,16 +2,15 @@ import type {ReactElement} from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {FLOOR_DB, reverbEnvelopeDb} from '../../audio/effects/wetCurves';
-import {cleanParams} from '../../records/effectSlot';
 import {Line, levelY, type PictureProps, Plot, trace} from './Plot';
 
 const SHOWN_SEC = 3.2;
 const TICKS = [1, 2, 3].map(sec => ({at: sec / SHOWN_SEC, label: `${sec} s`}));
 
 /** The dry sound, then the tail's body, and its highs dying first. */
-export function ReverbPicture({slot, width, height}: PictureProps): ReactElement {
+export function ReverbPicture({slot, width, height}: PictureProps<'reverb'>): ReactElement {
   const theme = useTheme();
-  const params = cleanParams('reverb', slot.params);
+  const {params} = slot;
   const mixDb = 20 * Math.log10(params.mixPct / 100);
   const tail = (hz: number, filled: boolean): string =>
     trace(

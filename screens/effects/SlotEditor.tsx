@@ -6,8 +6,8 @@ import {Segments} from '../../controls/Segments';
 import {presetOf} from '../../labels/effects';
 import {GAP, Stack} from '../../Primitives';
 import {EFFECT_PRESETS, type Preset, withPreset} from '../../records/effectPresets';
-import {defaultSlot} from '../../records/effectSlot';
-import {EFFECT_NAMES, type EffectKind, paramsOf} from '../../records/effectTable';
+import {defaultSlot, valuesOf} from '../../records/effectSlot';
+import {type EffectKind, infoOf, paramsOf} from '../../records/effectTable';
 import {effectChanged} from '../../slices/effects';
 import {useAppDispatch} from '../hooks';
 import {ChorusPicture} from './ChorusPicture';
@@ -20,7 +20,7 @@ import {ResponsePicture} from './ResponsePicture';
 import {ReverbPicture} from './ReverbPicture';
 import {SyncControls} from './SyncControls';
 
-const PICTURES: Record<EffectKind, ComponentType<PictureProps>> = {
+const PICTURES: {[Kind in EffectKind]: ComponentType<PictureProps<Kind>>} = {
   reverb: ReverbPicture,
   delay: DelayPicture,
   flanger: FlangerPicture,
@@ -30,11 +30,10 @@ const PICTURES: Record<EffectKind, ComponentType<PictureProps>> = {
   compressor: CompressorPicture,
 };
 
-/** For the effects that can sync, the parameter that has no say in each case. */
-const OUT_OF_PLAY: Partial<Record<EffectKind, {synced: string; manual?: string}>> = {
-  delay: {synced: 'timeMs', manual: 'beats'},
-  flanger: {synced: 'rateHz'},
-};
+function Picture<Kind extends EffectKind>(props: PictureProps<Kind>): ReactElement {
+  const Chosen: ComponentType<PictureProps<Kind>> = PICTURES[props.slot.kind];
+  return <Chosen {...props} />;
+}
 
 const Presets = memo(function PresetsView({
   kind,
@@ -65,9 +64,9 @@ export function SlotEditor({slot, bpm}: Pick<PictureProps, 'slot' | 'bpm'>): Rea
   const {width, height} = useWindowDimensions();
   const sideBySide = width > height && width >= 640;
   const {kind, bpmSync} = slot;
-  const Picture = PICTURES[kind];
-  const unused = OUT_OF_PLAY[kind]?.[bpmSync && bpm !== null ? 'synced' : 'manual'];
-  const reset = `Reset ${EFFECT_NAMES[kind].toLowerCase()}`;
+  const {name: title, outOfPlay} = infoOf(kind);
+  const unused = outOfPlay?.[bpmSync && bpm !== null ? 'synced' : 'manual'];
+  const reset = `Reset ${title.toLowerCase()}`;
   const column = sideBySide && {flex: 1};
   return (
     <Stack style={{flexDirection: sideBySide ? 'row' : 'column', paddingBottom: 2 * GAP}}>
@@ -76,20 +75,20 @@ export function SlotEditor({slot, bpm}: Pick<PictureProps, 'slot' | 'bpm'>): Rea
           {size => <Picture {...size} {...{slot, bpm}} />}
         </Measured>
         <Presets {...{kind, bpmSync}} chosen={presetOf(slot)?.name} />
-        {kind in OUT_OF_PLAY && <SyncControls kind={kind} on={bpmSync} />}
+        {outOfPlay && <SyncControls kind={kind} on={bpmSync} />}
       </Stack>
       <Stack style={column}>
         {paramsOf(kind).map(
           ([name, param]) =>
             name !== unused && (
-              <ParamField key={name} {...{kind, name, param}} value={slot.params[name]} />
+              <ParamField key={name} {...{kind, name, param}} value={valuesOf(slot)[name]} />
             ),
         )}
         <Button
           destructive
           label={reset}
           text={reset}
-          onPress={() => dispatch(effectChanged({...defaultSlot(kind), enabled: slot.enabled}))}
+          onPress={() => dispatch(effectChanged(defaultSlot(kind)))}
         />
       </Stack>
     </Stack>

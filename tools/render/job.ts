@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import * as v from 'valibot';
-import {cleanParams, type EffectSlot} from '../../records/effectSlot';
+import {changedSlot, defaultSlot, type EffectSlot} from '../../records/effectSlot';
 import {EFFECT_KINDS, paramsOf} from '../../records/effectTable';
 import {DEFAULT_PLAYBACK, playbackSchema} from '../../records/playback';
 import {MIN_RANGE_MS} from '../../records/songLimits';
@@ -28,13 +28,23 @@ const effectSchema = v.pipe(
       }
     }
   }),
-  v.transform((slot): EffectSlot => ({...slot, params: cleanParams(slot.kind, slot.params)})),
+  v.transform((slot): EffectSlot => changedSlot(defaultSlot(slot.kind), slot)),
 );
 
 const jobSchema = v.strictObject({
   song: v.pipe(v.string(), v.nonEmpty()),
   seconds: v.pipe(positive, v.maxValue(MAX_SECONDS)),
   bpm: v.nullish(positive),
+  beatsMs: v.optional(
+    v.pipe(
+      v.array(v.pipe(v.number(), v.finite())),
+      v.minLength(2, 'At least two beats are needed'),
+      v.check(
+        beats => beats.every((ms, n) => n === 0 || ms > beats[n - 1]),
+        'Each beat must come after the one before',
+      ),
+    ),
+  ),
   startMs: v.optional(timeMs, 0),
   playback: v.optional(
     v.strictObject({

@@ -6,6 +6,7 @@ import type {Track} from '../../audio/contract';
 import {createDeck} from '../../audio/createDeck';
 import {LOOPS} from '../../loops/catalogue';
 import {cutOf, stemFile} from '../../loops/loop';
+import type {Beats} from '../../records/beats';
 import {MAX_SONG_MINUTES} from '../../records/songLimits';
 import {ROOT} from '../engine/paths';
 import {SAMPLE_RATE, type Stereo} from '../engine/rig';
@@ -24,6 +25,10 @@ function findSong(song: string, folders: string[]): {track: Track; bpm: number |
     throw new Error(`"${song}" is neither a loop's id nor a file in ${folders[0]}.`);
   }
   return {track: {url: pathToFileURL(path).href}, bpm: null};
+}
+
+function meanBpm(beats: Beats): number {
+  return (60_000 * (beats.length - 1)) / (beats[beats.length - 1] - beats[0]);
 }
 
 /** Plays `job` through the app's deck. A relative song path is looked for in each of `folders`. */
@@ -46,7 +51,9 @@ export async function renderJob(job: Job, folders: string[]): Promise<Stereo> {
       throw new Error(`startMs and aMs must lie within the song's ${loaded.durationMs} ms.`);
     }
     deck.setPlayback(job.playback);
-    deck.setTempo(job.bpm === undefined ? bpm : job.bpm);
+    const {beatsMs} = job;
+    const known = beatsMs ? meanBpm(beatsMs) : bpm;
+    deck.setTempo(job.bpm === undefined ? known : job.bpm, beatsMs);
     deck.setEffects(job.effects);
     deck.setRange(range);
     deck.seek(job.startMs);

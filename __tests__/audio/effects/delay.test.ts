@@ -1,6 +1,6 @@
 import {describeOnEngines} from '../support/engines';
 import {it} from 'node:test';
-import {EFFECT_PARAMS} from '../../../records/effectTable';
+import {EFFECTS} from '../../../records/effectTable';
 import {between, centsBetween, frequencyHz, peak, toneLevelDb} from '../support/measure';
 import {SAMPLE_RATE} from '../support/signals';
 import {assertAbove, assertBelow, assertNear, playChain} from './playChain';
@@ -25,7 +25,7 @@ describeOnEngines('delay', engine => {
   });
 
   it('plays each note value', async () => {
-    for (const {value: beats, label} of EFFECT_PARAMS.delay.beats.choices) {
+    for (const {value: beats, label} of EFFECTS.delay.params.beats.choices) {
       const wet = await echoes(on('delay', {...CLEAN, beats}, true), 97, 1.4);
       assertNear(loudestMs(wet), (60000 / 97) * beats, 0.5, label);
     }

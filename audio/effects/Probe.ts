@@ -2,7 +2,7 @@ import {AnalyserNode, type AudioNode} from 'react-native-audio-api';
 import type {Nodes} from './Nodes';
 
 /** An analyser on a bus. It is made when first needed, and rendered only while attached. */
-export class Tap {
+export class Probe {
   private wiring: {analyser: AnalyserNode; mute: AudioNode} | null = null;
   private isAttached = false;
 
