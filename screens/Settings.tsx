@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import styled from 'styled-components/native';
 import {Segments} from '../controls/Segments';
+import {Toggle} from '../controls/Toggle';
 import {version} from '../package.json';
 import {Body, Detail, Form, Heading} from '../Primitives';
 import {preferencesChanged} from '../slices/preferences';
@@ -8,6 +9,7 @@ import {useAppDispatch, useAppSelector} from './hooks';
 import {ScaleOption} from './practice/ScaleOption';
 import {Screen, TitleBar} from './Screen';
 import {BackupSettings} from './settings/BackupSettings';
+import {CloudCopyBar} from './settings/CloudCopyBar';
 import {PedalSettings} from './settings/PedalSettings';
 
 const THEMES = [
@@ -21,9 +23,9 @@ const Section = styled(Heading).attrs({role: 'heading'})`
 
 export function Settings(): ReactElement {
   const dispatch = useAppDispatch();
-  const current = useAppSelector(state => state.preferences.theme);
+  const preferences = useAppSelector(state => state.preferences);
   return (
-    <Screen top={<TitleBar title="Settings" />}>
+    <Screen top={<TitleBar title="Settings" />} bottom={<CloudCopyBar />}>
       <Form>
         <Section>Display</Section>
         <ScaleOption field="strings" />
@@ -32,8 +34,14 @@ export function Settings(): ReactElement {
           label="Theme"
           columns={2}
           segments={THEMES}
-          value={current}
+          value={preferences.theme}
           onChange={theme => dispatch(preferencesChanged({theme}))}
+        />
+        <Toggle
+          showLabel
+          label="Left-handed"
+          on={preferences.leftHanded}
+          onChange={leftHanded => dispatch(preferencesChanged({leftHanded}))}
         />
         <Section>Pedals</Section>
         <PedalSettings />

@@ -1,11 +1,13 @@
-import {type ReactElement, useState} from 'react';
-import {ScrollView} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Segments} from '../../controls/Segments';
 import {DIFFICULTY_NAMES} from '../../labels/songs';
 import {countLabel} from '../../labels/units';
 import {LOOPS} from '../../loops/catalogue';
-import {Detail, GAP, Stack} from '../../Primitives';
+import {Detail} from '../../Primitives';
 import {DIFFICULTIES} from '../../records/song';
+import {keptChoice} from './keptChoice';
+import {ListHeader} from './parts';
 import {SongList} from './SongList';
 
 const ANY = '';
@@ -18,9 +20,12 @@ const LEVELS = [
   ...DIFFICULTIES.map(value => ({value, label: DIFFICULTY_NAMES[value]})),
 ];
 
+const useStyle = keptChoice<string>(ANY);
+const useLevel = keptChoice<string>(ANY);
+
 export function Loops(): ReactElement {
-  const [style, setStyle] = useState<string>(ANY);
-  const [level, setLevel] = useState<string>(ANY);
+  const [style, setStyle] = useStyle();
+  const [level, setLevel] = useLevel();
   const loops = LOOPS.filter(
     loop => [ANY, loop.style].includes(style) && [ANY, loop.difficulty].includes(level),
   );
@@ -29,26 +34,23 @@ export function Loops(): ReactElement {
       ids={loops.map(loop => loop.id)}
       empty="No loop has both that style and that level"
       header={
-        <Stack style={{padding: GAP}}>
-          <ScrollView horizontal>
-            <Segments
-              label="Style"
-              segments={STYLES}
-              value={style}
-              onChange={setStyle}
-              textSize={15}
-            />
-          </ScrollView>
+        <ListHeader>
           <Segments
-            label="Difficulty"
-            segments={LEVELS}
-            value={level}
-            onChange={setLevel}
-            textSize={15}
+            label="Style"
+            segments={STYLES}
+            value={style}
+            onChange={setStyle}
+            style={styles.styles}
           />
-          <Detail style={{paddingLeft: 4}}>{countLabel(loops.length, 'loop')}</Detail>
-        </Stack>
+          <Segments label="Difficulty" segments={LEVELS} value={level} onChange={setLevel} />
+          <Detail style={styles.count}>{countLabel(loops.length, 'loop')}</Detail>
+        </ListHeader>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  styles: {flexWrap: 'wrap', marginBottom: 6},
+  count: {paddingLeft: 4},
+});

@@ -6,9 +6,10 @@ import {Confirm} from '../../controls/Sheet';
 import {openSystemSettings} from '../../device/systemSettings';
 import {importSongs} from '../../flows/importSongs';
 import {removeSong} from '../../flows/library';
-import {Body, GAP, Notice, Stack} from '../../Primitives';
+import {Body, Notice} from '../../Primitives';
 import type {State} from '../../slices/root';
 import {useAppDispatch, useAppSelector} from '../hooks';
+import {ListHeader} from './parts';
 import {SongList} from './SongList';
 
 /** The newest first, where a fresh import is seen without scrolling. */
@@ -28,7 +29,7 @@ function ImportControls(): ReactElement {
     void dispatch(importSongs()).finally(() => setBusy(false));
   }
   return (
-    <Stack style={{padding: GAP}}>
+    <ListHeader>
       <Button
         primary
         label="Import"
@@ -50,7 +51,7 @@ function ImportControls(): ReactElement {
           />
         </Notice>
       )}
-    </Stack>
+    </ListHeader>
   );
 }
 

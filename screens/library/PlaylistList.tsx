@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
-import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Pressable, ScrollView, StyleSheet} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {countLabel} from '../../labels/units';
 import {COLUMN, Detail, Heading} from '../../Primitives';
 import {useAppSelector} from '../hooks';
+import {RowText} from './parts';
 
 export function PlaylistList({onChoose}: {onChoose(slot: number): void}): ReactElement {
   const theme = useTheme();
@@ -20,10 +21,10 @@ export function PlaylistList({onChoose}: {onChoose(slot: number): void}): ReactE
           <Detail aria-hidden style={styles.slot}>
             {slot}
           </Detail>
-          <View style={{flex: 1}}>
+          <RowText>
             <Heading numberOfLines={1}>{name}</Heading>
             <Detail>{songIds.length > 0 ? countLabel(songIds.length, 'song') : 'Empty'}</Detail>
-          </View>
+          </RowText>
         </Pressable>
       ))}
     </ScrollView>

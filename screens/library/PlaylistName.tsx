@@ -1,30 +1,32 @@
-import {type ReactElement, useState} from 'react';
-import styled, {useTheme} from 'styled-components/native';
+import {type ReactElement, useRef, useState} from 'react';
+import styled from 'styled-components/native';
 import * as v from 'valibot';
 import {renamePlaylist} from '../../flows/playlists';
-import {Detail, Stack} from '../../Primitives';
+import {Detail, Stack, TYPE} from '../../Primitives';
 import {type Playlist, playlistNameSchema} from '../../records/playlist';
 import {useAppDispatch} from '../hooks';
+import {Remark} from './parts';
 
 const Field = styled.TextInput`
   border: 2px solid ${({theme}) => theme.track};
   border-radius: 4px;
   color: ${({theme}) => theme.ink};
-  font-size: 20px;
+  font-size: ${TYPE.heading}px;
   min-height: 48px;
   padding: 0 10px;
 `;
 
-/** Saves as it is typed, whenever the name is valid, so that leaving loses nothing. */
+/** Saves as it is typed, so that leaving loses nothing. An emptied field keeps the name it had. */
 export function PlaylistName({playlist}: {playlist: Playlist}): ReactElement {
   const dispatch = useAppDispatch();
-  const {attention} = useTheme();
-  const [typed, setTyped] = useState(playlist.name);
-  const problem = v.safeParse(playlistNameSchema, typed).issues?.[0].message;
+  const nameAtFocus = useRef(playlist.name);
+  const [typed, setTyped] = useState<string | null>(null);
+  const problem = v.safeParse(playlistNameSchema, typed ?? playlist.name).issues?.[0].message;
   function onChangeText(text: string): void {
     setTyped(text);
-    if (v.is(playlistNameSchema, text)) {
-      dispatch(renamePlaylist(playlist.slot, text));
+    const name = text.trim() === '' ? nameAtFocus.current : text;
+    if (v.is(playlistNameSchema, name)) {
+      dispatch(renamePlaylist(playlist.slot, name));
     }
   }
   return (
@@ -34,13 +36,15 @@ export function PlaylistName({playlist}: {playlist: Playlist}): ReactElement {
         aria-label="Name"
         selectTextOnFocus
         returnKeyType="done"
-        value={typed}
+        value={typed ?? playlist.name}
+        onFocus={() => (nameAtFocus.current = playlist.name)}
         onChangeText={onChangeText}
+        onBlur={() => setTyped(null)}
       />
       {problem && (
-        <Detail role="alert" style={{color: attention}}>
+        <Remark role="alert" $attention>
           {problem}
-        </Detail>
+        </Remark>
       )}
     </Stack>
   );

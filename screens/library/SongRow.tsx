@@ -1,9 +1,14 @@
 import type {ReactElement} from 'react';
-import {useTheme} from 'styled-components/native';
+import styled from 'styled-components/native';
 import {type RowAction, SwipeRow} from '../../controls/SwipeRow';
 import {AVAILABILITY_PROBLEMS, songFacts} from '../../labels/songs';
-import {Detail, Heading} from '../../Primitives';
+import {Heading} from '../../Primitives';
 import {useAppSelector} from '../hooks';
+import {Remark} from './parts';
+
+const Name = styled(Heading)<{$loaded: boolean}>`
+  color: ${({theme, $loaded}) => ($loaded ? theme.accent : theme.ink)};
+`;
 
 interface SongRowProps {
   id: string;
@@ -11,21 +16,22 @@ interface SongRowProps {
   onPress(): void;
 }
 
-export function SongRow({id, ...row}: SongRowProps): ReactElement {
-  const theme = useTheme();
+export function SongRow({id, ...row}: SongRowProps): ReactElement | null {
   const song = useAppSelector(state => state.songs[id]);
   const loaded = useAppSelector(state => state.transport.songId === id);
-  // A playlist can outlive a song whose record was set aside.
-  const title = song?.title ?? 'Unknown song';
-  const problem = AVAILABILITY_PROBLEMS[song?.availability ?? 'unavailable'];
+  // A row may be drawn once more after its song has been removed.
+  if (!song) {
+    return null;
+  }
+  const problem = AVAILABILITY_PROBLEMS[song.availability];
   return (
-    <SwipeRow name={title} {...row}>
-      <Heading numberOfLines={1} style={loaded && {color: theme.accent}}>
-        {title}
-      </Heading>
-      <Detail numberOfLines={1} style={problem !== null && {color: theme.attention}}>
+    <SwipeRow name={song.title} {...row}>
+      <Name numberOfLines={1} $loaded={loaded}>
+        {song.title}
+      </Name>
+      <Remark numberOfLines={1} $attention={problem !== null}>
         {problem ?? songFacts(song)}
-      </Detail>
+      </Remark>
     </SwipeRow>
   );
 }

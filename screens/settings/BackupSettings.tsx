@@ -5,10 +5,9 @@ import {Confirm} from '../../controls/Sheet';
 import {copyToCloud, createBackup} from '../../flows/backup/create';
 import {pickBackup, restoreBackup} from '../../flows/backup/restore';
 import {countLabel} from '../../labels/units';
-import {Body, Detail, Notice, Row} from '../../Primitives';
+import {Detail} from '../../Primitives';
 import type {Backup} from '../../records/backup';
-import {noticesChanged} from '../../slices/notices';
-import {useAppDispatch, useAppSelector} from '../hooks';
+import {useAppDispatch} from '../hooks';
 
 const CLOUD_HINT = Platform.select({
   ios: 'Pick iCloud Drive (Save to Files) or Google Drive in the share sheet.',
@@ -21,13 +20,12 @@ function describe({createdAt, playlists, songs}: Backup): string {
   const imports = songs.filter(({source}) => source === 'library').length;
   return (
     `Made ${new Date(createdAt).toLocaleString()}, with ${countLabel(filled, 'playlist')} and ` +
-    `${countLabel(imports, 'imported song')}. It replaces all your playlists and settings. Your songs stay.`
+    `${countLabel(imports, 'imported song')}. It replaces all your playlists and settings. Songs that it lacks stay, with their markers.`
   );
 }
 
 export function BackupSettings(): ReactElement {
   const dispatch = useAppDispatch();
-  const queued = useAppSelector(state => state.notices.cloudCopyQueued);
   const [picked, setPicked] = useState<Backup | null>(null);
   return (
     <>
@@ -46,29 +44,7 @@ export function BackupSettings(): ReactElement {
         text="Copy to cloud"
         onPress={() => void dispatch(copyToCloud())}
       />
-      {queued ? (
-        <Notice>
-          <Body>A cloud copy is waiting for a connection.</Body>
-          <Row>
-            <Button
-              grow
-              primary
-              label="Retry"
-              text="Retry"
-              onPress={() => void dispatch(copyToCloud())}
-            />
-            <Button
-              grow
-              destructive
-              label="Discard"
-              text="Discard"
-              onPress={() => dispatch(noticesChanged({cloudCopyQueued: false}))}
-            />
-          </Row>
-        </Notice>
-      ) : (
-        <Detail>{CLOUD_HINT}</Detail>
-      )}
+      <Detail>{CLOUD_HINT}</Detail>
       {picked && (
         <Confirm
           title="Restore this backup?"

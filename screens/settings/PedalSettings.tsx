@@ -1,16 +1,14 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import {useTheme} from 'styled-components/native';
 import {Button} from '../../controls/Button';
 import {PEDAL_ACTION_NAMES, pedalKeyLabel} from '../../labels/pedals';
 import {Body, Detail, Row} from '../../Primitives';
 import {PEDAL_ACTIONS} from '../../records/pedalMapping';
 import {keysForgotten, learningChanged} from '../../slices/pedals';
 import {useAppDispatch, useAppSelector} from '../hooks';
+import {Remark, RowText} from '../library/parts';
 
 export function PedalSettings(): ReactElement {
   const dispatch = useAppDispatch();
-  const {attention} = useTheme();
   const {mappings, learning} = useAppSelector(state => state.pedals);
   return (
     <>
@@ -23,12 +21,12 @@ export function PedalSettings(): ReactElement {
         const waiting = learning === action;
         return (
           <Row key={action}>
-            <View style={{flex: 1}}>
+            <RowText>
               <Body>{name}</Body>
-              <Detail style={waiting && {color: attention}}>
+              <Remark $attention={waiting}>
                 {waiting ? 'Press the pedal now' : keys.join(', ') || 'No key'}
-              </Detail>
-            </View>
+              </Remark>
+            </RowText>
             <Button
               label={`Learn: ${name}`}
               text="Learn"
