@@ -1,4 +1,5 @@
 import type {AudioBufferSourceNode, AudioContext} from 'react-native-audio-api';
+import {BLOCK_FRAMES} from '../block';
 
 const TICK_MS = 20;
 
@@ -11,7 +12,7 @@ export function createTicker(context: AudioContext, onTick: () => void): () => v
   return () => {
     if (!source) {
       source = context.createBufferSource();
-      source.buffer = context.createBuffer(1, 128, context.sampleRate);
+      source.buffer = context.createBuffer(1, BLOCK_FRAMES, context.sampleRate);
       source.loop = true;
       source.onPositionChangedInterval = TICK_MS;
       source.onPositionChanged = onTick;

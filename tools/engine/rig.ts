@@ -1,8 +1,10 @@
 import type {AudioContext} from 'react-native-audio-api';
 import {Agenda} from '../../audio/Agenda';
+import {BLOCK_FRAMES} from '../../audio/block';
+
+export {BLOCK_FRAMES};
 
 export const SAMPLE_RATE = 48000;
-export const BLOCK_FRAMES = 128;
 /** The most that is rendered between two runs of the agenda: about 10 ms. */
 export const STEP_FRAMES = 4 * BLOCK_FRAMES;
 
