@@ -1,6 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {type ReactElement, useEffect, useState} from 'react';
-import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
@@ -36,7 +35,6 @@ function Themed(): ReactElement {
   const theme = useAppSelector(state => state.preferences.theme);
   return (
     <ThemeProvider theme={PALETTES[theme]}>
-      <StatusBar barStyle={theme === 'dark' ? 'light-content' : 'dark-content'} />
       <CrashGuard>
         <AppStack />
       </CrashGuard>

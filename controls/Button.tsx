@@ -28,6 +28,7 @@ interface ButtonProps {
 export function Button(props: ButtonProps): ReactElement {
   const {label, text, icon, selected, role, disabled, textSize = 16} = props;
   const theme = useTheme();
+  const canWrap = text?.includes(' ');
   const filled = selected || props.primary;
   const outline = props.destructive ? theme.danger : theme.accent;
   const color = filled ? theme.onAccent : theme.ink;
@@ -46,8 +47,8 @@ export function Button(props: ButtonProps): ReactElement {
       style={({pressed}) => [
         styles.frame,
         props.grow && styles.grow,
-        // A phone scales text to fit, but a browser would break a lone word in the middle.
-        props.grow && (Platform.OS !== 'web' || text?.includes(' ')) && styles.shrink,
+        // A phone scales text to fit, but a browser would cut a lone word short.
+        props.grow && (Platform.OS !== 'web' || canWrap) && styles.shrink,
         {
           borderColor: outline,
           backgroundColor: filled ? outline : pressed ? theme.rule : 'transparent',
@@ -61,7 +62,7 @@ export function Button(props: ButtonProps): ReactElement {
         <Text
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
-          numberOfLines={2}
+          numberOfLines={canWrap ? 2 : 1}
           style={[styles.text, {color, fontSize: textSize}]}
         >
           {text}

@@ -9,7 +9,7 @@ import {AddToPlaylist} from './AddToPlaylist';
 import {Analysis} from './Analysis';
 import {Effects} from './Effects';
 import {Fretboard} from './Fretboard';
-import {useAppDispatch} from './hooks';
+import {useAppDispatch, useAppSelector} from './hooks';
 import {Library} from './Library';
 import {Player} from './Player';
 import {PlaylistDetail} from './PlaylistDetail';
@@ -27,6 +27,7 @@ const PEDALLED = [...AWAKE, 'Effects'];
 export function AppStack(): ReactElement {
   const dispatch = useAppDispatch();
   const {ground} = useTheme();
+  const isDark = useAppSelector(state => state.preferences.theme === 'dark');
   function onRouteChange(): void {
     const route = navigation.getCurrentRoute()?.name;
     keepAwake(AWAKE.includes(route));
@@ -43,8 +44,14 @@ export function AppStack(): ReactElement {
         hideSplash();
       }}
     >
-      {/* iOS 26 would otherwise take a drag on a slider or the neck for a swipe back. */}
-      <Stack.Navigator screenOptions={{headerShown: false, fullScreenGestureEnabled: false}}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          // iOS 26 would otherwise take a drag on a slider or the neck for a swipe back.
+          fullScreenGestureEnabled: false,
+          statusBarStyle: isDark ? 'light' : 'dark',
+        }}
+      >
         <Stack.Screen name="Practice" component={Practice} />
         <Stack.Screen name="Fretboard" component={Fretboard} />
         <Stack.Screen name="Player" component={Player} />

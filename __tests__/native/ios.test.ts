@@ -85,6 +85,10 @@ test('it plays in the background, shows its documents in Files and asks for noth
   assert.deepEqual([privacy.NSPrivacyTracking, privacy.NSPrivacyCollectedDataTypes], [false, []]);
 });
 
+test('the screens may set the status bar', () => {
+  assert.equal(info.UIViewControllerBasedStatusBarAppearance, true);
+});
+
 test('the icon font is registered', () => {
   const fonts = under('node_modules/@react-native-vector-icons/material-design-icons/fonts');
   assert.deepEqual(info.UIAppFonts, fonts);

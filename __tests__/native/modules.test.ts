@@ -101,11 +101,11 @@ test('both phone builds compile the audio engine from the patched sources', () =
     read(AUDIO, 'android/src/main/cpp/audioapi/CMakeLists.txt'),
     /GLOB_RECURSE .*COMMON_CPP_DIR}\/audioapi\/\*\.cpp/,
   );
-  const version = packageJson.dependencies['react-native-audio-api'];
   // The lines that each file gains and, since patches stack, does not lose again to a later one.
   const added = new Map<string, Set<string>>();
   for (const patch of under('patches').sort()) {
-    assert.ok(patch.startsWith(`react-native-audio-api+${version}+`), patch);
+    const [, name, version] = patch.match(/^(.+?)\+(\d+\.\d+\.\d+)/);
+    assert.equal(packageJson.dependencies[name.replace('+', '/')], version, patch);
     for (const diff of read('patches', patch)
       .split(/^\+\+\+ b\//m)
       .slice(1)) {

@@ -1,6 +1,7 @@
 // The screens on React Native's own renderer, with the phone's controls that a browser never loads.
 import 'react-native-gesture-handler/jestSetup';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Provider} from 'react-redux';
 import {ThemeProvider} from 'styled-components/native';
@@ -8,9 +9,11 @@ import {keepAwake} from '../../../device/keepAwake';
 import {loadSong} from '../../../flows/loadSong';
 import {LOOPS} from '../../../loops/catalogue';
 import {PALETTES} from '../../../Palette';
+import {TARGET} from '../../../Primitives';
 import {AppStack} from '../../../screens/AppStack';
 import {ReadoutsContext} from '../../../screens/hooks';
 import {navigation} from '../../../screens/routes';
+import {preferencesChanged} from '../../../slices/preferences';
 import {launch, settle} from '../support/fakeEdge';
 
 jest.mock('../../../device/keepAwake', () => ({keepAwake: jest.fn()}));
@@ -95,6 +98,30 @@ test('the native slider is heard during a drag, and a screen reader steps it', a
   expect(mixPct()).toBe(80);
   fireEvent(mix, 'accessibilityAction', {nativeEvent: {actionName: 'decrement'}});
   expect(mixPct()).toBe(79);
+});
+
+test.each(['ios', 'android'])('the native slider is as tall as a thumb on %s', async system => {
+  jest.replaceProperty(Platform, 'OS', system);
+  await go('Player');
+  const native = screen.getByLabelText('Speed').find(node => node.type === 'RNCSlider');
+  expect(StyleSheet.flatten(native.props.style).height).toBe(TARGET);
+});
+
+test("a button's words may wrap, but a lone word shrinks instead", async () => {
+  await go('Settings');
+  expect(screen.getByText('Create backup').props.numberOfLines).toBe(2);
+  expect(screen.getByText('Dark').props).toMatchObject({
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+  });
+});
+
+test('the status bar follows the theme', async () => {
+  const style = () =>
+    screen.UNSAFE_root.find(node => node.type === 'RNSScreen').props.statusBarStyle;
+  expect(style()).toBe('light');
+  await act(() => app.store.dispatch(preferencesChanged({theme: 'light'})));
+  expect(style()).toBe('dark');
 });
 
 test('a screen reader hides a note', async () => {
