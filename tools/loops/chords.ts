@@ -1,49 +1,32 @@
+import {Chord as ChordSymbol, Interval, Note} from 'tonal';
 import {BEATS_PER_BAR, readBars} from './grid';
-import {pitchClass, semitonesOf} from './pitch';
-
-/** Semitones above the root: root, third, fifth, then the seventh and what colours it. */
-const QUALITIES: Record<string, number[]> = {
-  '': [0, 4, 7],
-  m: [0, 3, 7],
-  dim: [0, 3, 6],
-  sus2: [0, 2, 7],
-  sus4: [0, 5, 7],
-  add9: [0, 4, 7, 14],
-  madd9: [0, 3, 7, 14],
-  '6': [0, 4, 7, 9],
-  m6: [0, 3, 7, 9],
-  '69': [0, 4, 7, 9, 14],
-  '7': [0, 4, 7, 10],
-  '7sus4': [0, 5, 7, 10],
-  '7#5': [0, 4, 8, 10],
-  maj7: [0, 4, 7, 11],
-  m7: [0, 3, 7, 10],
-  m7b5: [0, 3, 6, 10],
-  dim7: [0, 3, 6, 9],
-  '9': [0, 4, 7, 10, 14],
-  '9sus4': [0, 5, 7, 10, 14],
-  '7b9': [0, 4, 7, 10, 13],
-  '7#9': [0, 4, 7, 10, 15],
-  maj9: [0, 4, 7, 11, 14],
-  m9: [0, 3, 7, 10, 14],
-  m11: [0, 3, 7, 10, 17],
-  '13': [0, 4, 7, 10, 21],
-};
 
 export interface Chord {
+  /** The root as written, such as "Bb", and what follows it. */
+  tonic: string;
+  quality: string;
   root: number;
+  /** Semitones above the root: root, third, fifth, then the seventh and what colours it. */
   intervals: number[];
   /** In beats. */
   start: number;
   end: number;
 }
 
-function readChord(name: string): Pick<Chord, 'root' | 'intervals'> {
-  const [, root, quality] = name.match(/^([A-G][#b]?)(.*)$/) ?? [];
-  if (!Object.hasOwn(QUALITIES, quality)) {
-    throw new Error(`"${name}" is not a known chord.`);
+function readChord(name: string): Omit<Chord, 'start' | 'end'> {
+  const {tonic, bass, intervals} = ChordSymbol.get(name);
+  if (!tonic || bass || intervals.length < 3) {
+    throw new Error(`"${name}" is not a known chord of three or more notes over its root.`);
   }
-  return {root: pitchClass(semitonesOf(root)), intervals: QUALITIES[quality]};
+  return {
+    tonic,
+    quality: name.slice(tonic.length),
+    root: Note.chroma(tonic),
+    // Of several colours, the voicings have room for the highest.
+    intervals: intervals
+      .filter((_, i) => i < 4 || i === intervals.length - 1)
+      .map(Interval.semitones),
+  };
 }
 
 /** A bar is shared equally by its names; `-` or the same name again holds a chord. */

@@ -1,3 +1,4 @@
+import {type MidiEvent, writeMidi} from 'midi-file';
 import type {Part} from './arrange';
 import type {PlayedNote} from './perform';
 
@@ -8,45 +9,34 @@ const PAN = 10;
 const REVERB_SEND = 91;
 const REVERB = {drums: 30, band: 60, bass: 0};
 
-function variableLength(value: number): number[] {
-  const bytes = [value & 0x7f];
-  for (let rest = value >> 7; rest > 0; rest >>= 7) {
-    bytes.unshift((rest & 0x7f) | 0x80);
-  }
-  return bytes;
-}
-
-function chunk(name: string, bytes: number[]): Buffer {
-  const header = Buffer.alloc(8);
-  header.write(name);
-  header.writeUInt32BE(bytes.length, 4);
-  return Buffer.concat([header, Buffer.from(bytes)]);
-}
-
 /** A standard MIDI file of one part that lasts until `endSec`. */
-export function midiFile(part: Part, notes: PlayedNote[], endSec: number): Buffer {
+export function midiFile(part: Part, notes: PlayedNote[], endSec: number): Uint8Array {
   const channel = part.role === 'drums' ? DRUM_CHANNEL : 0;
-  const events = [
-    {sec: 0, bytes: [0xc0 | channel, part.program]},
-    {sec: 0, bytes: [0xb0 | channel, PAN, Math.round(64 + 63 * part.pan)]},
-    {sec: 0, bytes: [0xb0 | channel, REVERB_SEND, REVERB[part.role]]},
-    ...notes.map(({key, velocity, onSec}) => ({
-      sec: onSec,
-      bytes: [0x90 | channel, key, velocity],
-    })),
-    // Drums ring for as long as they ring.
-    ...(part.role === 'drums' ? [] : notes).map(({key, offSec}) => ({
-      sec: offSec,
-      bytes: [0x80 | channel, key, 0],
-    })),
-    {sec: endSec, bytes: [0xff, 0x2f, 0]},
-  ]
-    .map(({sec, bytes}) => ({tick: Math.round(sec * 2 * TICKS_PER_QUARTER), bytes}))
-    .sort((a, b) => a.tick - b.tick);
-  const track = events.flatMap(({tick, bytes}, index) => [
-    ...variableLength(tick - (events[index - 1]?.tick ?? 0)),
-    ...bytes,
-  ]);
-  const header = [0, 0, 0, 1, TICKS_PER_QUARTER >> 8, TICKS_PER_QUARTER & 0xff];
-  return Buffer.concat([chunk('MThd', header), chunk('MTrk', track)]);
+  // Times count from the start until the events are in order.
+  const at = (sec: number): {channel: number; deltaTime: number} => ({
+    channel,
+    deltaTime: Math.round(sec * 2 * TICKS_PER_QUARTER),
+  });
+  const events: MidiEvent[] = [
+    {...at(0), type: 'programChange', programNumber: part.program},
+    {...at(0), type: 'controller', controllerType: PAN, value: Math.round(64 + 63 * part.pan)},
+    {...at(0), type: 'controller', controllerType: REVERB_SEND, value: REVERB[part.role]},
+  ];
+  for (const {key: noteNumber, velocity, onSec} of notes) {
+    events.push({...at(onSec), type: 'noteOn', noteNumber, velocity});
+  }
+  // Drums ring for as long as they ring.
+  for (const {key: noteNumber, offSec} of part.role === 'drums' ? [] : notes) {
+    events.push({...at(offSec), type: 'noteOff', noteNumber, velocity: 0});
+  }
+  events.push({...at(endSec), type: 'endOfTrack'});
+  const track = events
+    .sort((a, b) => a.deltaTime - b.deltaTime)
+    .map((event, i) => ({...event, deltaTime: event.deltaTime - (events[i - 1]?.deltaTime ?? 0)}));
+  return Uint8Array.from(
+    writeMidi({
+      header: {format: 0, numTracks: 1, ticksPerBeat: TICKS_PER_QUARTER},
+      tracks: [track],
+    }),
+  );
 }

@@ -1,5 +1,5 @@
+import {pitchClass} from '../../theory/scales';
 import type {Chord} from './chords';
-import {pitchClass} from './pitch';
 
 type Voicing = number[];
 

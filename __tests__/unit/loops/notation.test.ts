@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import {LOOPS} from '../../../loops/catalogue';
+import {pitchClass} from '../../../theory/scales';
 import {arrange} from '../../../tools/loops/arrange';
 import {readChords} from '../../../tools/loops/chords';
 import {readGrid} from '../../../tools/loops/grid';
 import {perform} from '../../../tools/loops/perform';
-import {keyOf, pitchClass} from '../../../tools/loops/pitch';
+import {keyOf} from '../../../tools/loops/pitch';
 import {voiceChords} from '../../../tools/loops/voicing';
 
 const loop = {...LOOPS[0], bpm: 120, bars: 2};
@@ -122,7 +123,8 @@ it.each([
   [() => bassOf('E1 H1 E1 E1'), 'Cannot read "H1" in bar 1'],
   [() => bassOf('E1 . - E1'), 'holds nothing'],
   [() => bassOf('E1 . . . | % | %'), 'do not fill 2'],
-  [() => arranged({chords: 'C | Fmin'}), '"Fmin" is not a known chord'],
+  [() => arranged({chords: 'C | Fmn'}), '"Fmn" is not a known chord'],
+  [() => arranged({chords: 'C | F/A'}), '"F/A" is not a known chord'],
   [() => arranged({chords: 'C | F G C'}), 'one, two or four chords'],
   [() => arranged({drums: {patterns: {}, form: 'fill'}}), 'has 1 bars, not 2'],
   [() => arranged({drums: {patterns: {}, form: 'fill fill'}}), 'no drum pattern "fill"'],

@@ -1,9 +1,10 @@
 import {readdirSync} from 'node:fs';
 import {LOOPS} from '../../../loops/catalogue';
 import {cutOf} from '../../../loops/loop';
+import {pitchClass} from '../../../theory/scales';
 import {arrange} from '../../../tools/loops/arrange';
 import {chordIndexAt} from '../../../tools/loops/chords';
-import {keyOf, pitchClass} from '../../../tools/loops/pitch';
+import {keyOf} from '../../../tools/loops/pitch';
 import {scoreOf} from '../../../tools/loops/score';
 
 const SCALES = {major: [0, 2, 4, 5, 7, 9, 11], minor: [0, 2, 3, 5, 7, 8, 10]};
