@@ -1,3 +1,5 @@
+export const BEATS_PER_BAR = 4;
+
 export interface Loop {
   /** A fixed UUID, so that a backup works on another phone. */
   id: string;
@@ -9,7 +11,6 @@ export interface Loop {
   keyRoot: number;
   mode: 'major' | 'minor';
   bpm: number;
-  /** Of four beats. */
   bars: number;
 }
 
@@ -20,7 +21,7 @@ export interface Loop {
 export const PAD_SEC = 0.25;
 
 export function cutOf(loop: Loop): {startSec: number; lengthSec: number} {
-  return {startSec: PAD_SEC, lengthSec: (loop.bars * 4 * 60) / loop.bpm};
+  return {startSec: PAD_SEC, lengthSec: (loop.bars * BEATS_PER_BAR * 60) / loop.bpm};
 }
 
 export function stemFile(loop: Loop, stem: 'band' | 'bass'): string {

@@ -1,6 +1,6 @@
-import type {Loop} from '../../loops/loop';
+import {BEATS_PER_BAR, type Loop} from '../../loops/loop';
 import {type Chord, chordIndexAt, readChords} from './chords';
-import {BEATS_PER_BAR, type Hit, readGrid} from './grid';
+import {type Hit, readGrid} from './grid';
 import {keyOf, PITCH} from './pitch';
 import type {Comping, Drums, Score} from './score';
 import {BASS_SOUNDS, type Drum, DRUMS, KITS, SOUNDS} from './sounds';

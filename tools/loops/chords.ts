@@ -1,5 +1,6 @@
 import {Chord as ChordSymbol, Interval, Note} from 'tonal';
-import {BEATS_PER_BAR, readBars} from './grid';
+import {BEATS_PER_BAR} from '../../loops/loop';
+import {readBars} from './grid';
 
 export interface Chord {
   /** The root as written, such as "Bb", and what follows it. */

@@ -2,6 +2,7 @@ import {statSync} from 'node:fs';
 import {LOOPS} from '../../loops/catalogue';
 import {type Loop, PAD_SEC} from '../../loops/loop';
 import {arrange} from './arrange';
+import {writeCharts} from './chart';
 import {added, padded} from './cycle';
 import {loudness, writeMp3} from './ffmpeg';
 import {mix} from './mix';
@@ -32,4 +33,7 @@ for (const slug of asked.length > 0 ? asked : LOOPS.map(loop => loop.slug)) {
     console.error(`${slug}: ${(error as Error).message}`);
     process.exitCode = 1;
   }
+}
+if (!process.exitCode) {
+  writeCharts();
 }

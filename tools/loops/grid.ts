@@ -1,4 +1,4 @@
-export const BEATS_PER_BAR = 4;
+import {BEATS_PER_BAR} from '../../loops/loop';
 
 export interface Swing {
   /** Whether eighths or sixteenths swing. */
