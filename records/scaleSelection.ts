@@ -9,6 +9,8 @@ export const scaleSelectionSchema = v.object({
   type: v.picklist(SCALE_TYPES),
   keyRoot: pitchClassSchema,
   pattern: wholeNumber(1, PATTERNS.length),
+  /** The first of the patterns that are shown twelve frets higher. */
+  octaveUpFrom: v.optional(v.nullable(wholeNumber(1, PATTERNS.length)), null),
   strings: v.picklist([4, 5]),
   viewMode: v.picklist(VIEW_MODES),
   fretFilter: v.picklist(['root', 'chord', 'all']),
@@ -22,6 +24,7 @@ export const DEFAULT_SCALE_SELECTION: ScaleSelection = {
   type: 'major',
   keyRoot: 0,
   pattern: 1,
+  octaveUpFrom: null,
   strings: 4,
   viewMode: 'single',
   fretFilter: 'all',

@@ -1,26 +1,36 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Measured} from '../controls/Measured';
 import {scaleLabel} from '../labels/music';
-import {GAP, Panel} from '../Primitives';
+import {GAP} from '../Primitives';
+import {useIsLandscape} from './hooks';
 import {FretboardControls} from './neck/FretboardControls';
 import {FretboardView} from './neck/FretboardView';
 import {usePattern} from './neck/usePattern';
+import {PlayerBar} from './player/PlayerBar';
+import {WithChords} from './practice/WithChords';
 import {Screen, TitleBar} from './Screen';
 
 export function Fretboard(): ReactElement {
   const shown = usePattern();
+  const landscape = useIsLandscape();
   return (
     <Screen
-      top={<TitleBar title={scaleLabel(shown.scale)} />}
-      bottom={
-        <Panel>
-          <FretboardControls />
-        </Panel>
+      top={
+        <>
+          <TitleBar title={scaleLabel(shown.scale)}>
+            {landscape ? <FretboardControls /> : null}
+          </TitleBar>
+          {!landscape && <FretboardControls />}
+        </>
       }
+      bottom={<PlayerBar />}
     >
-      <Measured style={{flex: 1, margin: GAP}}>
-        {size => <FretboardView {...size} shown={shown} />}
-      </Measured>
+      <WithChords>
+        <Measured style={styles.neck}>{size => <FretboardView {...size} shown={shown} />}</Measured>
+      </WithChords>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({neck: {flex: 1, margin: GAP}});

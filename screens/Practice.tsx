@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {Button} from '../controls/Button';
 import {Row} from '../Primitives';
 import {useIsLandscape, useRoutes} from './hooks';
@@ -7,13 +6,15 @@ import {PlayerBar} from './player/PlayerBar';
 import {ScaleArea} from './practice/ScaleArea';
 import {ScaleHeader} from './practice/ScaleHeader';
 import {ScaleOption} from './practice/ScaleOption';
+import {useIsTight} from './practice/useIsTight';
+import {WithChords} from './practice/WithChords';
 import {Screen} from './Screen';
 
 export function Practice(): ReactElement {
   const routes = useRoutes();
   const landscape = useIsLandscape();
-  const tight = useWindowDimensions().width < (landscape ? 720 : 360);
-  const tabs = <ScaleOption field="viewMode" textSize={tight ? 14 : 16} />;
+  const tight = useIsTight();
+  const tabs = <ScaleOption field="viewMode" />;
   return (
     <Screen
       top={
@@ -33,7 +34,9 @@ export function Practice(): ReactElement {
       }
       bottom={<PlayerBar />}
     >
-      <ScaleArea />
+      <WithChords>
+        <ScaleArea />
+      </WithChords>
     </Screen>
   );
 }

@@ -1,16 +1,19 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../controls/Button';
 import {Measured} from '../controls/Measured';
 import {keyLabel, scaleLabel} from '../labels/music';
 import {pitchLabel} from '../labels/units';
-import {Detail, Form} from '../Primitives';
+import {Detail, Form, GAP} from '../Primitives';
 import {keyOf} from '../records/song';
-import {keyApplied} from '../slices/scale';
+import {keyApplied, scaleChanged} from '../slices/scale';
 import {selectKeyShift, selectSong} from '../slices/selectors';
+import type {Scale} from '../theory/scales';
 import {useAppDispatch, useAppSelector, useRoutes} from './hooks';
 import {PatternNeck} from './neck/PatternNeck';
 import {usePattern} from './neck/usePattern';
 import {KeyWheel} from './practice/KeyWheel';
+import {PatternRow} from './practice/PatternControls';
 import {ScaleOption} from './practice/ScaleOption';
 import {Screen, TitleBar} from './Screen';
 
@@ -28,10 +31,24 @@ function SongKeyButton(): ReactElement {
   );
 }
 
+/** Another scale clears the hidden notes. They return if the choice comes back to where it began. */
+function useHiddenNotesKept({type, keyRoot}: Scale): void {
+  const dispatch = useAppDispatch();
+  const hiddenNotes = useAppSelector(state => state.scale.hiddenNotes);
+  const [first] = useState({type, keyRoot, hiddenNotes});
+  const isBack = type === first.type && keyRoot === first.keyRoot;
+  useEffect(() => {
+    if (isBack) {
+      dispatch(scaleChanged({hiddenNotes: first.hiddenNotes}));
+    }
+  }, [dispatch, isBack, first]);
+}
+
 export function ScalePicker(): ReactElement {
   const routes = useRoutes();
   const shown = usePattern();
   const shift = useAppSelector(selectKeyShift);
+  useHiddenNotesKept(shown.scale);
   return (
     <Screen
       top={
@@ -50,14 +67,16 @@ export function ScalePicker(): ReactElement {
         )}
         <SongKeyButton />
         <Detail>Pattern</Detail>
-        <ScaleOption field="pattern" />
+        <PatternRow shown={shown} />
         <Detail>Instrument and labels</Detail>
         <ScaleOption field="strings" />
         <ScaleOption field="labelStyle" />
-        <Measured style={{height: 170, marginTop: 8}}>
+        <Measured style={styles.preview}>
           {size => <PatternNeck {...size} shown={shown} />}
         </Measured>
       </Form>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({preview: {height: 170, marginTop: GAP}});

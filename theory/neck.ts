@@ -35,17 +35,25 @@ export function fretsIn({from, to}: FretSpan): number[] {
   return Array.from({length: to - from + 1}, (_, i) => from + i);
 }
 
-/** Every note of the scale within `span`, string by string from the lowest. */
+/** Every place within `span`, string by string from the lowest, with its height above `root`. */
+function placesIn(root: number, strings: StringCount, span: FretSpan): FrettedNote[] {
+  return stringsOf(strings).flatMap(string =>
+    fretsIn(span).map(fret => ({
+      string,
+      fret,
+      semitones: pitchClass(OPEN_MIDI[string] + fret - root),
+    })),
+  );
+}
+
 export function notesIn(scale: Scale, strings: StringCount, span: FretSpan): FrettedNote[] {
-  return stringsOf(strings)
-    .flatMap(string =>
-      fretsIn(span).map(fret => ({
-        string,
-        fret,
-        semitones: pitchClass(OPEN_MIDI[string] + fret - scale.keyRoot),
-      })),
-    )
-    .filter(note => FORMULAS[scale.type].semitones.includes(note.semitones));
+  const {semitones} = FORMULAS[scale.type];
+  return placesIn(scale.keyRoot, strings, span).filter(note => semitones.includes(note.semitones));
+}
+
+/** Where a pitch class lies, whether or not a scale has it. */
+export function placesOf(pitch: number, strings: StringCount, span: FretSpan): Position[] {
+  return placesIn(pitch, strings, span).filter(place => place.semitones === 0);
 }
 
 export function spanOf(notes: readonly Position[]): FretSpan {
@@ -53,9 +61,10 @@ export function spanOf(notes: readonly Position[]): FretSpan {
   return {from: Math.min(...frets), to: Math.max(...frets)};
 }
 
-/** `span` grown evenly to `count` frets, as far as the nut allows. */
+/** `span` grown evenly to `count` frets, as far as the neck's ends allow. */
 export function widened(span: FretSpan, count: number): FretSpan {
-  const spare = Math.max(0, count - (span.to - span.from + 1));
-  const from = Math.max(0, span.from - Math.floor(spare / 2));
-  return {from, to: Math.max(span.to, from + count - 1)};
+  const length = Math.max(count, span.to - span.from + 1);
+  const centred = span.from - Math.floor((length - (span.to - span.from + 1)) / 2);
+  const from = Math.max(0, Math.min(centred, LAST_FRET + 1 - length));
+  return {from, to: from + length - 1};
 }

@@ -11,7 +11,7 @@ appTest('the picker sets type, key, pattern and labels, and they survive a resta
   await reopen(page);
   await text(page, 'A minor pentatonic').waitFor();
   await text(page, 'Pattern 1 · frets 5–8 · 4 strings').waitFor();
-  assert.equal(await find(page, 'img', 'C, E string, fret 8').innerText(), '♭3');
+  assert.equal(await find(page, 'img', 'C, degree flat 3, E string, fret 8').innerText(), '♭3');
 });
 
 appTest('Summary shows five patterns, and a tap selects one for Zoom', async page => {

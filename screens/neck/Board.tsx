@@ -1,32 +1,18 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import {type FretSpan, fretsIn, stringsOf} from '../../theory/neck';
+import {fretsIn, stringsOf} from '../../theory/neck';
 import {FretNumbers, StringNames} from './captions';
-import {type Geometry, INLAYS, type NeckShape} from './geometry';
-
-interface BoardProps extends NeckShape {
-  geometry: Geometry;
-  shaded?: FretSpan;
-}
+import {type Geometry, INLAYS, NAMES_WIDTH} from './geometry';
 
 /** The wood, frets, strings and captions under the notes. */
-export function Board({
-  width,
-  height,
-  frets,
-  strings,
-  named,
-  shaded,
-  geometry,
-}: BoardProps): ReactElement {
+export const Board = memo(function BoardView({geometry}: {geometry: Geometry}): ReactElement {
   const theme = useTheme();
-  const {edge, x, y, boardHeight, noteSize} = geometry;
-  const [left, right] = [edge(Math.max(1, frets.from)), edge(frets.to + 1)];
-  const wires = fretsIn({from: Math.max(1, frets.from), to: frets.to + 1}).map(
-    fret => `M${edge(fret)} 0V${boardHeight}`,
-  );
-  const inlays = fretsIn(frets)
+  const {width, height, from, to, strings, edge, x, y, boardHeight, noteSize} = geometry;
+  const wood = geometry.across({from: Math.max(1, from), to});
+  const wire = (fret: number): string => `M${edge(fret)} 0V${boardHeight}`;
+  const wires = fretsIn({from: Math.max(1, from), to: to + 1}).map(wire);
+  const inlays = fretsIn(geometry)
     .filter(fret => INLAYS.includes(fret))
     .flatMap(fret =>
       (fret % 12 === 0 ? [1, strings - 1] : [2]).map(
@@ -36,16 +22,7 @@ export function Board({
   const thickness = Math.max(0.7, noteSize / 30);
   return (
     <Svg aria-hidden width={width} height={height}>
-      <Rect x={left} width={right - left} height={boardHeight} fill={theme.wood} />
-      {shaded && (
-        <Rect
-          x={edge(shaded.from)}
-          width={edge(shaded.to + 1) - edge(shaded.from)}
-          height={boardHeight}
-          fill={theme.accent}
-          opacity={0.28}
-        />
-      )}
+      <Rect x={wood.left} width={wood.width} height={boardHeight} fill={theme.wood} />
       <Path
         d={inlays.join('')}
         stroke={theme.inlay}
@@ -53,24 +30,22 @@ export function Board({
         strokeLinecap="round"
       />
       <Path d={wires.join('')} stroke={theme.fretWire} strokeWidth={1.5} />
-      {frets.from <= 1 && (
-        <Rect
-          x={left - (frets.from === 0 ? 2 : 0)}
-          width={4}
-          height={boardHeight}
-          fill={theme.ink}
-        />
-      )}
+      {from <= 1 && <Path d={wire(1)} stroke={theme.ink} strokeWidth={4} />}
       {stringsOf(strings).map((string, i) => (
         <Path
           key={string}
-          d={`M${edge(frets.from)} ${y(string)}H${right}`}
+          d={`M${edge(from)} ${y(string)}H${edge(to + 1)}`}
           stroke={theme.string}
           strokeWidth={thickness * (1 + 0.35 * (strings - 1 - i))}
         />
       ))}
-      <FretNumbers {...frets} {...{width, height, strings, named}} />
-      {named && <StringNames {...{width, height, strings}} />}
+      <FretNumbers geometry={geometry} />
+      {geometry.named && (
+        <StringNames
+          geometry={geometry}
+          x={geometry.leftHanded ? width - NAMES_WIDTH / 2 : NAMES_WIDTH / 2}
+        />
+      )}
     </Svg>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../controls/Button';
 import {Segments} from '../../controls/Segments';
 import {Row} from '../../Primitives';
@@ -21,15 +22,13 @@ export function FretboardControls({children}: {children?: ReactNode}): ReactElem
         label="Notes shown"
         segments={FILTERS}
         value={filter}
-        textSize={14}
         onChange={fretFilter => dispatch(scaleChanged({fretFilter}))}
-        style={{flexGrow: 2}}
+        style={styles.filters}
       />
       <Button
         grow
         label="Reset hidden"
         text="Reset hidden"
-        textSize={14}
         disabled={!anyHidden}
         onPress={() => dispatch(scaleChanged({hiddenNotes: []}))}
       />
@@ -37,3 +36,5 @@ export function FretboardControls({children}: {children?: ReactNode}): ReactElem
     </Row>
   );
 }
+
+const styles = StyleSheet.create({filters: {flexGrow: 2}});

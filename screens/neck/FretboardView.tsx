@@ -1,5 +1,5 @@
 import {type ReactElement, useCallback, useEffect, useMemo, useRef} from 'react';
-import {type ScrollView as NativeScrollView, View} from 'react-native';
+import {type ScrollView as NativeScrollView, StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
   PointerType,
@@ -7,40 +7,39 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
+import {TARGET} from '../../Primitives';
 import type {ScaleSelection} from '../../records/scaleSelection';
 import {noteToggled} from '../../slices/scale';
-import {type FrettedNote, LAST_FRET, notesIn, positionId} from '../../theory/neck';
+import {type FrettedNote, LAST_FRET, notesIn, positionId, widened} from '../../theory/neck';
 import {type Role, roleOf} from '../../theory/scales';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {StringNames} from './captions';
-import {geometryOf} from './geometry';
+import {geometryOf, NAMES_WIDTH} from './geometry';
 import {Neck} from './Neck';
 import type {ViewProps} from './usePattern';
 
 const WHOLE_NECK = {from: 0, to: LAST_FRET};
-const NAMES_WIDTH = 18;
 const ROLES_SHOWN: Record<ScaleSelection['fretFilter'], Role[]> = {
   root: ['root'],
   chord: ['root', 'chord'],
   all: ['root', 'chord', 'scale'],
 };
 
-export function FretboardView({shown, ...area}: ViewProps): ReactElement {
+export function FretboardView({shown, width, height}: ViewProps): ReactElement {
   const dispatch = useAppDispatch();
-  const {scale, strings, labelStyle, span} = shown;
+  const {settings, scale, span} = shown;
+  const {strings, leftHanded} = settings;
   const filter = useAppSelector(state => state.scale.fretFilter);
   const hidden = useAppSelector(state => state.scale.hiddenNotes);
 
-  const fretWidth = Math.max(48, Math.min(72, area.width / 8, area.height / strings));
-  const height = Math.min(area.height, fretWidth * 1.5 * strings);
-  const shape = {
-    frets: WHOLE_NECK,
-    strings,
-    height,
-    width: fretWidth * (LAST_FRET + 1),
-  };
-  const geometry = geometryOf(shape);
-  const [notes, rings] = useMemo(() => {
+  // Whole frets fill the window, so that no note is sliced.
+  const windowWidth = width - NAMES_WIDTH;
+  const leastFretWidth = Math.max(TARGET, Math.min(width / 8, height / (strings + 1)));
+  const fretsInView = Math.min(LAST_FRET + 1, Math.floor(windowWidth / leastFretWidth));
+  const fretWidth = windowWidth / fretsInView;
+  const shape = {...WHOLE_NECK, height, width: fretWidth * (LAST_FRET + 1)};
+  const geometry = geometryOf({...shape, strings, leftHanded});
+  const [notes, faint] = useMemo(() => {
     const all = notesIn(scale, strings, WHOLE_NECK).filter(note =>
       ROLES_SHOWN[filter].includes(roleOf(scale.type, note.semitones)),
     );
@@ -62,32 +61,40 @@ export function FretboardView({shown, ...area}: ViewProps): ReactElement {
         return;
       }
       const {string, fret} = geometry.at(x, y);
-      [...notes, ...rings]
+      [...notes, ...faint]
         .filter(note => note.string === string && note.fret === fret)
         .forEach(toggle);
     },
   });
 
   const scroller = useRef<NativeScrollView>(null);
-  const patternX = Math.max(
-    0,
-    geometry.x((span.from + span.to) / 2) - (area.width - NAMES_WIDTH) / 2,
-  );
+  const patternX = geometry.across(widened(span, fretsInView)).left;
   const showPattern = (): void => scroller.current?.scrollTo({x: patternX, animated: false});
   useEffect(showPattern, [patternX]);
 
   return (
-    <View style={{alignItems: 'center', flex: 1, flexDirection: 'row'}}>
-      <Svg aria-hidden width={NAMES_WIDTH} height={height} style={{flexShrink: 0}}>
-        <StringNames width={NAMES_WIDTH} {...{height, strings}} />
+    <View style={leftHanded ? styles.leftHanded : styles.rightHanded}>
+      <Svg aria-hidden width={NAMES_WIDTH} height={height} style={styles.names}>
+        <StringNames geometry={geometry} x={NAMES_WIDTH / 2} />
       </Svg>
-      <ScrollView ref={scroller} horizontal onContentSizeChange={showPattern}>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        snapToInterval={fretWidth}
+        onContentSizeChange={showPattern}
+      >
         <GestureDetector gesture={tap} touchAction="pan-x">
           <View collapsable={false}>
-            <Neck {...shape} {...{scale, labelStyle, notes, rings}} shaded={span} onNote={toggle} />
+            <Neck {...shape} {...{settings, notes, faint}} shaded={span} onNote={toggle} />
           </View>
         </GestureDetector>
       </ScrollView>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  rightHanded: {flex: 1, flexDirection: 'row'},
+  leftHanded: {flex: 1, flexDirection: 'row-reverse'},
+  names: {flexShrink: 0},
+});

@@ -2,25 +2,32 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {spoken} from '../../labels/music';
-import {FORMULAS, roleOf, type Scale} from '../../theory/scales';
+import {GAP, TYPE} from '../../Primitives';
+import {LAST_FRET} from '../../theory/neck';
+import {FORMULAS, roleOf} from '../../theory/scales';
 import {degreeName, noteName} from '../../theory/spelling';
 import {Neck} from './Neck';
 import {PatternNeck} from './PatternNeck';
-import type {ViewProps} from './usePattern';
+import type {NeckSettings, ViewProps} from './usePattern';
 
 const LEGEND_HEIGHT = 52;
+/** The least heights that leave the pattern its room. */
+const NEEDS = {map: 290, legend: 380};
 
 /** The scale spelt out, each note over its degree. */
-const Legend = memo(function LegendView({scale}: {scale: Scale}): ReactElement {
+const Legend = memo(function LegendView({scale, labelStyle}: NeckSettings): ReactElement {
   const theme = useTheme();
   const colors = {root: theme.attention, chord: theme.accent, scale: theme.ink};
   const {semitones} = FORMULAS[scale.type];
   const names = semitones.map(each => noteName(scale, each));
+  const said = names.map((name, i) =>
+    labelStyle === 'degree' ? `${degreeName(semitones[i])} is ${name}` : name,
+  );
   return (
     <View
       accessible
       role="img"
-      aria-label={spoken(`Notes: ${names.join(', ')}`)}
+      aria-label={spoken(`Notes: ${said.join(', ')}`)}
       style={styles.legend}
     >
       {semitones.map((each, i) => (
@@ -41,28 +48,38 @@ const Legend = memo(function LegendView({scale}: {scale: Scale}): ReactElement {
 });
 
 export function SingleView({width, height, shown}: ViewProps): ReactElement {
-  const {scale, strings, notes, span} = shown;
-  const mapHeight = Math.max(44, Math.min(width / 5, height * 0.2));
-  const legendHeight = height > 330 ? LEGEND_HEIGHT : 0;
-  const neckHeight = Math.min(height - mapHeight - legendHeight - 4, (width * strings) / 6);
+  const {settings, notes, span} = shown;
+  // On its side a map would be squashed, and its fret numbers would vie with the neck's.
+  const hasMap = height >= Math.max(NEEDS.map, width * 0.75);
+  const mapHeight = hasMap ? Math.min(width / 4.5, height * 0.22) : 0;
+  const legendHeight = height >= NEEDS.legend ? LEGEND_HEIGHT : 0;
+  const room = height - mapHeight - legendHeight - (hasMap ? 2 * GAP : 0);
   return (
-    <View style={[styles.column, {height}]}>
-      <Neck
-        {...{width, scale, strings, notes}}
-        height={mapHeight}
-        shaded={span}
-        frets={{from: 0, to: Math.max(15, span.to)}}
+    <View style={styles.column}>
+      {hasMap && (
+        <Neck
+          map
+          {...{width, settings, notes}}
+          height={mapHeight}
+          from={0}
+          to={span.to > 15 ? LAST_FRET : 15}
+          shaded={span}
+        />
+      )}
+      <PatternNeck
+        {...{shown, width}}
+        height={Math.min(room, (width * settings.strings) / 5)}
+        ownMap={!hasMap}
       />
-      <PatternNeck shown={shown} width={width} height={neckHeight} />
-      {legendHeight > 0 && <Legend scale={scale} />}
+      {legendHeight > 0 && <Legend {...settings} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  column: {justifyContent: 'space-evenly'},
+  column: {flex: 1, justifyContent: 'space-evenly'},
   legend: {flexDirection: 'row', height: LEGEND_HEIGHT},
   entry: {alignItems: 'center', flex: 1},
-  name: {fontSize: 24},
-  degree: {fontSize: 15},
+  name: {fontSize: TYPE.title},
+  degree: {fontSize: TYPE.detail},
 });

@@ -1,36 +1,30 @@
 import {type ReactElement, useMemo} from 'react';
 import {Pressable, StyleSheet, Text, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
+import {TYPE} from '../../Primitives';
 import {scaleChanged} from '../../slices/scale';
 import {spanOf, widened} from '../../theory/neck';
 import {PATTERN_FRETS, patternNotes, PATTERNS} from '../../theory/patterns';
 import {useAppDispatch} from '../hooks';
-import {bestColumns} from './geometry';
 import {Neck} from './Neck';
+import {FRAME, NUMBER_ROOM, summaryGrid} from './summaryGrid';
 import type {ViewProps} from './usePattern';
 
-const FRAME = 4;
-
-export function SummaryView({shown, ...size}: ViewProps): ReactElement {
+export function SummaryView({shown, width, height}: ViewProps): ReactElement {
   const dispatch = useAppDispatch();
   const theme = useTheme();
-  const {scale, strings, labelStyle, pattern: current} = shown;
-  const shapes = useMemo(
+  const {settings, octaveUpFrom, pattern: current} = shown;
+  const cells = useMemo(
     () =>
-      PATTERNS.map(pattern => {
-        const notes = patternNotes(scale, pattern, strings);
-        const span = spanOf(notes);
-        return {pattern, notes, span, frets: widened(span, PATTERN_FRETS)};
+      summaryGrid({width, height}, settings.strings).map((cell, i) => {
+        const notes = patternNotes(settings.scale, PATTERNS[i], settings.strings, octaveUpFrom);
+        return {...cell, pattern: PATTERNS[i], notes, span: spanOf(notes)};
       }),
-    [scale, strings],
+    [width, height, settings, octaveUpFrom],
   );
-  const columns = bestColumns(size, PATTERNS.length);
-  const width = Math.floor(size.width / columns);
-  const height = Math.floor(size.height / Math.ceil(PATTERNS.length / columns));
-  const numberWidth = width > 260 ? 40 : 20;
   return (
     <View role="radiogroup" aria-label="Pattern" style={styles.grid}>
-      {shapes.map(({pattern, notes, span, frets}) => (
+      {cells.map(({pattern, notes, span, neck, numberOnTop, ...size}) => (
         <Pressable
           key={pattern}
           role="radio"
@@ -39,24 +33,14 @@ export function SummaryView({shown, ...size}: ViewProps): ReactElement {
           onPress={() => dispatch(scaleChanged({pattern}))}
           style={({pressed}) => [
             styles.cell,
-            {
-              width,
-              height,
-              borderColor: pattern === current || pressed ? theme.accent : theme.panel,
-            },
+            !numberOnTop && styles.beside,
+            {...size, borderColor: pattern === current || pressed ? theme.accent : theme.panel},
           ]}
         >
-          <Text
-            allowFontScaling={false}
-            style={[styles.number, {color: theme.ink, width: numberWidth}]}
-          >
+          <Text allowFontScaling={false} style={[styles.number, {color: theme.ink}]}>
             {pattern}
           </Text>
-          <Neck
-            {...{scale, strings, labelStyle, notes, frets}}
-            width={width - numberWidth - 2 * FRAME}
-            height={height - 2 * FRAME}
-          />
+          <Neck {...neck} {...widened(span, PATTERN_FRETS)} {...{settings, notes}} />
         </Pressable>
       ))}
     </View>
@@ -65,12 +49,13 @@ export function SummaryView({shown, ...size}: ViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap'},
-  cell: {
-    alignItems: 'center',
-    borderRadius: 4,
-    borderWidth: 2,
-    flexDirection: 'row',
-    padding: FRAME - 2,
+  cell: {alignItems: 'center', borderRadius: 4, borderWidth: 2, padding: FRAME - 2},
+  beside: {flexDirection: 'row'},
+  number: {
+    fontSize: TYPE.heading,
+    fontWeight: '700',
+    lineHeight: NUMBER_ROOM,
+    textAlign: 'center',
+    width: NUMBER_ROOM,
   },
-  number: {fontSize: 22, textAlign: 'center'},
 });

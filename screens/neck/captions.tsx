@@ -1,49 +1,44 @@
-// The small print around a neck. Both go inside an Svg.
-import {memo, type ReactElement, type ReactNode} from 'react';
+// The print around a neck. Both go inside an Svg.
+import type {ReactElement, ReactNode} from 'react';
 import {G, Text} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import {DRAWING_FONT} from '../../Primitives';
-import {type FretSpan, fretsIn, stringsOf} from '../../theory/neck';
-import {geometryOf, INLAYS, type NeckShape} from './geometry';
-
-type Shape = Omit<NeckShape, 'frets'>;
+import {DRAWING_FONT, TYPE} from '../../Primitives';
+import {fretsIn, stringsOf} from '../../theory/neck';
+import {type Geometry, INLAYS} from './geometry';
 
 function Print({size, children}: {size: number; children: ReactNode}): ReactElement {
   return (
-    <G fill={useTheme().faintInk} fontFamily={DRAWING_FONT} fontSize={size}>
+    <G fill={useTheme().ink} fontFamily={DRAWING_FONT} fontSize={size} textAnchor="middle">
       {children}
     </G>
   );
 }
 
-export const StringNames = memo(function StringNamesView(shape: Shape): ReactElement {
-  const {captionSize, y} = geometryOf({...shape, frets: {from: 0, to: 0}});
+export function StringNames({geometry, x}: {geometry: Geometry; x: number}): ReactElement {
+  const size = Math.min(TYPE.heading, geometry.numberSize);
   return (
-    <Print size={captionSize}>
-      {stringsOf(shape.strings).map(string => (
-        <Text key={string} x={1} y={y(string) + captionSize * 0.35}>
+    <Print size={size}>
+      {stringsOf(geometry.strings).map(string => (
+        <Text key={string} x={x} y={geometry.y(string) + size * 0.35}>
           {string}
         </Text>
       ))}
     </Print>
   );
-});
+}
 
-export const FretNumbers = memo(function FretNumbersView({
-  from,
-  to,
-  ...shape
-}: Shape & FretSpan): ReactElement {
-  const {captionSize, fretWidth, x} = geometryOf({...shape, frets: {from, to}});
+export function FretNumbers({geometry}: {geometry: Geometry}): ReactElement {
+  const {numberSize, fretWidth, from, to, height, x} = geometry;
+  const crowded = to - from > 12 && fretWidth < 40;
   return (
-    <Print size={captionSize}>
-      {fretsIn({from, to})
-        .filter(fret => fretWidth >= 24 || INLAYS.includes(fret))
+    <Print size={numberSize}>
+      {fretsIn(geometry)
+        .filter(fret => !crowded || INLAYS.includes(fret))
         .map((fret, column) => (
-          <Text key={column} x={x(fret)} y={shape.height - 2} textAnchor="middle">
+          <Text key={column} x={x(fret)} y={height - numberSize * 0.15}>
             {fret}
           </Text>
         ))}
     </Print>
   );
-});
+}

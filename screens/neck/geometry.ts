@@ -8,56 +8,59 @@ import {
 } from '../../theory/neck';
 
 export const INLAYS = [3, 5, 7, 9, 12, 15, 17, 19, 21, 24];
+export const NAMES_WIDTH = 20;
 
-export interface NeckShape extends Size {
-  frets: FretSpan;
+export interface NeckShape extends Size, FretSpan {
   strings: StringCount;
-  /** Leaves room for the strings' names on the left. */
+  leftHanded: boolean;
+  /** Leaves room for the strings' names, at the nut's end. */
   named?: boolean;
 }
 
-export interface Geometry {
-  /** Of the strings' names, the board and the fret numbers below it. */
-  namesWidth: number;
+export interface Geometry extends NeckShape {
+  /** The fret numbers have the rest of the height. */
   boardHeight: number;
-  captionSize: number;
+  numberSize: number;
   fretWidth: number;
   noteSize: number;
-  /** The left edge of a fret's space. Fret 0 is the space left of the nut. */
+  /** The side of a fret's space that is nearer the nut. Fret 0 is the space beyond the nut. */
   edge(fret: number): number;
+  /** The room that some frets take. */
+  across(frets: FretSpan): {left: number; width: number};
   x(fret: number): number;
   y(string: StringName): number;
   at(x: number, y: number): Partial<Position>;
 }
 
-/** G on top, the nut on the left, and every fret as wide as the next. */
-export function geometryOf({width, height, frets, strings, named}: NeckShape): Geometry {
-  const captionSize = Math.max(11, Math.min(18, Math.round(height / 16)));
-  const namesWidth = named ? captionSize + 4 : 0;
-  const boardHeight = height - captionSize - 4;
-  const fretWidth = (width - namesWidth - 1) / (frets.to - frets.from + 1);
+/** G on top, the nut on the left unless left-handed, and every fret as wide as the next. */
+export function geometryOf(shape: NeckShape): Geometry {
+  const {width, height, from, to, strings} = shape;
+  const namesWidth = shape.named ? NAMES_WIDTH : 0;
+  const fretWidth = (width - namesWidth) / (to - from + 1);
+  const numberSize = Math.round(Math.max(12, Math.min(40, fretWidth * 0.5, height / 9)));
+  const boardHeight = height - Math.round(numberSize * 1.15);
   const stringGap = boardHeight / strings;
+  const cell = Math.min(fretWidth, stringGap);
   const downwards = stringsOf(strings).reverse();
-  const edge = (fret: number): number => namesWidth + (fret - frets.from) * fretWidth;
+  const mirrored = (x: number): number => (shape.leftHanded ? width - x : x);
+  const edge = (fret: number): number => mirrored(namesWidth + (fret - from) * fretWidth);
   return {
-    namesWidth,
+    ...shape,
     boardHeight,
-    captionSize,
+    numberSize,
     fretWidth,
-    noteSize: Math.min(fretWidth * 0.86, stringGap * (stringGap < 26 ? 0.98 : 0.86)),
+    // A large note leaves room for the ring of a chord's root. A small one needs all of its cell.
+    noteSize: Math.round(Math.max(cell * 0.8, Math.min(cell - 0.5, 24))),
     edge,
+    across: frets => ({
+      left: Math.min(edge(frets.from), edge(frets.to + 1)),
+      width: (frets.to - frets.from + 1) * fretWidth,
+    }),
     x: fret => edge(fret + 0.5),
     y: string => (downwards.indexOf(string) + 0.5) * stringGap,
     at: (x, y) => ({
-      fret: frets.from + Math.floor((x - namesWidth) / fretWidth),
+      fret: from + Math.floor((mirrored(x) - namesWidth) / fretWidth),
       string: downwards[Math.floor(y / stringGap)],
     }),
   };
-}
-
-/** The grid for `count` necks of five or six frets that gives the largest notes. */
-export function bestColumns({width, height}: Size, count: number): number {
-  const room = (columns: number): number =>
-    Math.min(width / columns / 7, (height / Math.ceil(count / columns) - 24) / 4.5);
-  return [1, 2, 3].reduce((best, columns) => (room(columns) > room(best) * 1.3 ? columns : best));
 }

@@ -3,7 +3,8 @@ import {StyleSheet, type TextStyle, type ViewStyle} from 'react-native';
 import type {Palette} from '../../Palette';
 import type {Role} from '../../theory/scales';
 
-type NoteStyles = Record<Role | 'ring', ViewStyle> & Record<'letter' | 'letters', TextStyle>;
+export type NoteStyles = Record<Role | 'faint' | 'ring' | 'bareRing', ViewStyle> &
+  Record<'letter' | 'letters' | 'bareInk', TextStyle>;
 
 /** Sheets, not inline styles, which cost a browser several times as much for each of sixty notes. */
 export const noteStyles = lruMemoize(
@@ -20,9 +21,10 @@ export const noteStyles = lruMemoize(
       position: 'absolute',
       width: side,
     });
+    // Small notes give more of themselves to their letters.
     const lettering = (share: number): TextStyle => ({
       color: theme.noteInk,
-      fontSize: size * share + (size < 24 ? 1 : 0),
+      fontSize: Math.max(size * share, Math.min(size * share + 3, 15)),
       fontWeight: '700',
       includeFontPadding: false,
     });
@@ -31,14 +33,22 @@ export const noteStyles = lruMemoize(
       root: {...centred(size), backgroundColor: theme.rootNote, borderRadius: size / 6},
       chord: {...centred(size), backgroundColor: theme.chordNote},
       scale: {...centred(size), backgroundColor: theme.scaleNote},
-      ring: {
+      faint: {
         ...centred(size / 2),
         backgroundColor: theme.wood,
         borderColor: theme.track,
         borderWidth: 1.5,
       },
-      letter: lettering(0.58),
-      letters: lettering(0.5),
+      ring: {
+        ...centred(size * 1.25),
+        borderColor: theme.chordRing,
+        borderWidth: Math.max(2.5, size * 0.11),
+        pointerEvents: 'none',
+      },
+      bareRing: {backgroundColor: theme.wood},
+      letter: lettering(0.62),
+      letters: lettering(0.52),
+      bareInk: {color: theme.ink},
     });
   },
   {maxSize: 12},

@@ -8,7 +8,14 @@ import {patternNotes} from '../../theory/patterns';
 import type {Scale} from '../../theory/scales';
 import {useAppSelector} from '../hooks';
 
-export interface ShownPattern extends Pick<ScaleSelection, 'pattern' | 'strings' | 'labelStyle'> {
+/** What every neck on screen has in common. */
+export interface NeckSettings extends Pick<ScaleSelection, 'strings' | 'labelStyle'> {
+  scale: Scale;
+  leftHanded: boolean;
+}
+
+export interface ShownPattern extends Pick<ScaleSelection, 'pattern' | 'octaveUpFrom'> {
+  settings: NeckSettings;
   scale: Scale;
   notes: FrettedNote[];
   span: FretSpan;
@@ -18,16 +25,26 @@ export interface ViewProps extends Size {
   shown: ShownPattern;
 }
 
-const selectPattern = createSelector(
+const selectSettings = createSelector(
   [
     selectShownScale,
-    (state: State) => state.scale.pattern,
     (state: State) => state.scale.strings,
     (state: State) => state.scale.labelStyle,
+    (state: State) => state.preferences.leftHanded,
   ],
-  (scale, pattern, strings, labelStyle): ShownPattern => {
-    const notes = patternNotes(scale, pattern, strings);
-    return {scale, pattern, strings, labelStyle, notes, span: spanOf(notes)};
+  (scale, strings, labelStyle, leftHanded) => ({scale, strings, labelStyle, leftHanded}),
+);
+
+const selectPattern = createSelector(
+  [
+    selectSettings,
+    (state: State) => state.scale.pattern,
+    (state: State) => state.scale.octaveUpFrom,
+  ],
+  (settings, pattern, octaveUpFrom): ShownPattern => {
+    const {scale, strings} = settings;
+    const notes = patternNotes(scale, pattern, strings, octaveUpFrom);
+    return {settings, scale, pattern, octaveUpFrom, notes, span: spanOf(notes)};
   },
 );
 

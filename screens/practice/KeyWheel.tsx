@@ -1,7 +1,8 @@
 import {Picker} from '@react-native-picker/picker';
 import type {ReactElement} from 'react';
-import {Platform} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import styled, {useTheme} from 'styled-components/native';
+import {TYPE} from '../../Primitives';
 import {scaleChanged} from '../../slices/scale';
 import {FORMULAS} from '../../theory/scales';
 import {rootName} from '../../theory/spelling';
@@ -20,7 +21,7 @@ export function KeyWheel(): ReactElement {
   const {ink, ground} = useTheme();
   const chosen = useAppSelector(state => state.scale.keyRoot);
   const mode = useAppSelector(state => FORMULAS[state.scale.type].mode);
-  const lettering = {backgroundColor: ground, color: ink, fontSize: 24};
+  const lettering = {backgroundColor: ground, color: ink, fontSize: TYPE.title};
   return (
     <Outline>
       <Picker
@@ -29,11 +30,8 @@ export function KeyWheel(): ReactElement {
         onValueChange={value => dispatch(scaleChanged({keyRoot: Number(value)}))}
         mode="dropdown"
         dropdownIconColor={ink}
-        style={[
-          lettering,
-          Platform.OS === 'web' && {borderWidth: 0, height: 48, paddingHorizontal: 8},
-        ]}
-        itemStyle={{color: ink, fontSize: 24, height: 132}}
+        style={[lettering, Platform.OS === 'web' && styles.select]}
+        itemStyle={[styles.wheel, {color: ink}]}
       >
         {ROOTS.map(keyRoot => (
           <Picker.Item
@@ -48,3 +46,8 @@ export function KeyWheel(): ReactElement {
     </Outline>
   );
 }
+
+const styles = StyleSheet.create({
+  select: {borderWidth: 0, height: 48, paddingHorizontal: 8},
+  wheel: {fontSize: TYPE.title, height: 132},
+});

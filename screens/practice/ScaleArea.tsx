@@ -1,9 +1,10 @@
-import {memo, type ReactElement, startTransition, useEffect, useState} from 'react';
+import {memo, type ReactElement, startTransition, useContext, useEffect, useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Button} from '../../controls/Button';
 import {Measured} from '../../controls/Measured';
 import {GAP} from '../../Primitives';
 import {type ScaleSelection, VIEW_MODES} from '../../records/scaleSelection';
+import {ChordRootContext} from '../chords/ChordFollower';
 import {useAppSelector, useIsLandscape, useRoutes} from '../hooks';
 import {FretboardControls} from '../neck/FretboardControls';
 import {FretboardView} from '../neck/FretboardView';
@@ -11,7 +12,8 @@ import {SingleView} from '../neck/SingleView';
 import {SummaryView} from '../neck/SummaryView';
 import {type ShownPattern, usePattern} from '../neck/usePattern';
 import {ZoomView} from '../neck/ZoomView';
-import {PatternStepper, ScaleSegments} from './ScaleOption';
+import {PatternColumn, PatternRow} from './PatternControls';
+import {useIsTight} from './useIsTight';
 
 // Long enough for the view on top to be painted first.
 const LAG_MS = 100;
@@ -27,17 +29,14 @@ const Pane = memo(function PaneView({
 }): ReactElement {
   const routes = useRoutes();
   const landscape = useIsLandscape();
+  const tight = useIsTight();
   const Drawing = VIEWS[mode];
   const onePattern = mode === 'single' || mode === 'zoom';
   return (
     <View style={[styles.pane, onePattern && landscape && styles.beside]}>
       <Measured style={styles.fill}>{size => <Drawing {...size} shown={shown} />}</Measured>
       {onePattern &&
-        (landscape ? (
-          <PatternStepper pattern={shown.pattern} />
-        ) : (
-          <ScaleSegments field="pattern" value={shown.pattern} textSize={18} />
-        ))}
+        (landscape ? <PatternColumn {...{shown, tight}} /> : <PatternRow shown={shown} />)}
       {mode === 'fretboard' && (
         <FretboardControls>
           <Button
@@ -51,10 +50,11 @@ const Pane = memo(function PaneView({
   );
 });
 
-/** All four views stay drawn, so that a tab or a pedal only uncovers one. The hidden ones lag. */
+/** All four views stay drawn, so that a tab or a pedal only uncovers one. The hidden ones lag, and ring no chord. */
 export function ScaleArea(): ReactElement {
   const current = useAppSelector(state => state.scale.viewMode);
   const shown = usePattern();
+  const root = useContext(ChordRootContext);
   const [lagging, setLagging] = useState<ShownPattern | null>(null);
   useEffect(() => {
     const timer = setTimeout(() => startTransition(() => setLagging(shown)), LAG_MS);
@@ -72,7 +72,9 @@ export function ScaleArea(): ReactElement {
             collapsable={false}
             style={[StyleSheet.absoluteFill, covered && styles.covered]}
           >
-            {pattern && <Pane mode={mode} shown={pattern} />}
+            <ChordRootContext value={covered ? null : root}>
+              {pattern && <Pane mode={mode} shown={pattern} />}
+            </ChordRootContext>
           </View>
         );
       })}

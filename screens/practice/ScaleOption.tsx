@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
-import {Button} from '../../controls/Button';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {type Segment, Segments} from '../../controls/Segments';
-import {Heading, Stack} from '../../Primitives';
+import type {TypeSize} from '../../Primitives';
 import type {ScaleSelection} from '../../records/scaleSelection';
-import {patternStepped, scaleChanged} from '../../slices/scale';
+import {scaleChanged} from '../../slices/scale';
 import {SCALE_TYPE_NAMES} from '../../labels/music';
 import {PATTERNS} from '../../theory/patterns';
 import {SCALE_TYPES} from '../../theory/scales';
@@ -58,7 +58,8 @@ const OPTIONS: {
 
 interface ScaleOptionProps {
   field: Field;
-  textSize?: number;
+  textSize?: TypeSize;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function ScaleSegments({
@@ -78,20 +79,4 @@ export function ScaleSegments({
 /** The choices for one field of the scale selection. */
 export function ScaleOption(props: ScaleOptionProps): ReactElement {
   return <ScaleSegments {...props} value={useAppSelector(state => state.scale[props.field])} />;
-}
-
-/** For landscape, where five buttons would take the neck's height. */
-export function PatternStepper({pattern}: {pattern: number}): ReactElement {
-  const dispatch = useAppDispatch();
-  return (
-    <Stack style={{alignItems: 'center', justifyContent: 'center'}}>
-      <Button label="Next pattern" icon="chevron-up" onPress={() => dispatch(patternStepped(1))} />
-      <Heading aria-hidden>{pattern}</Heading>
-      <Button
-        label="Previous pattern"
-        icon="chevron-down"
-        onPress={() => dispatch(patternStepped(-1))}
-      />
-    </Stack>
-  );
 }
