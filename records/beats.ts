@@ -24,3 +24,29 @@ export function msOfBeat(beats: Beats, beat: number): number {
   const n = Math.max(0, Math.min(beats.length - 2, Math.floor(beat)));
   return beats[n] + (beat - n) * (beats[n + 1] - beats[n]);
 }
+
+/** The beat nearest to `ms` of those from `minMs` to `maxMs`; null if there is none. */
+export function nearestBeat(
+  beats: Beats,
+  ms: number,
+  minMs = -Infinity,
+  maxMs = Infinity,
+): number | null {
+  const [first, last] = [Math.ceil(beatAt(beats, minMs)), Math.floor(beatAt(beats, maxMs))];
+  return first > last
+    ? null
+    : msOfBeat(beats, Math.max(first, Math.min(last, Math.round(beatAt(beats, ms)))));
+}
+
+/** The times of the beats from `fromMs` to `toMs`, each with its count from the first. */
+export function beatsBetween(
+  beats: Beats,
+  fromMs: number,
+  toMs: number,
+): {beat: number; ms: number}[] {
+  const first = Math.ceil(beatAt(beats, fromMs));
+  return Array.from({length: Math.floor(beatAt(beats, toMs)) - first + 1}, (_, n) => ({
+    beat: first + n,
+    ms: msOfBeat(beats, first + n),
+  }));
+}

@@ -1,77 +1,87 @@
-import {type ReactElement, useState} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {type ReactElement, useRef, useState} from 'react';
+import {type ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../controls/Button';
 import {Measured} from '../controls/Measured';
+import {scaleLabel} from '../labels/music';
 import {Form, GAP, Panel, Stack} from '../Primitives';
 import {selectAbLoop, selectSong} from '../slices/selectors';
-import {useAppSelector, useIsLandscape, useRoutes} from './hooks';
+import {useAppSelector, useIsLandscape} from './hooks';
 import {PatternNeck} from './neck/PatternNeck';
 import {usePattern} from './neck/usePattern';
+import {Aids} from './player/Aids';
 import {MarkerControls} from './player/MarkerControls';
+import {MarkerDrag} from './player/MarkerDrag';
 import {SpeedAndPitch} from './player/SpeedAndPitch';
 import {TransportButtons} from './player/TransportButtons';
 import {Waveform} from './player/Waveform';
 import {Screen, TitleBar} from './Screen';
 
-// What the bars and the controls below the waveform need in portrait.
-const CONTROLS_HEIGHT = 520;
-
 export function Player(): ReactElement {
-  const routes = useRoutes();
   const shown = usePattern();
   const landscape = useIsLandscape();
-  const {height} = useWindowDimensions();
+  const form = useRef<ScrollView>(null);
   const title = useAppSelector(state => selectSong(state)?.title ?? 'Player');
   const hasRange = useAppSelector(state => selectAbLoop(state)?.bMs !== undefined);
-  const [zoomWanted, setZoomWanted] = useState(false);
-  const zoomed = zoomWanted && hasRange;
+  const [zoomed, setZoomed] = useState(false);
+  const layout = landscape ? sideways : upright;
   const transport = (
     <Panel>
-      <TransportButtons>
-        <Button grow label="Effects" text="Effects" onPress={() => routes.navigate('Effects')} />
-      </TransportButtons>
+      <TransportButtons withRewind />
     </Panel>
   );
   return (
     <Screen
       top={
-        <TitleBar title={title}>
+        <TitleBar title={title} detail={`${scaleLabel(shown.scale)} · pattern ${shown.pattern}`}>
           <Button
-            label="Zoom to A–B"
+            label={hasRange ? 'Zoom to A–B' : 'Zoom to the playhead'}
             icon="magnify-plus-outline"
             selected={zoomed}
-            disabled={!hasRange}
-            onPress={() => setZoomWanted(!zoomed)}
+            onPress={() => setZoomed(!zoomed)}
           />
         </TitleBar>
       }
       bottom={!landscape && transport}
     >
-      <View style={{flex: 1, flexDirection: landscape ? 'row' : 'column'}}>
-        <Stack
-          style={[
-            {paddingTop: GAP},
-            landscape ? {flex: 1} : {height: Math.max(220, height - CONTROLS_HEIGHT)},
-          ]}
-        >
-          <Measured style={{flex: 3, marginHorizontal: GAP}}>
-            {size => <PatternNeck {...size} shown={shown} />}
-          </Measured>
-          <Measured style={{flex: 2}}>{size => <Waveform {...size} zoomed={zoomed} />}</Measured>
-        </Stack>
-        <View style={landscape ? {width: 300} : {flex: 1}}>
-          <Form>
-            <MarkerControls />
-            <SpeedAndPitch />
-            <Button
-              label="Key and tempo"
-              text="Key and tempo"
-              onPress={() => routes.navigate('Analysis')}
-            />
-          </Form>
-          {landscape && transport}
+      <MarkerDrag>
+        <View style={layout.page}>
+          <Stack style={layout.drawings}>
+            <Measured style={styles.neck}>
+              {size => <PatternNeck {...size} shown={shown} />}
+            </Measured>
+            <Measured style={styles.waveform}>
+              {size => <Waveform key={`${zoomed}`} {...size} zoomed={zoomed} />}
+            </Measured>
+          </Stack>
+          <View style={layout.controls}>
+            <Form ref={form} style={styles.form}>
+              <MarkerControls />
+              <SpeedAndPitch />
+              <Aids onOpened={() => form.current?.scrollToEnd({animated: false})} />
+            </Form>
+            {landscape && transport}
+          </View>
         </View>
-      </View>
+      </MarkerDrag>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  neck: {flex: 5, marginHorizontal: GAP},
+  waveform: {flex: 3, maxHeight: 220, minHeight: 80},
+  form: {flexBasis: 'auto'},
+});
+
+// The drawings take the room that the controls leave. Where that is too little, the controls scroll.
+const upright = StyleSheet.create({
+  page: {flex: 1},
+  drawings: {flex: 1, minHeight: 250, paddingTop: GAP},
+  controls: {flexShrink: 1},
+});
+
+const sideways = StyleSheet.create({
+  page: {flex: 1, flexDirection: 'row'},
+  drawings: {flex: 1, paddingTop: GAP},
+  controls: {maxWidth: 400, minWidth: 300, width: '44%'},
+});

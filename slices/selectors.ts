@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {type ABLoop, rangeOf} from '../records/abLoop';
+import {type ABLoop, playedRange} from '../records/abLoop';
 import type {Beats} from '../records/beats';
 import {type Song, tempoOf} from '../records/song';
 import {pitchClass, type Scale} from '../theory/scales';
@@ -37,8 +37,8 @@ export const selectAbLoop = createSelector(
     songId === null ? null : (abLoops[songId] ?? {songId, enabled: false}),
 );
 
-export const selectLoopedRange = createSelector([selectAbLoop], loop =>
-  loop?.enabled ? rangeOf(loop) : null,
+export const selectLoopedRange = createSelector([selectAbLoop, selectBeats], (loop, beats) =>
+  loop?.enabled ? playedRange(loop, beats) : null,
 );
 
 /** From bar 1 at 0 ms to the beat on which the loop comes round. */

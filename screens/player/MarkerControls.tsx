@@ -1,78 +1,90 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, type ReactNode, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../controls/Button';
-import {
-  clearMarkers,
-  type Marker,
-  moveMarker,
-  NUDGE_MS,
-  setMarker,
-  toggleLooping,
-} from '../../flows/markers';
+import {clearMarkers, nudgeMarker, setMarker, toggleLooping} from '../../flows/markers';
 import {timeLabel} from '../../labels/time';
-import {Body, Row} from '../../Primitives';
-import {selectAbLoop} from '../../slices/selectors';
-import {useAppDispatch, useAppSelector} from '../hooks';
+import {Row} from '../../Primitives';
+import type {Marker} from '../../records/abLoop';
+import {useAppDispatch} from '../hooks';
+import {Figure} from './Figure';
+import {useShownMarkers} from './MarkerDrag';
 
-function MarkerRow({marker, ms}: {marker: Marker; ms?: number}): ReactElement {
+const DOUBLE_TAP_MS = 500;
+
+interface MarkerRowProps {
+  marker: Marker;
+  ms?: number;
+  onSet(): void;
+  children: ReactNode;
+}
+
+function MarkerRow({marker, ms, onSet, children}: MarkerRowProps): ReactElement {
   const dispatch = useAppDispatch();
-  const nudge = (by: number): void => dispatch(moveMarker(marker, (ms ?? 0) + by));
+  const nudge = (
+    word: string,
+    icon: 'chevron-left' | 'chevron-right',
+    by: 1 | -1,
+  ): ReactElement => (
+    <Button
+      label={`Move ${marker} ${word}`}
+      icon={icon}
+      disabled={ms === undefined}
+      onPress={() => dispatch(nudgeMarker(marker, by))}
+    />
+  );
   return (
     <Row>
-      <Button
-        grow
-        label={`Set ${marker}`}
-        text={`Set ${marker}`}
-        onPress={() => dispatch(setMarker(marker))}
-      />
-      <Button
-        label={`Move ${marker} earlier`}
-        icon="chevron-left"
-        disabled={ms === undefined}
-        onPress={() => nudge(-NUDGE_MS)}
-      />
-      <Body
-        maxFontSizeMultiplier={1.3}
-        style={{fontVariant: ['tabular-nums'], minWidth: 78, textAlign: 'center'}}
-      >
-        {ms === undefined ? '–' : timeLabel(ms, 2)}
-      </Body>
-      <Button
-        label={`Move ${marker} later`}
-        icon="chevron-right"
-        disabled={ms === undefined}
-        onPress={() => nudge(NUDGE_MS)}
-      />
+      <Button label={`Set ${marker}`} text={`Set ${marker}`} onPress={onSet} style={styles.end} />
+      <View style={styles.nudges}>
+        {nudge('earlier', 'chevron-left', -1)}
+        <Figure testID={`time-${marker}`} style={styles.time}>
+          {ms === undefined ? '–' : timeLabel(ms, 2)}
+        </Figure>
+        {nudge('later', 'chevron-right', 1)}
+      </View>
+      {children}
     </Row>
   );
 }
 
 export function MarkerControls(): ReactElement {
   const dispatch = useAppDispatch();
-  const loop = useAppSelector(selectAbLoop);
+  const loop = useShownMarkers();
+  const bSetAt = useRef(-Infinity);
+  // Setting B sends the playhead back to A, where a second tap would be refused or cut the loop short.
+  function setB(): void {
+    if (performance.now() - bSetAt.current > DOUBLE_TAP_MS && dispatch(setMarker('B'))) {
+      bSetAt.current = performance.now();
+    }
+  }
   return (
     <>
-      <MarkerRow marker="A" ms={loop?.aMs} />
-      <MarkerRow marker="B" ms={loop?.bMs} />
-      <Row>
+      <MarkerRow marker="A" ms={loop?.aMs} onSet={() => dispatch(setMarker('A'))}>
         <Button
-          grow
           label="Loop A–B"
-          text="Loop A–B"
+          text="Loop"
           selected={loop?.enabled}
           disabled={loop?.bMs === undefined}
           onPress={() => dispatch(toggleLooping())}
-          style={{flexBasis: 0}}
+          style={styles.end}
         />
+      </MarkerRow>
+      <MarkerRow marker="B" ms={loop?.bMs} onSet={setB}>
         <Button
-          grow
           destructive
           label="Clear A and B"
           text="Clear"
           disabled={loop?.aMs === undefined}
           onPress={() => dispatch(clearMarkers())}
-          style={{flexBasis: 0}}
+          style={styles.end}
         />
-      </Row>
+      </MarkerRow>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  end: {flex: 1},
+  nudges: {alignItems: 'center', flexDirection: 'row', maxWidth: 176, width: '55%'},
+  time: {flex: 1},
+});

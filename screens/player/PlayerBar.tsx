@@ -1,4 +1,3 @@
-import {useRoute} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Pressable, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../controls/Button';
@@ -43,7 +42,6 @@ function SongHeading({title}: {title: string}): ReactElement {
 
 export function PlayerBar(): ReactElement {
   const routes = useRoutes();
-  const onEffects = useRoute().name === 'Effects';
   const landscape = useIsLandscape();
   const roomy = useWindowDimensions().width >= 720;
   const title = useAppSelector(state => selectSong(state)?.title);
@@ -62,13 +60,6 @@ export function PlayerBar(): ReactElement {
   }
   const heading = <SongHeading title={loading ? `Opening ${loading}…` : title} />;
   const slider = <PositionSlider durationMs={durationMs} showTime={roomy || !landscape} />;
-  const buttons = (
-    <TransportButtons>
-      {!onEffects && (
-        <Button label="Effects" icon="tune-vertical" onPress={() => routes.navigate('Effects')} />
-      )}
-    </TransportButtons>
-  );
   return landscape ? (
     <Panel>
       <Row>
@@ -76,7 +67,7 @@ export function PlayerBar(): ReactElement {
         {/* On the narrowest phones, the waveform on Player stands in for the slider. */}
         {(roomy || !queued) && <View style={{flex: 1}}>{slider}</View>}
         {queued && <SkipButtons />}
-        {buttons}
+        <TransportButtons />
       </Row>
     </Panel>
   ) : (
@@ -86,7 +77,7 @@ export function PlayerBar(): ReactElement {
         <View style={{flex: 1}}>{slider}</View>
         {queued && <SkipButtons />}
       </Row>
-      {buttons}
+      <TransportButtons />
     </Panel>
   );
 }

@@ -3,14 +3,14 @@ import {StyleSheet, Text, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {TRACK_INSET} from '../../controls/sliderScale';
 import {Track} from '../../controls/Track';
+import {SKIP_MS} from '../../flows/rewind';
 import {seek} from '../../flows/transport';
 import {timeLabel} from '../../labels/time';
-import {Detail, Row} from '../../Primitives';
+import {Row, TYPE} from '../../Primitives';
 import {selectAbLoop} from '../../slices/selectors';
 import {useAppDispatch, useAppSelector} from '../hooks';
+import {Figure} from './Figure';
 import {usePlayhead} from './usePlayhead';
-
-const SKIP_MS = 5000;
 
 function Markers({durationMs}: {durationMs: number}): ReactElement {
   const theme = useTheme();
@@ -30,7 +30,7 @@ function Markers({durationMs}: {durationMs: number}): ReactElement {
             >
               <Text
                 allowFontScaling={false}
-                style={[styles.name, name === 'A' ? {right: 4} : {left: 4}, {color}]}
+                style={[styles.name, name === 'A' ? styles.nameA : styles.nameB, {color}]}
               >
                 {name}
               </Text>
@@ -55,7 +55,7 @@ export function PositionSlider({
   const time = timeLabel(draggedMs ?? playheadMs);
   return (
     <Row>
-      <View style={{flex: 1}}>
+      <View style={styles.track}>
         <Markers durationMs={durationMs} />
         <Track
           label="Position"
@@ -73,9 +73,9 @@ export function PositionSlider({
         />
       </View>
       {showTime && (
-        <Detail aria-hidden maxFontSizeMultiplier={1.3} style={styles.time}>
+        <Figure $faint aria-hidden style={styles.time}>
           {time}
-        </Detail>
+        </Figure>
       )}
     </Row>
   );
@@ -91,6 +91,16 @@ const styles = StyleSheet.create({
     top: 3,
   },
   marker: {height: '100%', marginLeft: -1, position: 'absolute', width: 2},
-  name: {fontSize: 12, fontWeight: '700', position: 'absolute', top: -2, width: 9},
-  time: {fontVariant: ['tabular-nums'], minWidth: 38, textAlign: 'center'},
+  name: {
+    fontSize: TYPE.detail,
+    fontWeight: '700',
+    lineHeight: 16,
+    position: 'absolute',
+    top: -2,
+    width: 11,
+  },
+  nameA: {right: 4},
+  nameB: {left: 4},
+  track: {flex: 1},
+  time: {minWidth: 38},
 });

@@ -1,27 +1,35 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useRoute} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../controls/Button';
+import {rewind} from '../../flows/rewind';
 import {restart, togglePlay} from '../../flows/transport';
 import {Row} from '../../Primitives';
 import {playbackChanged} from '../../slices/playback';
 import {selectSong} from '../../slices/selectors';
-import {useAppDispatch, useAppSelector} from '../hooks';
+import {useAppDispatch, useAppSelector, useRoutes} from '../hooks';
 
-/** Restart, play and mute, then the screen's own `children`. */
-export function TransportButtons({children}: {children?: ReactNode}): ReactElement {
+/** Restart, play, mute and the way to Effects. */
+export function TransportButtons({withRewind}: {withRewind?: boolean}): ReactElement {
   const dispatch = useAppDispatch();
+  const routes = useRoutes();
+  const onEffects = useRoute().name === 'Effects';
   const playing = useAppSelector(state => state.transport.playing);
   const muted = useAppSelector(state => state.playback.bassMuted);
   const hasStem = useAppSelector(state => selectSong(state)?.bassStemPath !== undefined);
   return (
     <Row>
-      <Button label="Restart" icon="skip-previous" onPress={() => dispatch(restart())} />
+      <Button label="Restart" icon="restart" onPress={() => dispatch(restart())} />
+      {withRewind && (
+        <Button label="Back 5 seconds" text="−5 s" onPress={() => dispatch(rewind())} />
+      )}
       <Button
         grow
         primary
         label={playing ? 'Pause' : 'Play'}
         icon={playing ? 'pause' : 'play'}
         onPress={() => dispatch(togglePlay())}
-        style={{flexGrow: 3, minWidth: 56}}
+        style={styles.play}
       />
       {hasStem && (
         <Button
@@ -32,7 +40,11 @@ export function TransportButtons({children}: {children?: ReactNode}): ReactEleme
           onPress={() => dispatch(playbackChanged({bassMuted: !muted}))}
         />
       )}
-      {children}
+      {!onEffects && (
+        <Button label="Effects" icon="tune-vertical" onPress={() => routes.navigate('Effects')} />
+      )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({play: {flexGrow: 3, minWidth: 56}});

@@ -1,22 +1,54 @@
-import {memo, type ReactElement, useMemo} from 'react';
+import {memo, type ReactElement, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 import Svg, {Path} from 'react-native-svg';
-import {useTheme} from 'styled-components/native';
+import styled, {useTheme} from 'styled-components/native';
 import {waveformBars} from '../../analysis/waveform';
 import type {Size} from '../../controls/Measured';
 import {seek} from '../../flows/transport';
+import {rangeLengthLabel} from '../../labels/range';
 import {timeLabel} from '../../labels/time';
-import {Detail} from '../../Primitives';
 import {rangeOf} from '../../records/abLoop';
-import {selectAbLoop, selectSong} from '../../slices/selectors';
+import {selectAbLoop, selectBeats, selectSong} from '../../slices/selectors';
 import {useAppDispatch, useAppSelector, useReadouts} from '../hooks';
+import {BeatLines} from './BeatLines';
+import {Figure} from './Figure';
+import {useMarkerDrag, useShownMarkers} from './MarkerDrag';
 import {MarkerHandle} from './MarkerHandle';
-import {MARGIN, type Timeline, timelineOf} from './timeline';
+import {
+  aroundPlayhead,
+  aroundRange,
+  isLeaving,
+  MARGIN,
+  type Timeline,
+  timelineOf,
+} from './timeline';
 import {usePlayhead} from './usePlayhead';
 
 const BAR_PITCH = 4;
 const TIMES_HEIGHT = 20;
+const REDRAW_MS = 40;
+
+const Caption = styled(Figure).attrs({allowFontScaling: false})``;
+
+const Length = styled(Caption)`
+  color: ${({theme}) => theme.attention};
+`;
+
+const Shade = styled.View<{$looping: boolean}>`
+  background-color: ${({theme}) => theme.attention};
+  height: 100%;
+  opacity: ${({$looping}) => ($looping ? 0.22 : 0.08)};
+  position: absolute;
+`;
+
+const Played = styled.View`
+  border-color: ${({theme}) => theme.ink};
+  border-right-width: 2px;
+  height: 100%;
+  overflow: hidden;
+  position: absolute;
+`;
 
 const Bars = memo(function BarsView({
   path,
@@ -30,35 +62,61 @@ const Bars = memo(function BarsView({
   );
 });
 
-/** What has been played, the playhead and its time: the only parts that move. */
-function Progress({
-  path,
-  timeline,
-  height,
-}: {
-  path: string;
-  timeline: Timeline;
-  height: number;
-}): ReactElement {
-  const theme = useTheme();
-  const ms = usePlayhead(40);
-  const x = timeline.xOf(timeline.msAt(timeline.xOf(ms)));
+function RangeShade({timeline: {xOf}}: {timeline: Timeline}): ReactElement | null {
+  const loop = useShownMarkers();
+  const range = loop && rangeOf(loop);
   return (
-    <>
-      <View style={[styles.played, {borderColor: theme.ink, height, width: x + 1}]}>
-        <Bars path={path} color={theme.accent} width={timeline.width} height={height} />
-      </View>
-      <Detail
-        testID="playhead"
-        allowFontScaling={false}
-        style={[styles.time, {left: MARGIN, top: height}]}
-      >
-        {timeLabel(ms, 1)}
-      </Detail>
-    </>
+    range && (
+      <Shade
+        testID="range"
+        $looping={loop.enabled}
+        style={{left: xOf(range.aMs), width: xOf(range.bMs) - xOf(range.aMs)}}
+      />
+    )
   );
 }
 
+function RangeLength(): ReactElement | null {
+  const loop = useShownMarkers();
+  const beats = useAppSelector(selectBeats);
+  const range = loop && rangeOf(loop);
+  return range && <Length>{rangeLengthLabel(range, beats)}</Length>;
+}
+
+function Progress({
+  timeline,
+  children,
+}: {
+  timeline: Timeline;
+  children: ReactElement;
+}): ReactElement {
+  const ms = Math.max(timeline.fromMs, Math.min(timeline.toMs, usePlayhead(REDRAW_MS)));
+  return <Played style={{width: timeline.xOf(ms) + 1}}>{children}</Played>;
+}
+
+function PlayheadTime(): ReactElement {
+  return <Caption testID="playhead">{timeLabel(usePlayhead(REDRAW_MS), 1)}</Caption>;
+}
+
+interface PagerProps {
+  page: Timeline;
+  durationMs: number;
+  onTurn(ms: number): void;
+}
+
+/** Turns the page with the playhead, but not under a finger that holds a marker. */
+function Pager({page, durationMs, onTurn}: PagerProps): null {
+  const ms = usePlayhead(100);
+  const [drag] = useMarkerDrag();
+  useEffect(() => {
+    if (!drag && isLeaving(page, ms, durationMs)) {
+      onTurn(ms);
+    }
+  });
+  return null;
+}
+
+/** The whole song or, `zoomed`, its range, or without one the seconds around the playhead. */
 export function Waveform({
   width,
   height: fullHeight,
@@ -69,58 +127,65 @@ export function Waveform({
   const readouts = useReadouts();
   const loop = useAppSelector(selectAbLoop);
   const durationMs = useAppSelector(state => selectSong(state)?.durationMs ?? 0);
+  const [pageMs, setPageMs] = useState(() => readouts.positionMs());
   const height = fullHeight - TIMES_HEIGHT;
   const range = loop && rangeOf(loop);
-  const timeline = timelineOf(width, durationMs, zoomed ? range : null);
+  const close = range ? aroundRange(range, durationMs) : aroundPlayhead(pageMs, durationMs);
+  const timeline = timelineOf(width, zoomed ? close : {fromMs: 0, toMs: durationMs});
   const {fromMs, toMs} = timeline;
-  const songId = loop?.songId;
+  // The deck may set a long song's samples aside while it opens another, and bring them back.
+  const contents = useAppSelector(
+    ({transport}) => transport.songId && `${transport.songId} ${transport.loadingId}`,
+  );
 
   const path = useMemo(() => {
-    const samples = songId ? readouts.samples() : null;
+    const samples = contents ? readouts.samples() : null;
     const framesPerMs = (samples?.sampleRate ?? 0) / 1000;
     const count = Math.floor((width - 2 * MARGIN) / BAR_PITCH);
+    const pitch = (width - 2 * MARGIN) / count;
     return waveformBars(samples?.channels ?? [], fromMs * framesPerMs, toMs * framesPerMs, count)
       .map((level, i) => {
         const length = Math.max(2, level * height * 0.8);
-        return `M${MARGIN + (i + 0.5) * BAR_PITCH} ${(height - length) / 2}v${length}`;
+        return `M${MARGIN + (i + 0.5) * pitch} ${(height - length) / 2}v${length}`;
       })
       .join('');
-  }, [readouts, songId, fromMs, toMs, width, height]);
+  }, [readouts, contents, fromMs, toMs, width, height]);
 
   const tap = useTapGesture({
     maxDistance: 10,
     onActivate: ({x}) => dispatch(seek(timeline.msAt(x))),
   });
   return (
-    <GestureDetector gesture={tap} touchAction="pan-y">
-      <View collapsable={false} testID="waveform" style={{height}}>
-        {range && (
-          <View
-            style={[
-              styles.range,
-              {
-                backgroundColor: theme.attention,
-                left: timeline.xOf(range.aMs),
-                opacity: loop.enabled ? 0.22 : 0.08,
-              },
-              {width: timeline.xOf(range.bMs) - timeline.xOf(range.aMs)},
-            ]}
-          />
-        )}
-        <Bars path={path} color={theme.track} width={width} height={height} />
-        <Progress {...{path, timeline, height}} />
-        <Detail allowFontScaling={false} style={[styles.time, {right: MARGIN, top: height}]}>
-          {timeLabel(durationMs, 1)}
-        </Detail>
-        {loop?.aMs !== undefined && <MarkerHandle marker="A" ms={loop.aMs} timeline={timeline} />}
-        {loop?.bMs !== undefined && <MarkerHandle marker="B" ms={loop.bMs} timeline={timeline} />}
+    <>
+      <View>
+        <GestureDetector gesture={tap} touchAction="pan-y">
+          <View collapsable={false} testID="waveform">
+            <RangeShade timeline={timeline} />
+            {zoomed && <BeatLines {...{timeline, height}} />}
+            <Bars color={theme.track} {...{path, width, height}} />
+            <Progress timeline={timeline}>
+              <Bars color={theme.accent} {...{path, width, height}} />
+            </Progress>
+          </View>
+        </GestureDetector>
+        <MarkerHandle marker="A" timeline={timeline} />
+        <MarkerHandle marker="B" timeline={timeline} />
       </View>
-    </GestureDetector>
+      <View style={styles.times}>
+        <Caption $faint testID="waveform-from">
+          {timeLabel(fromMs, zoomed ? 1 : 0)}
+        </Caption>
+        <PlayheadTime />
+        <RangeLength />
+        <Caption $faint testID="waveform-to">
+          {timeLabel(toMs, zoomed ? 1 : 0)}
+        </Caption>
+      </View>
+      {zoomed && !range && <Pager page={timeline} durationMs={durationMs} onTurn={setPageMs} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  range: {height: '100%', position: 'absolute'},
-  played: {borderRightWidth: 2, overflow: 'hidden', position: 'absolute'},
-  time: {fontVariant: ['tabular-nums'], position: 'absolute'},
+  times: {flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: MARGIN / 2},
 });
