@@ -11,11 +11,12 @@ import {backupFiles} from './device/backupFiles';
 import {connectivity} from './device/connectivity';
 import {pedal} from './device/pedal';
 import {songFiles} from './device/songFiles';
+import {yieldToScreen} from './device/yieldToScreen';
 import {PALETTES} from './Palette';
 import {AppStack} from './screens/AppStack';
 import {CrashGuard} from './screens/CrashGuard';
 import {ReadoutsContext, useAppSelector} from './screens/hooks';
-import {navigation} from './screens/routes';
+import {openAnalysisSheet, showPractice} from './screens/steering';
 import {type RunningApp, startApp} from './Store';
 
 // Outside the tree: Android may remount it while the music plays on.
@@ -28,7 +29,9 @@ const starting = startApp({
   connectivity,
   pedal,
   onLeaving,
-  openAnalysisSheet: () => navigation.isReady() && navigation.navigate('Analysis'),
+  yieldToScreen,
+  openAnalysisSheet,
+  showPractice,
 });
 
 function Themed(): ReactElement {

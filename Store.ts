@@ -1,16 +1,20 @@
-import {configureStore, type Store} from '@reduxjs/toolkit';
+import {configureStore, createListenerMiddleware, type Store} from '@reduxjs/toolkit';
 import type {Deck, DeckListener} from './audio/contract';
 import type {Pedal} from './device/contract';
 import {remindOfCloudCopy} from './flows/backup/create';
+import {trackBeats} from './flows/beats';
 import {syncDeck} from './flows/deckSync';
 import type {Dispatch, Services} from './flows/flow';
-import {reopenLastSong} from './flows/library';
+import {syncLockScreen} from './flows/lockScreen';
+import {reopenLastSong} from './flows/openSong';
 import {routePedals} from './flows/pedals';
-import {songEnded} from './flows/queue';
+import {keepPosition} from './flows/position';
+import {followPlaylist, songEnded} from './flows/queue';
+import {keepSongSettings} from './flows/songSettings';
 import {Archive, type KeyValueStore} from './flows/storage/Archive';
 import {readSaved} from './flows/storage/opening';
 import {keepSaving} from './flows/storage/saving';
-import {rememberPosition} from './flows/transport';
+import {soundFailed} from './flows/transport';
 import {rootReducer, type State} from './slices/root';
 
 /** Everything outside the app, so that tests can stand in for the device. */
@@ -34,22 +38,34 @@ export async function startApp({
   onLeaving,
   ...device
 }: Edge): Promise<RunningApp> {
-  const deck = openDeck({onEnded: () => store.dispatch(songEnded())});
+  const deck = openDeck({
+    onEnded: () => store.dispatch(songEnded()),
+    onSilenced: () => store.dispatch(soundFailed()),
+  });
   const services: Services = {...device, deck, archive: new Archive(storage)};
   const store: RunningApp['store'] = configureStore({
     reducer: rootReducer,
     middleware: defaults =>
       // The checks walk every song on every action, which a development build cannot afford.
-      defaults({thunk: {extraArgument: services}, immutableCheck: false, serializableCheck: false}),
+      defaults({
+        thunk: {extraArgument: services},
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(createListenerMiddleware().middleware),
   });
 
   await store.dispatch(readSaved());
   const saveNow = keepSaving(store, services.archive);
+  const rememberPosition = keepPosition(store);
   onLeaving(() => {
-    store.dispatch(rememberPosition());
+    rememberPosition();
     saveNow();
   });
-  syncDeck(store, services);
+  syncDeck(store, deck);
+  syncLockScreen(store, services.audioSession);
+  keepSongSettings(store);
+  followPlaylist(store);
+  trackBeats(store, services);
   routePedals(store, pedal);
   remindOfCloudCopy(store, services.connectivity);
   void store.dispatch(reopenLastSong());

@@ -1,18 +1,13 @@
 import {createSelector} from '@reduxjs/toolkit';
+import type {Deck} from '../audio/contract';
 import type {State} from '../slices/root';
 import {selectBeats, selectLoopedRange, selectSong, selectTempo} from '../slices/selectors';
-import {type FlowStore, type Services, watch} from './flow';
-import {pause, play, rememberPosition} from './transport';
+import {songLoaded} from '../slices/transport';
+import {after, type FlowStore, watch} from './flow';
 
-const REMEMBER_EVERY_MS = 5000;
-
-const selectNowPlaying = createSelector(
-  [
-    (state: State) => selectSong(state)?.title,
-    (state: State) => selectSong(state)?.artist,
-    (state: State) => state.transport.playing,
-  ],
-  (title, artist, playing) => (title === undefined ? null : {title, artist, playing}),
+const selectPlayback = createSelector(
+  [(state: State) => state.playback, (state: State) => selectSong(state)?.tuneCents],
+  (playback, tuneCents) => ({...playback, tuneCents}),
 );
 
 const selectTempoAndBeats = createSelector([selectTempo, selectBeats], (bpm, beats) => ({
@@ -20,35 +15,28 @@ const selectTempoAndBeats = createSelector([selectTempo, selectBeats], (bpm, bea
   beats,
 }));
 
-/** Keeps the deck and the lock screen in step with the store. */
-export function syncDeck(store: FlowStore, {deck, audioSession}: Services): void {
-  audioSession.start({
-    onPause: () => store.dispatch(pause()),
-    onPlay: () => store.dispatch(play()),
-  });
-  watch(store, selectNowPlaying, now => audioSession.show(now));
-  watch(
-    store,
-    state => state.playback,
-    playback => deck.setPlayback(playback),
-  );
+/** Keeps the deck in step with the store. Nothing else gives it a setting or a range. */
+export function syncDeck(store: FlowStore, deck: Deck): void {
+  /** A load clears these in the deck, also when it brings the same song again. */
+  function sendForEachSong<Value>(
+    select: (state: State) => Value,
+    send: (value: Value) => void,
+  ): void {
+    watch(store, select, send);
+    after(store, songLoaded.match, () => send(select(store.getState())));
+  }
+
+  watch(store, selectPlayback, playback => deck.setPlayback(playback));
   watch(
     store,
     state => state.effects,
     slots => deck.setEffects(slots),
   );
-  watch(store, selectTempoAndBeats, ({bpm, beats}) => deck.setTempo(bpm, beats));
-  watch(store, selectLoopedRange, range => deck.setRange(range));
-
-  let timer: ReturnType<typeof setInterval> | undefined;
-  watch(
+  sendForEachSong(selectTempoAndBeats, ({bpm, beats}) => deck.setTempo(bpm, beats));
+  sendForEachSong(selectLoopedRange, range => deck.setRange(range));
+  after(
     store,
-    state => state.transport.playing,
-    playing => {
-      clearInterval(timer);
-      timer = playing
-        ? setInterval(() => store.dispatch(rememberPosition()), REMEMBER_EVERY_MS)
-        : undefined;
-    },
+    (_, now, before) => now.transport.songId === null && before.transport.songId !== null,
+    () => deck.unload(),
   );
 }

@@ -1,4 +1,9 @@
-import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
+import {
+  addListener,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import type {Deck} from '../audio/contract';
 import type {AudioSession, BackupFiles, Connectivity, SongFiles} from '../device/contract';
 import type {State} from '../slices/root';
@@ -12,7 +17,10 @@ export interface Services {
   backupFiles: BackupFiles;
   connectivity: Connectivity;
   archive: Archive;
-  openAnalysisSheet(): void;
+  /** Returns false, and opens nothing, if the user has moved on from Practice. */
+  openAnalysisSheet(): boolean;
+  showPractice(): void;
+  yieldToScreen(): Promise<void>;
 }
 
 export type Flow<Result = void> = ThunkAction<Result, State, Services, UnknownAction>;
@@ -39,4 +47,18 @@ export function watch<Value>(
       react(value);
     }
   });
+}
+
+/** Calls `react` after each action that `matches`, before its dispatch returns. */
+export function after(
+  store: FlowStore,
+  matches: (action: UnknownAction, now: State, before: State) => boolean,
+  react: (action: UnknownAction, before: State) => void,
+): void {
+  store.dispatch(
+    addListener.withTypes<State, Dispatch>()({
+      predicate: matches,
+      effect: (action, {getOriginalState}) => react(action, getOriginalState()),
+    }),
+  );
 }

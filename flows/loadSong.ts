@@ -1,14 +1,16 @@
 import type {Loaded, Refusal} from '../audio/contract';
 import {cutOf, stemFile} from '../loops/loop';
 import {findLoop} from '../loops/songs';
+import type {Queue} from '../records/queue';
 import type {Song} from '../records/song';
 import {MAX_SONG_MINUTES} from '../records/songLimits';
-import {selectLoopedRange} from '../slices/selectors';
+import {abLoopStored} from '../slices/abLoops';
 import {songChanged} from '../slices/songs';
 import {errorShown} from '../slices/toast';
-import {loadingChanged, songLoaded} from '../slices/transport';
+import {loadRequested, loadSettled, songLoaded} from '../slices/transport';
 import type {Flow, Services} from './flow';
-import {play, rememberPosition} from './transport';
+import {recallKey} from './songKey';
+import {play} from './transport';
 
 export const REFUSALS: Record<Refusal['reason'], string> = {
   undecodable: 'It is empty, protected or not audio that this device can decode.',
@@ -17,12 +19,20 @@ export const REFUSALS: Record<Refusal['reason'], string> = {
 
 type Outcome = Loaded | {ok: false; reason: 'missing'};
 
-const latestRequests = new WeakMap<Services['deck'], symbol>();
+export type LoadResult = 'loaded' | 'failed' | 'superseded';
+
+interface LoadOptions {
+  autoplay: boolean;
+  /** The playlist that it is played from. It starts from the top then, with looping off. */
+  queue?: Queue;
+  /** At a launch the playlist, the song's place in it and the scale stay as they were left. */
+  reopening?: boolean;
+}
 
 async function decode(
   song: Song,
   {deck, songFiles}: Services,
-  isLatest: () => boolean,
+  isWanted: () => boolean,
 ): Promise<Outcome> {
   const loop = findLoop(song.id);
   if (loop) {
@@ -30,33 +40,31 @@ async function decode(
       songFiles.bundledUrl(stemFile(loop, 'band')),
       songFiles.bundledUrl(stemFile(loop, 'bass')),
     ]);
-    return deck.load({url, bassUrl, cut: cutOf(loop)}, isLatest);
+    return deck.load({url, bassUrl, cut: cutOf(loop)}, isWanted);
   }
   const file = song.libraryRef && (await songFiles.open(song.libraryRef, song.fileName ?? ''));
   if (!file) {
     return {ok: false, reason: 'missing'};
   }
-  return deck.load({url: file.url, close: file.close}, isLatest);
+  return deck.load({url: file.url, close: file.close}, isWanted);
 }
 
-export const emptyDeck =
-  (): Flow =>
-  (dispatch, _, {deck}) => {
-    deck.unload();
-    dispatch(songLoaded(null));
-  };
-
 const takeOver =
-  (id: string, durationMs: number, startMs?: number): Flow =>
+  (id: string, durationMs: number, {queue, reopening}: LoadOptions): Flow =>
   (dispatch, getState, {deck}) => {
-    const resumeMs = startMs ?? getState().songs[id].lastPosMs;
-    const lastPosMs = resumeMs < durationMs ? resumeMs : 0;
+    const {songs, abLoops, transport} = getState();
+    const lastPosMs = !queue && songs[id].lastPosMs < durationMs ? songs[id].lastPosMs : 0;
+    deck.seek(lastPosMs);
     dispatch(
       songChanged({id, durationMs: Math.round(durationMs), availability: 'available', lastPosMs}),
     );
-    dispatch(songLoaded(id));
-    deck.seek(lastPosMs);
-    deck.setRange(selectLoopedRange(getState()));
+    dispatch(songLoaded({id, queue: reopening ? transport.queue : (queue ?? null)}));
+    if (queue && abLoops[id]?.enabled) {
+      dispatch(abLoopStored({...abLoops[id], enabled: false}));
+    }
+    if (!reopening) {
+      dispatch(recallKey());
+    }
   };
 
 const refuse =
@@ -74,55 +82,39 @@ const refuse =
     );
   };
 
-export interface LoadOptions {
-  autoplay: boolean;
-  /** Where the song was left, if not given. */
-  startMs?: number;
-}
-
 /** Of several loads under way the latest wins. A failure leaves the song before as it was. */
 export const loadSong =
-  (
-    id: string,
-    {autoplay, startMs}: LoadOptions,
-  ): Flow<Promise<'loaded' | 'failed' | 'superseded'>> =>
+  (id: string, options: LoadOptions): Flow<Promise<LoadResult>> =>
   async (dispatch, getState, services) => {
-    const request = Symbol(id);
-    latestRequests.set(services.deck, request);
-    const isLatest = (): boolean => latestRequests.get(services.deck) === request;
     const song = getState().songs[id];
-    dispatch(rememberPosition());
-    dispatch(loadingChanged(id));
+    if (!song) {
+      return 'failed';
+    }
+    dispatch(loadRequested(id));
+    const {latestLoad} = getState().transport;
+    const isLatest = (): boolean => getState().transport.latestLoad === latestLoad;
+    const isWanted = (): boolean => isLatest() && id in getState().songs;
     try {
-      const outcome = await decode(song, services, isLatest);
-      if (!getState().songs[id]) {
-        // Removed from the library meanwhile.
-        if (outcome.ok) {
-          dispatch(emptyDeck());
-        }
-        return 'superseded';
-      }
+      const outcome = await decode(song, services, isWanted);
       if (outcome.ok) {
         // Even if a later load has begun: the deck holds this song now, and that load may fail.
-        dispatch(takeOver(id, outcome.durationMs, startMs));
+        dispatch(takeOver(id, outcome.durationMs, options));
+      } else if (isWanted() && outcome.reason !== 'superseded') {
+        dispatch(refuse(song, outcome.reason));
       }
-      if (!isLatest() || (!outcome.ok && outcome.reason === 'superseded')) {
+      if (!isLatest()) {
         return 'superseded';
       }
-      if (!outcome.ok) {
-        dispatch(refuse(song, outcome.reason));
-        return 'failed';
+      if (outcome.ok && options.autoplay) {
+        dispatch(play({unasked: true}));
       }
-      if (autoplay) {
-        dispatch(play());
-      }
-      return 'loaded';
+      return outcome.ok ? 'loaded' : 'failed';
     } catch (error) {
       dispatch(errorShown(`Could not open ${song.title}`, error));
       return isLatest() ? 'failed' : 'superseded';
     } finally {
       if (isLatest()) {
-        dispatch(loadingChanged(null));
+        dispatch(loadSettled());
       }
     }
   };

@@ -6,19 +6,49 @@ import {keyLearnt} from '../slices/pedals';
 import type {State} from '../slices/root';
 import {patternStepped, viewStepped} from '../slices/scale';
 import {toastShown} from '../slices/toast';
-import {type Dispatch, type Flow, type FlowStore, watch} from './flow';
+import {type Flow, type FlowStore, watch} from './flow';
 import {stepMarkers} from './markers';
 import {skip} from './queue';
 import {restart, togglePlay} from './transport';
 
-const ACTIONS: Record<PedalAction, (dispatch: Dispatch) => unknown> = {
-  playPause: dispatch => dispatch(togglePlay()),
-  nextView: dispatch => dispatch(viewStepped(1)),
-  prevView: dispatch => dispatch(viewStepped(-1)),
-  nextPattern: dispatch => dispatch(patternStepped(1)),
-  setAB: dispatch => dispatch(stepMarkers()),
-  restart: dispatch => dispatch(restart()),
-  nextSong: dispatch => dispatch(skip(1)),
+/** A foot cannot see a disabled button, so a press that does nothing says why. */
+const withSong =
+  (flow: () => Flow<unknown>): Flow =>
+  (dispatch, getState) => {
+    const {songId, loadingId} = getState().transport;
+    if (songId !== null) {
+      dispatch(flow());
+    } else if (loadingId !== null) {
+      dispatch(toastShown({text: 'The song is still opening'}));
+    } else {
+      dispatch(toastShown({text: 'No song is loaded', detail: 'Choose one in the Library.'}));
+    }
+  };
+
+const nextSong: Flow = (dispatch, getState) => {
+  if (getState().transport.queue) {
+    void dispatch(skip(1));
+  } else {
+    dispatch(toastShown({text: 'No playlist is playing'}));
+  }
+};
+
+/** Only Practice has views. */
+const stepView =
+  (step: 1 | -1): Flow =>
+  (dispatch, _, {showPractice}) => {
+    dispatch(viewStepped(step));
+    showPractice();
+  };
+
+const ACTIONS: Record<PedalAction, Flow> = {
+  playPause: withSong(togglePlay),
+  nextView: stepView(1),
+  prevView: stepView(-1),
+  nextPattern: dispatch => void dispatch(patternStepped(1)),
+  setAB: withSong(stepMarkers),
+  restart: withSong(restart),
+  nextSong,
 };
 
 const press =
@@ -38,7 +68,7 @@ const press =
         }),
       );
     } else if (live && action) {
-      ACTIONS[action](dispatch);
+      dispatch(ACTIONS[action]);
     }
   };
 

@@ -18,5 +18,8 @@ const retune =
 
 export const setPitch = (pitchSemitones: number): Flow => retune(playbackChanged({pitchSemitones}));
 
+export const setSpeedAndPitch = (speedPct: number, pitchSemitones: number): Flow =>
+  retune(playbackChanged({speedPct, pitchSemitones}));
+
 export const setFollowPitch = (followPitch: boolean): Flow =>
   retune(preferencesChanged({followPitch}));

@@ -1,7 +1,6 @@
 import {emptyPlaylist, type Playlist} from '../records/playlist';
 import {playlistStored} from '../slices/playlists';
 import {errorShown, toastShown} from '../slices/toast';
-import {queueChanged} from '../slices/transport';
 import type {Flow} from './flow';
 
 const edit =
@@ -43,10 +42,7 @@ export const renamePlaylist = (slot: number, name: string): Flow => edit(slot, (
 export const deletePlaylist =
   (slot: number): Flow =>
   (dispatch, getState) => {
-    const {playlists, transport} = getState();
-    if (transport.queue?.slot === slot) {
-      dispatch(queueChanged(null));
-    }
+    const {playlists} = getState();
     dispatch(playlistStored(emptyPlaylist(slot)));
     dispatch(toastShown({text: `Deleted ${playlists[slot - 1].name}`}));
   };

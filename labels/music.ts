@@ -23,5 +23,6 @@ export function spoken(text: string): string {
   return text
     .replace(/♭(?=\d)/g, 'flat ')
     .replace(/♭/g, ' flat')
-    .replace(/♯/g, ' sharp');
+    .replace(/♯/g, ' sharp')
+    .replace(/→/g, 'heard as');
 }

@@ -1,8 +1,9 @@
 import {findLoop} from '../loops/songs';
 import {keyOf, type Song, tempoOf} from '../records/song';
+import {pitchClass} from '../theory/scales';
 import {keyLabel} from './music';
 import {timeLabel} from './time';
-import {bpmLabel} from './units';
+import {bpmLabel, signedLabel, UNIT_LABELS} from './units';
 
 export const DIFFICULTY_NAMES = {easy: 'Easy', medium: 'Medium', hard: 'Hard'};
 
@@ -12,16 +13,36 @@ export const AVAILABILITY_PROBLEMS = {
   unplayable: 'Cannot be played',
 };
 
+function joined(parts: (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "A minor → G minor". Where the key is not known, `unknown` and the shift. */
+export function heardKeyLabel(song: Song, unknown = ''): string {
+  const [key, shift] = [keyOf(song) ?? findLoop(song.id), song.pitchSemitones];
+  if (!key) {
+    return joined([unknown, shift !== 0 && `${signedLabel(shift)} st`]);
+  }
+  const heard = {mode: key.mode, keyRoot: pitchClass(key.keyRoot + shift)};
+  return shift === 0 ? keyLabel(key) : `${keyLabel(key)} → ${keyLabel(heard)}`;
+}
+
+/** "88 BPM · 70 %". */
+export function heardTempoLabel(song: Song): string {
+  const bpm = tempoOf(song);
+  return joined([
+    bpm !== null && bpmLabel(bpm),
+    song.speedPct !== 100 && UNIT_LABELS.pct(song.speedPct),
+  ]);
+}
+
 /** The line under a song's title. */
 export function songFacts(song: Song): string {
-  const [key, bpm] = [findLoop(song.id) ?? keyOf(song), tempoOf(song)];
-  return [
+  return joined([
     song.artist,
-    key && keyLabel(key),
-    bpm && bpmLabel(bpm),
+    heardKeyLabel(song),
+    heardTempoLabel(song),
     song.style ?? timeLabel(song.durationMs),
     song.difficulty && DIFFICULTY_NAMES[song.difficulty],
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

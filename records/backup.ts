@@ -5,18 +5,17 @@ import {dateTimeSchema, noRepeats} from './fields';
 import {FORMAT_VERSION, migrated, versionSchema} from './migration';
 import {playlistSchema} from './playlist';
 import {SETTINGS} from './saved';
-import {isUsableTempo, songSchema} from './song';
+import {songSchema} from './song';
 
 export const MAX_BACKUP_MB = 10;
 
 // A reference means nothing on another phone, and is never to be opened from a file's say-so.
-const backedUpSongSchema = v.pipe(
-  v.omit(songSchema, ['availability', 'libraryRef', 'assetPath', 'bassStemPath']),
-  v.check(
-    ({bpm, tempoFactor}) => bpm === undefined || isUsableTempo(bpm * tempoFactor),
-    'The corrected tempo is out of range',
-  ),
-);
+const backedUpSongSchema = v.omit(songSchema, [
+  'availability',
+  'libraryRef',
+  'assetPath',
+  'bassStemPath',
+]);
 
 const backupSchema = v.object({
   version: v.literal(FORMAT_VERSION),

@@ -6,6 +6,7 @@ import {pedalMappingsSchema} from './pedalMapping';
 import {playbackSchema} from './playback';
 import type {Playlist} from './playlist';
 import {preferencesSchema} from './preferences';
+import {queueSchema} from './queue';
 import {scaleSelectionSchema} from './scaleSelection';
 import type {Song} from './song';
 
@@ -20,6 +21,7 @@ export const SETTINGS = {
 /** Stored for the next launch, and meaningless on another phone. */
 export const LAUNCH_RECORDS = {
   lastSongId: v.nullable(idSchema),
+  queue: v.nullable(queueSchema),
   cloudCopyQueued: v.boolean(),
 };
 

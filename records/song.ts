@@ -1,13 +1,20 @@
 import * as v from 'valibot';
 import {type Key, MODES} from '../theory/scales';
 import {dateTimeSchema, idSchema, numberBetween, pitchClassSchema, wholeNumber} from './fields';
+import {DEFAULT_PLAYBACK, playbackSchema} from './playback';
 import {MAX_SONG_MS} from './songLimits';
 
 export const DIFFICULTIES = ['easy', 'medium', 'hard'] as const;
 export const CONFIDENT = 0.5;
 const TEMPO_BPM = {min: 40, max: 240};
 
+/** Further than this from A440, a song is heard as out of tune with the bass. */
+const IN_TUNE_CENTS = 10;
+
 const optionalText = v.optional(v.string());
+const keySchema = v.object({keyRoot: pitchClassSchema, mode: v.picklist(MODES)});
+const bpmSchema = numberBetween(TEMPO_BPM.min, TEMPO_BPM.max);
+const centsSchema = numberBetween(-50, 50);
 
 export const songSchema = v.object({
   id: idSchema,
@@ -28,11 +35,26 @@ export const songSchema = v.object({
   detectedKeyRoot: v.optional(pitchClassSchema),
   detectedMode: v.optional(v.picklist(MODES)),
   keyConfidence: v.optional(numberBetween(0, 1)),
-  bpm: v.optional(numberBetween(TEMPO_BPM.min, TEMPO_BPM.max)),
-  /** The user's ÷2 and ×2, kept apart from what was detected. */
-  tempoFactor: v.picklist([0.25, 0.5, 1, 2, 4]),
+  bpm: v.optional(bpmSchema),
+  /** Likeliest first. A song that is analysed but has neither list gets them at its next load. */
+  keyGuesses: v.optional(v.array(keySchema)),
+  bpmGuesses: v.optional(v.array(bpmSchema)),
+  /** How far the recording is above A440. */
+  detectedCents: v.optional(centsSchema),
+  /** The user's corrections, which stand in for what was detected. */
+  correctedKey: v.optional(keySchema),
+  correctedBpm: v.optional(bpmSchema),
   /** The answer to the Analysis sheet; absent until it has been given. */
   keepScale: v.optional(v.boolean()),
+  /** The key that was kept or chosen for it on screen, in place of its own. */
+  scaleKey: v.optional(keySchema),
+  speedPct: v.optional(playbackSchema.entries.speedPct, DEFAULT_PLAYBACK.speedPct),
+  pitchSemitones: v.optional(
+    playbackSchema.entries.pitchSemitones,
+    DEFAULT_PLAYBACK.pitchSemitones,
+  ),
+  /** Added to the pitch while "Tune to A440" is on. */
+  tuneCents: v.optional(centsSchema),
   lastPosMs: wholeNumber(0, MAX_SONG_MS),
   addedAt: dateTimeSchema,
 });
@@ -42,25 +64,59 @@ export type Song = v.InferOutput<typeof songSchema>;
 export const UNPLAYED_SONG = {
   availability: 'available',
   analysisState: 'pending',
-  tempoFactor: 1,
+  speedPct: DEFAULT_PLAYBACK.speedPct,
+  pitchSemitones: DEFAULT_PLAYBACK.pitchSemitones,
   lastPosMs: 0,
 } satisfies Partial<Song>;
 
+/** Forgets all that analysis found, and nothing that the user chose. */
+export const UNANALYSED = {
+  analysisState: 'pending',
+  detectedKeyRoot: undefined,
+  detectedMode: undefined,
+  keyConfidence: undefined,
+  bpm: undefined,
+  keyGuesses: undefined,
+  bpmGuesses: undefined,
+  detectedCents: undefined,
+} satisfies Partial<Song>;
+
 export function tempoOf(song: Song): number | null {
-  return song.bpm === undefined ? null : song.bpm * song.tempoFactor;
+  return song.correctedBpm ?? song.bpm ?? null;
 }
 
 export function isUsableTempo(bpm: number): boolean {
   return bpm >= TEMPO_BPM.min && bpm <= TEMPO_BPM.max;
 }
 
-export function canScaleTempo(song: Song, factor: 0.5 | 2): boolean {
-  return isUsableTempo((tempoOf(song) ?? 0) * factor);
+/** How far the song is above A440, if that is worth mending or has been mended. */
+export function centsOutOfTune({detectedCents = 0, tuneCents}: Song): number | null {
+  if (tuneCents !== undefined) {
+    return -tuneCents;
+  }
+  return Math.abs(detectedCents) > IN_TUNE_CENTS ? detectedCents : null;
 }
 
 /** Null when the key is unknown or uncertain. */
-export function keyOf({detectedKeyRoot, detectedMode, keyConfidence = 0}: Song): Key | null {
+export function detectedKeyOf({
+  detectedKeyRoot,
+  detectedMode,
+  keyConfidence = 0,
+}: Song): Key | null {
   return detectedKeyRoot === undefined || !detectedMode || keyConfidence < CONFIDENT
     ? null
     : {keyRoot: detectedKeyRoot, mode: detectedMode};
+}
+
+export function keyOf(song: Song): Key | null {
+  return song.correctedKey ?? detectedKeyOf(song);
+}
+
+/** The key that the song puts on screen when it loads; null leaves the scale alone. */
+export function scaleKeyOf(song: Song): Key | null {
+  return song.scaleKey ?? (song.keepScale ? null : keyOf(song));
+}
+
+export function isSameKey(a: Key | null, b: Key | null): boolean {
+  return a?.keyRoot === b?.keyRoot && a?.mode === b?.mode;
 }

@@ -22,7 +22,7 @@ export function PlaylistDetail({
   const [drag, setDrag] = useState<Drag | null>(null);
   const count = playlist.songIds.length;
 
-  function playFrom(index: number): void {
+  function playFrom(index?: number): void {
     navigation.popTo('Practice');
     void dispatch(playPlaylist(slot, index));
   }
@@ -38,7 +38,7 @@ export function PlaylistDetail({
           text="Play"
           icon="play"
           disabled={count === 0}
-          onPress={() => playFrom(0)}
+          onPress={() => playFrom()}
         />
         <Button
           grow

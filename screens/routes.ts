@@ -10,7 +10,7 @@ export type Routes = {
   Settings: undefined;
   ScalePicker: undefined;
   AddToPlaylist: {songId: string};
-  Analysis: undefined;
+  Analysis: {firstLoad: true} | undefined;
 };
 
 export const navigation = createNavigationContainerRef<Routes>();

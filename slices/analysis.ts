@@ -1,5 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Beats} from '../records/beats';
+import {songRemoved} from './songs';
+import {songLoaded} from './transport';
 
 interface Run {
   /** Tells one run of a song from the next. */
@@ -37,6 +39,16 @@ export const analysisSlice = createSlice({
       tracked,
     }),
   },
+  extraReducers: builder =>
+    builder
+      .addCase(songLoaded, state => {
+        state.tracked = null;
+      })
+      .addCase(songRemoved, (state, {payload: id}) => {
+        if (state.run?.songId === id) {
+          state.run = null;
+        }
+      }),
 });
 
 export const {runChanged, beatsTracked} = analysisSlice.actions;

@@ -13,17 +13,18 @@ export function savedOf(state: State): Saved {
     preferences,
     pedalMappings: state.pedals.mappings,
     lastSongId: state.transport.lastSongId,
+    queue: state.transport.queue,
     cloudCopyQueued: state.notices.cloudCopyQueued,
   };
 }
 
 export function withSaved(state: State, saved: Saved): State {
-  const {pedalMappings, lastSongId, cloudCopyQueued, ...slices} = saved;
+  const {pedalMappings, lastSongId, queue, cloudCopyQueued, ...slices} = saved;
   return {
     ...state,
     ...slices,
     pedals: {...state.pedals, mappings: pedalMappings},
-    transport: {...state.transport, lastSongId},
+    transport: {...state.transport, lastSongId, queue},
     notices: {...state.notices, cloudCopyQueued},
   };
 }

@@ -1,8 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {type ABLoop, playedRange} from '../records/abLoop';
 import type {Beats} from '../records/beats';
-import {type Song, tempoOf} from '../records/song';
-import {pitchClass, type Scale} from '../theory/scales';
+import {centsOutOfTune, type Song, tempoOf} from '../records/song';
+import {FORMULAS, type Key, pitchClass, type Scale} from '../theory/scales';
 import type {State} from './root';
 
 export function selectSong({songs, transport}: State): Song | undefined {
@@ -20,10 +20,22 @@ export function selectHeardTempo(state: State): number | null {
   return bpm === null ? null : (bpm * state.playback.speedPct) / 100;
 }
 
+/** How far the loaded song is above A440, if "Tune to A440" is on offer for it. */
+export function selectCentsOutOfTune(state: State): number | null {
+  const song = selectSong(state);
+  return song ? centsOutOfTune(song) : null;
+}
+
 /** How far "Follow pitch" moves the keys on screen. */
 export function selectKeyShift({preferences, playback}: State): number {
   return preferences.followPitch ? playback.pitchSemitones : 0;
 }
+
+/** The chosen key and mode, before any shift. */
+export const selectScaleKey = createSelector(
+  [(state: State) => state.scale.keyRoot, (state: State) => FORMULAS[state.scale.type].mode],
+  (keyRoot, mode): Key => ({keyRoot, mode}),
+);
 
 export const selectShownScale = createSelector(
   [(state: State) => state.scale.type, (state: State) => state.scale.keyRoot, selectKeyShift],
@@ -76,5 +88,5 @@ export function selectBeatStatus(state: State): 'bars' | 'beats' | 'tracking' | 
     return selectLoopBeats(state) ? 'bars' : 'beats';
   }
   const isDue = selectTempo(state) !== null && selectTrackedBeats(state) === undefined;
-  return isDue || state.analysis.run ? 'tracking' : 'none';
+  return isDue || selectSong(state)?.analysisState === 'running' ? 'tracking' : 'none';
 }

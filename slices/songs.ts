@@ -1,5 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {canScaleTempo, type Song} from '../records/song';
+import type {Song} from '../records/song';
 
 export const songsSlice = createSlice({
   name: 'songs',
@@ -16,12 +16,7 @@ export const songsSlice = createSlice({
     songRemoved(state, {payload: id}: PayloadAction<string>) {
       delete state[id];
     },
-    tempoScaled(state, {payload: {id, factor}}: PayloadAction<{id: string; factor: 0.5 | 2}>) {
-      if (state[id] && canScaleTempo(state[id], factor)) {
-        state[id].tempoFactor *= factor;
-      }
-    },
   },
 });
 
-export const {songStored, songChanged, songRemoved, tempoScaled} = songsSlice.actions;
+export const {songStored, songChanged, songRemoved} = songsSlice.actions;

@@ -4,9 +4,7 @@ import type {Saved} from '../../records/saved';
 import {savedReplaced} from '../../slices/root';
 import {savedOf} from '../../slices/saved';
 import {errorShown, toastShown} from '../../slices/toast';
-import {queueChanged} from '../../slices/transport';
 import type {Flow} from '../flow';
-import {rememberPosition} from '../transport';
 import {restored} from './contents';
 
 const INVALID = 'Backup file invalid';
@@ -41,9 +39,6 @@ export const restoreBackup =
     const result = (): Saved => restored(savedOf(getState()), backup);
     try {
       await archive.write(result, () => dispatch(savedReplaced(result())));
-      dispatch(queueChanged(null));
-      // The loaded song is where the deck has it, not where the backup had it.
-      dispatch(rememberPosition());
       dispatch(toastShown({text: 'Backup restored'}));
     } catch (error) {
       dispatch(errorShown('Could not restore. Your data is unchanged.', error));

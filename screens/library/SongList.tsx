@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {FlatList} from 'react-native-gesture-handler';
-import {chooseSong} from '../../flows/library';
+import {chooseSong} from '../../flows/openSong';
 import {COLUMN, Sentence} from '../../Primitives';
 import {useAppDispatch, useRoutes} from '../hooks';
 import {SongRow} from './SongRow';

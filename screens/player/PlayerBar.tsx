@@ -1,44 +1,13 @@
 import type {ReactElement} from 'react';
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Button} from '../../controls/Button';
-import {Icon} from '../../controls/Icon';
-import {spoken} from '../../labels/music';
-import {Body, Panel, Row, TARGET} from '../../Primitives';
+import {Panel, Row} from '../../Primitives';
 import {selectSong} from '../../slices/selectors';
 import {useAppSelector, useIsLandscape, useRoutes} from '../hooks';
 import {PositionSlider} from './PositionSlider';
 import {SkipButtons} from './SkipButtons';
-import {selectBadges, SongBadges} from './SongBadges';
+import {SongHeading} from './SongHeading';
 import {TransportButtons} from './TransportButtons';
-
-function SongHeading({title}: {title: string}): ReactElement {
-  const routes = useRoutes();
-  const badges = useAppSelector(selectBadges);
-  return (
-    <Pressable
-      role="button"
-      aria-label={spoken(
-        `${[title, ...badges.map(badge => badge.text)].join(', ')}. Open the player`,
-      )}
-      onPress={() => routes.navigate('Player', undefined, {pop: true})}
-      style={({pressed}) => ({
-        gap: 2,
-        justifyContent: 'center',
-        minHeight: TARGET,
-        opacity: pressed ? 0.6 : 1,
-        paddingHorizontal: 4,
-      })}
-    >
-      <Row style={{gap: 0}}>
-        <Body maxFontSizeMultiplier={1.3} numberOfLines={1} style={{flexShrink: 1}}>
-          {title}
-        </Body>
-        <Icon name="chevron-right" size={22} />
-      </Row>
-      <SongBadges badges={badges} />
-    </Pressable>
-  );
-}
 
 export function PlayerBar(): ReactElement {
   const routes = useRoutes();

@@ -7,8 +7,8 @@ export function SkipButtons(): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <>
-      <Button label="Previous song" icon="skip-backward" onPress={() => void dispatch(skip(-1))} />
-      <Button label="Next song" icon="skip-forward" onPress={() => void dispatch(skip(1))} />
+      <Button label="Previous song" icon="skip-previous" onPress={() => void dispatch(skip(-1))} />
+      <Button label="Next song" icon="skip-next" onPress={() => void dispatch(skip(1))} />
     </>
   );
 }

@@ -1,62 +1,62 @@
-import {createSelector} from '@reduxjs/toolkit';
 import type {ReactElement} from 'react';
+import {Pressable, StyleSheet} from 'react-native';
 import styled from 'styled-components/native';
-import {keyLabel} from '../../labels/music';
-import {bpmLabel, signedLabel} from '../../labels/units';
-import {Detail, Row} from '../../Primitives';
-import {keyOf, tempoOf} from '../../records/song';
-import type {State} from '../../slices/root';
-import {selectKeyShift, selectSong} from '../../slices/selectors';
-import {pitchClass} from '../../theory/scales';
+import {spoken} from '../../labels/music';
+import {heardKeyLabel, heardTempoLabel} from '../../labels/songs';
+import {Detail, TARGET} from '../../Primitives';
+import type {Song} from '../../records/song';
+import {selectSong} from '../../slices/selectors';
+import {useAppSelector, useRoutes} from '../hooks';
 
-export interface Badge {
-  text: string;
-  /** The song is not being heard as recorded. */
-  altered?: boolean;
-}
+const WHY_NO_KEY: Record<Song['analysisState'], string> = {
+  pending: 'Not analysed',
+  running: 'Analysing…',
+  done: 'Key uncertain',
+  failed: 'Analysis failed',
+};
 
-export const selectBadges = createSelector(
-  [
-    selectSong,
-    selectKeyShift,
-    (state: State) => state.playback,
-    (state: State) => state.effects.filter(slot => slot.enabled).length,
-  ],
-  (song, shift, {speedPct, pitchSemitones}, effectsOn): Badge[] => {
-    const [key, bpm] = song ? [keyOf(song), tempoOf(song)] : [null, null];
-    const changes = [
-      speedPct !== 100 && `${speedPct} %`,
-      pitchSemitones !== 0 && `${signedLabel(pitchSemitones)} st`,
-    ].filter(Boolean);
-    return [
-      key && {text: keyLabel({...key, keyRoot: pitchClass(key.keyRoot + shift)})},
-      !key && song?.analysisState === 'done' && {text: 'Key uncertain'},
-      song?.analysisState === 'failed' && {text: 'Analysis failed'},
-      bpm !== null && {text: bpmLabel(bpm)},
-      changes.length > 0 && {text: changes.join(' '), altered: true},
-      effectsOn > 0 && {text: `FX ${effectsOn}`, altered: true},
-    ].filter(badge => !!badge);
-  },
-);
-
-const Chip = styled(Detail).attrs({maxFontSizeMultiplier: 1.3})<{$altered?: boolean}>`
+/** Gold where the song is not being heard as recorded. */
+export const Badge = styled(Detail).attrs({maxFontSizeMultiplier: 1.3, numberOfLines: 1})<{
+  $altered?: boolean;
+}>`
   background-color: ${({theme, $altered}) => ($altered ? theme.attention : theme.ground)};
   border-radius: 4px;
   color: ${({theme, $altered}) => ($altered ? theme.onAccent : theme.ink)};
-  font-size: 13px;
   font-weight: 500;
+  max-width: 100%;
   overflow: hidden;
-  padding: 2px 5px;
+  padding: 1px 5px;
 `;
 
-export function SongBadges({badges}: {badges: Badge[]}): ReactElement {
+/** The key over the tempo, as they are heard. Together they are one target, which opens the sheet. */
+export function SongBadges(): ReactElement | null {
+  const routes = useRoutes();
+  const song = useAppSelector(selectSong);
+  if (!song) {
+    return null;
+  }
+  const [key, tempo] = [heardKeyLabel(song, WHY_NO_KEY[song.analysisState]), heardTempoLabel(song)];
   return (
-    <Row style={{flexWrap: 'wrap', gap: 3}}>
-      {badges.map(({text, altered}) => (
-        <Chip key={text} $altered={altered}>
-          {text}
-        </Chip>
-      ))}
-    </Row>
+    <Pressable
+      role="button"
+      aria-label={spoken(`${[key, tempo].filter(Boolean).join(', ')}. Correct the key or tempo`)}
+      onPress={() => routes.navigate('Analysis')}
+      style={({pressed}) => [styles.target, pressed && styles.pressed]}
+    >
+      <Badge $altered={song.pitchSemitones !== 0}>{key}</Badge>
+      {tempo !== '' && <Badge $altered={song.speedPct !== 100}>{tempo}</Badge>}
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  target: {
+    alignItems: 'flex-end',
+    gap: 2,
+    justifyContent: 'center',
+    maxWidth: '60%',
+    minHeight: TARGET,
+    minWidth: TARGET,
+  },
+  pressed: {opacity: 0.6},
+});

@@ -1,11 +1,42 @@
-import type {ReactElement} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Button} from '../../controls/Button';
 import {LabelledSlider} from '../../controls/LabelledSlider';
+import {stepped} from '../../controls/sliderScale';
 import {Toggle} from '../../controls/Toggle';
 import {setFollowPitch, setPitch} from '../../flows/pitch';
 import {pitchLabel, UNIT_LABELS} from '../../labels/units';
+import {Row} from '../../Primitives';
 import {PITCH_SEMITONES, SPEED_PCT} from '../../records/playback';
 import {playbackChanged} from '../../slices/playback';
 import {useAppDispatch, useAppSelector} from '../hooks';
+
+interface SteppedSliderProps extends ComponentProps<typeof LabelledSlider> {
+  /** What − and + are called. */
+  less: string;
+  more: string;
+}
+
+function SteppedSlider({less, more, ...slider}: SteppedSliderProps): ReactElement {
+  const {range, value, onChange} = slider;
+  const button = (label: string, direction: 1 | -1): ReactElement => (
+    <Button
+      label={label}
+      icon={direction === 1 ? 'plus' : 'minus'}
+      disabled={stepped(range, value, direction) === value}
+      onPress={() => onChange(stepped(range, value, direction))}
+    />
+  );
+  return (
+    <Row>
+      {button(less, -1)}
+      <View style={styles.slider}>
+        <LabelledSlider onReleaseOnly {...slider} />
+      </View>
+      {button(more, 1)}
+    </Row>
+  );
+}
 
 export function SpeedAndPitch(): ReactElement {
   const dispatch = useAppDispatch();
@@ -13,17 +44,19 @@ export function SpeedAndPitch(): ReactElement {
   const followPitch = useAppSelector(state => state.preferences.followPitch);
   return (
     <>
-      <LabelledSlider
-        onReleaseOnly
+      <SteppedSlider
         label="Speed"
+        less="Slower"
+        more="Faster"
         range={SPEED_PCT}
         value={playback.speedPct}
         format={UNIT_LABELS.pct}
         onChange={speedPct => dispatch(playbackChanged({speedPct}))}
       />
-      <LabelledSlider
-        onReleaseOnly
+      <SteppedSlider
         label="Pitch"
+        less="Down a semitone"
+        more="Up a semitone"
         range={PITCH_SEMITONES}
         value={playback.pitchSemitones}
         format={pitchLabel}
@@ -38,3 +71,5 @@ export function SpeedAndPitch(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({slider: {flex: 1}});

@@ -1,25 +1,36 @@
 import type {ReactElement} from 'react';
 import {Button} from '../../controls/Button';
-import {canScaleTempo} from '../../records/song';
-import {selectSong} from '../../slices/selectors';
-import {tempoScaled} from '../../slices/songs';
+import {correctTempo} from '../../flows/corrections';
+import {isUsableTempo} from '../../records/song';
+import {selectTempo} from '../../slices/selectors';
 import {useAppDispatch, useAppSelector} from '../hooks';
 
-/** The ÷2 and ×2 correction of the loaded song's tempo. */
-export function TempoButtons(): ReactElement {
+interface TempoButtonProps {
+  label: string;
+  text: string;
+  /** The tempo that it sets. */
+  bpm: number;
+  grow?: boolean;
+}
+
+export function TempoButton({bpm, ...button}: TempoButtonProps): ReactElement {
   const dispatch = useAppDispatch();
-  const song = useAppSelector(selectSong);
-  const button = (label: string, text: string, factor: 0.5 | 2): ReactElement => (
+  return (
     <Button
-      {...{label, text}}
-      disabled={!song || !canScaleTempo(song, factor)}
-      onPress={() => song && dispatch(tempoScaled({id: song.id, factor}))}
+      {...button}
+      disabled={!isUsableTempo(bpm)}
+      onPress={() => dispatch(correctTempo(bpm))}
     />
   );
+}
+
+/** The ÷2 and ×2 correction of the loaded song's tempo. */
+export function TempoButtons({grow}: {grow?: boolean}): ReactElement {
+  const bpm = useAppSelector(selectTempo) ?? 0;
   return (
     <>
-      {button('÷2, halve the tempo', '÷2', 0.5)}
-      {button('×2, double the tempo', '×2', 2)}
+      <TempoButton grow={grow} label="÷2, halve the tempo" text="÷2" bpm={bpm / 2} />
+      <TempoButton grow={grow} label="×2, double the tempo" text="×2" bpm={bpm * 2} />
     </>
   );
 }

@@ -1,11 +1,14 @@
-import {analyseSong, answerSheet, cancelAnalysis} from '../../../flows/analysis';
-import {chooseSong} from '../../../flows/library';
-import {emptyDeck} from '../../../flows/loadSong';
+import {analyseSong, cancelAnalysis} from '../../../flows/analysis';
+import {correctTempo} from '../../../flows/corrections';
+import {chooseSong} from '../../../flows/openSong';
+import {loadSong} from '../../../flows/loadSong';
 import {addToPlaylist} from '../../../flows/playlists';
 import {playPlaylist} from '../../../flows/queue';
+import {answerSheet} from '../../../flows/songKey';
+import {pause} from '../../../flows/transport';
 import {scaleLabel} from '../../../labels/music';
 import {scaleChanged} from '../../../slices/scale';
-import {songChanged, tempoScaled} from '../../../slices/songs';
+import {songChanged} from '../../../slices/songs';
 import {minorCadence} from '../../audio/support/music';
 import {settle, withImports} from '../support/fakeEdge';
 
@@ -39,6 +42,7 @@ test('the first load asks; Apply keeps the family and pattern; later loads need 
   expect([app.system.sheets, scale()]).toEqual([1, 'E major blues']);
   await app.run(answerSheet(true));
   expect(app.state().scale).toMatchObject({type: 'bluesMinor', keyRoot: 9, pattern: 3});
+  await app.run(pause());
   await app.run(scaleChanged(START));
   await choose('tune');
   expect([app.system.sheets, scale()]).toEqual([1, 'A minor blues']);
@@ -70,8 +74,8 @@ test('the tempo drives the deck, and its correction and the scale survive a rest
   await choose('tune');
   await app.run(answerSheet(true));
   expect(app.deck.bpm).toBeCloseTo(98, 0);
-  await app.run(tempoScaled({id: app.song('tune').id, factor: 2}));
-  await app.run(tempoScaled({id: app.song('tune').id, factor: 2}));
+  await app.run(correctTempo(app.deck.bpm * 2));
+  await app.run(correctTempo(app.deck.bpm * 2));
   await app.run(scaleChanged(START));
   app = await app.relaunch();
   expect(app.deck.bpm / 2).toBeCloseTo(98, 0);
@@ -91,7 +95,8 @@ test('a cancelled run stores nothing, and one cut off by closing the app starts 
 
 test('a result that arrives after the user has left the song is stored and not applied', async () => {
   await app.run(songChanged({id: app.song('tune').id, keepScale: false}));
-  await interrupt('tune', emptyDeck());
+  app.disk['silence.mp3'].decodeMs = 0;
+  await interrupt('tune', loadSong(app.song('silence').id, {autoplay: true}));
   expect([app.song('tune').detectedKeyRoot, scale()]).toEqual([9, 'E major blues']);
 });
 

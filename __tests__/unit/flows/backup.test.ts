@@ -1,7 +1,7 @@
 import {copyToCloud, createBackup} from '../../../flows/backup/create';
 import {pickBackup, restoreBackup} from '../../../flows/backup/restore';
 import {importSongs} from '../../../flows/importSongs';
-import {chooseSong} from '../../../flows/library';
+import {chooseSong} from '../../../flows/openSong';
 import {moveMarker} from '../../../flows/markers';
 import {addToPlaylist, renamePlaylist} from '../../../flows/playlists';
 import {playPlaylist} from '../../../flows/queue';

@@ -15,7 +15,10 @@ function expectAllOfIt(app) {
     artist: 'A Band',
     detectedKeyRoot: 9,
     detectedMode: 'minor',
-    tempoFactor: 2,
+    correctedBpm: 2 * song.bpm,
+    speedPct: 60,
+    pitchSemitones: -2,
+    scaleKey: {keyRoot: 9, mode: 'minor'},
     keepScale: true,
     lastPosMs: 3000,
   });

@@ -1,4 +1,5 @@
-import {chooseSong, removeSong} from '../../../flows/library';
+import {removeSong} from '../../../flows/library';
+import {chooseSong} from '../../../flows/openSong';
 import {
   addToPlaylist,
   deletePlaylist,

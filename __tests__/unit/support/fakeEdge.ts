@@ -16,6 +16,8 @@ function fakeDeck(disk) {
     playing: false,
     position: 0,
     range: null,
+    countIns: 0,
+    cleared: [],
     measure: async url => measure(url),
     async load({url, close}, isWanted = () => true) {
       await wait(disk[url]?.decodeMs ?? 10);
@@ -29,7 +31,10 @@ function fakeDeck(disk) {
     unload() {
       Object.assign(deck, {url: null, playing: false});
     },
-    play: () => (deck.playing = true),
+    play(countIn) {
+      deck.playing = true;
+      deck.countIns += countIn ? 1 : 0;
+    },
     pause: () => (deck.playing = false),
     seek: ms => (deck.position = ms),
     positionMs: () => deck.position,
@@ -41,7 +46,8 @@ function fakeDeck(disk) {
     setRange: range => (deck.range = range),
     setPlayback: playback => (deck.playback = playback),
     setEffects: effects => (deck.effects = effects),
-    setTempo: bpm => (deck.bpm = bpm),
+    setTempo: (bpm, beats) => Object.assign(deck, {bpm, beats}),
+    clearTails: kind => deck.cleared.push(kind ?? 'all'),
     /** The song plays to its end. */
     finish() {
       Object.assign(deck, {playing: false, position: 0});
@@ -59,7 +65,7 @@ export async function launch({storage = fakeStorage(), disk = {}} = {}) {
   const deck = fakeDeck(disk);
   const songFiles = fakeSongFiles(disk);
   const backupFiles = fakeBackupFiles();
-  const system = {online: true, sheets: 0};
+  const system = {online: true, sheets: 0, screen: 'Practice'};
   const pedal = {
     start: listener => Object.assign(pedal, listener),
     claim: keys => (pedal.claimed = keys),
@@ -78,7 +84,9 @@ export async function launch({storage = fakeStorage(), disk = {}} = {}) {
       isOnline: async () => system.online,
       onOnline: listener => (system.reconnect = listener),
     },
-    openAnalysisSheet: () => system.sheets++,
+    openAnalysisSheet: () => system.screen === 'Practice' && ++system.sheets > 0,
+    showPractice: () => (system.screen = 'Practice'),
+    yieldToScreen: () => wait(1),
     onLeaving: listener => (system.leave = listener),
   });
   await settle();

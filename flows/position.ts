@@ -1,0 +1,31 @@
+import {isAnyOf} from '@reduxjs/toolkit';
+import {savedReplaced} from '../slices/root';
+import {loadRequested, playheadMoved, playingChanged} from '../slices/transport';
+import {after, type FlowStore, watch} from './flow';
+import {rememberPosition} from './transport';
+
+const EVERY_MS = 5000;
+
+const isOccasion = isAnyOf(playingChanged, playheadMoved, loadRequested, savedReplaced);
+
+/** Keeps the loaded song's `lastPosMs` where the deck has it. Returns a function that does so now. */
+export function keepPosition(store: FlowStore): () => void {
+  const remember = (): void => store.dispatch(rememberPosition());
+  // A new B may send the playhead back to A.
+  after(
+    store,
+    (action, now, before) => isOccasion(action) || now.abLoops !== before.abLoops,
+    remember,
+  );
+
+  let timer: ReturnType<typeof setInterval> | undefined;
+  watch(
+    store,
+    state => state.transport.playing,
+    playing => {
+      clearInterval(timer);
+      timer = playing ? setInterval(remember, EVERY_MS) : undefined;
+    },
+  );
+  return remember;
+}

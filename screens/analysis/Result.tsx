@@ -1,0 +1,49 @@
+import {type ReactElement, useState} from 'react';
+import {Button} from '../../controls/Button';
+import {keyLabel} from '../../labels/music';
+import {bpmLabel} from '../../labels/units';
+import {Body, Heading, Row, Stack} from '../../Primitives';
+import {keyOf, type Song, tempoOf} from '../../records/song';
+import {KeyCorrection} from './KeyCorrection';
+import {TempoCorrection} from './TempoCorrection';
+
+type Part = 'key' | 'tempo';
+
+/** The key and tempo, and their corrections. One that is unsure starts open, on its guesses. */
+export function Result({song}: {song: Song}): ReactElement {
+  const [key, bpm] = [keyOf(song), tempoOf(song)];
+  const [open, setOpen] = useState<Part | null>(
+    !key && song.keyGuesses?.length
+      ? 'key'
+      : bpm === null && song.bpmGuesses?.length
+        ? 'tempo'
+        : null,
+  );
+  const tempo = bpm === null ? 'no steady tempo' : bpmLabel(bpm);
+  const toggle = (part: Part): ReactElement => (
+    <Button
+      grow
+      label={`Correct ${part}`}
+      text={`Correct ${part}`}
+      selected={open === part}
+      onPress={() => setOpen(open === part ? null : part)}
+    />
+  );
+  return (
+    <>
+      {(song.analysisState === 'done' || key || bpm !== null) && (
+        <Stack aria-live="polite">
+          <Heading>{key ? `Key: ${keyLabel(key)}, ${tempo}` : 'Key uncertain'}</Heading>
+          {!key && <Body>{`Choose a key by ear. Found ${tempo}.`}</Body>}
+        </Stack>
+      )}
+      {/* Above their buttons: the sheet grows upwards, so those stay under the finger. */}
+      {open === 'key' && <KeyCorrection song={song} />}
+      {open === 'tempo' && <TempoCorrection song={song} />}
+      <Row>
+        {toggle('key')}
+        {toggle('tempo')}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {ReactElement} from 'react';
+import {Pressable, StyleSheet} from 'react-native';
+import {Icon} from '../../controls/Icon';
+import {Body, Row, TARGET} from '../../Primitives';
+import type {State} from '../../slices/root';
+import {selectSong} from '../../slices/selectors';
+import {useAppSelector, useRoutes} from '../hooks';
+import {Badge, SongBadges} from './SongBadges';
+
+/** "2 of 4". Null outside a playlist, or once the song has been taken out of it. */
+function selectPlace({playlists, transport: {queue, songId}}: State): string | null {
+  const songIds = queue ? playlists[queue.slot - 1].songIds : [];
+  const index = songIds.indexOf(songId ?? '');
+  return index < 0 ? null : `${index + 1} of ${songIds.length}`;
+}
+
+const selectNotes = createSelector(
+  [
+    selectPlace,
+    (state: State) => state.effects.filter(slot => slot.enabled).length,
+    (state: State) => selectSong(state)?.tuneCents !== undefined,
+  ],
+  (place, effectsOn, tuned) =>
+    [
+      place !== null && {text: place, altered: false},
+      effectsOn > 0 && {text: `FX ${effectsOn}`, altered: true},
+      tuned && {text: 'A440', altered: true},
+    ].filter(note => !!note),
+);
+
+/** The title, which opens Player, beside the key and tempo. */
+export function SongHeading({title}: {title: string}): ReactElement {
+  const routes = useRoutes();
+  const notes = useAppSelector(selectNotes);
+  return (
+    <Row>
+      <Pressable
+        role="button"
+        aria-label={`${[title, ...notes.map(note => note.text)].join(', ')}. Open the player`}
+        onPress={() => routes.navigate('Player', undefined, {pop: true})}
+        style={({pressed}) => [styles.target, pressed && styles.pressed]}
+      >
+        <Row style={styles.titleRow}>
+          <Body maxFontSizeMultiplier={1.3} numberOfLines={1} style={styles.title}>
+            {title}
+          </Body>
+          <Icon name="chevron-right" size={22} />
+        </Row>
+        <Row style={styles.notes}>
+          {notes.map(({text, altered}) => (
+            <Badge key={text} $altered={altered}>
+              {text}
+            </Badge>
+          ))}
+        </Row>
+      </Pressable>
+      <SongBadges />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {flex: 1, justifyContent: 'center', minHeight: TARGET, paddingLeft: 4},
+  pressed: {opacity: 0.6},
+  titleRow: {gap: 0},
+  title: {flexShrink: 1},
+  notes: {flexWrap: 'wrap', gap: 3},
+});
