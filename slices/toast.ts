@@ -21,8 +21,11 @@ export const toastSlice = createSlice({
 export const {toastShown, toastDismissed} = toastSlice.actions;
 
 /** `cause` is a sentence or whatever was thrown. */
+export function causeText(cause: unknown): string {
+  return cause instanceof Error ? cause.message : String(cause);
+}
+
 export function errorShown(text: string, cause?: unknown): PayloadAction<Toast> {
-  const detail =
-    cause instanceof Error ? cause.message : cause === undefined ? cause : String(cause);
+  const detail = cause === undefined ? cause : causeText(cause);
   return toastShown({text, detail, isError: true});
 }
