@@ -1,9 +1,10 @@
 import type {ReactElement} from 'react';
 import {Platform, Pressable, type StyleProp, StyleSheet, Text, type ViewStyle} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import {TARGET} from '../Primitives';
+import {TARGET, TYPE} from '../Primitives';
 import {toggleState} from './assistive';
 import {Icon, type IconName} from './Icon';
+import {useVanishingGuard} from './TapGuard';
 
 interface ButtonProps {
   /** What a screen reader says. */
@@ -26,8 +27,9 @@ interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const {label, text, icon, selected, role, disabled, textSize = 16} = props;
+  const {label, text, icon, selected, role, disabled, textSize = TYPE.detail} = props;
   const theme = useTheme();
+  const notePress = useVanishingGuard();
   const canWrap = text?.includes(' ');
   const filled = selected || props.primary;
   const outline = props.destructive ? theme.danger : theme.accent;
@@ -42,7 +44,10 @@ export function Button(props: ButtonProps): ReactElement {
           ? {'aria-checked': selected}
           : toggleState(selected))}
       disabled={disabled}
-      onPress={props.onPress}
+      onPress={() => {
+        notePress();
+        props.onPress?.();
+      }}
       onLongPress={props.onLongPress}
       style={({pressed}) => [
         styles.frame,

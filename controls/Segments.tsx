@@ -14,6 +14,8 @@ interface SegmentsProps<Value> {
   value: Value | undefined;
   onChange(value: NoInfer<Value>): void;
   tabs?: boolean;
+  /** Takes as many rows as its labels need, so that none is out of sight. */
+  wraps?: boolean;
   /** Wraps into rows of this many. */
   columns?: number;
   textSize?: number;
@@ -63,7 +65,7 @@ export function Segments<Value extends string | number>(props: SegmentsProps<Val
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={props.label}
-      style={[styles.row, columns !== undefined && styles.wrap, props.style]}
+      style={[styles.row, (props.wraps || columns !== undefined) && styles.wrap, props.style]}
     >
       {segments.map(segment => (
         <Choice

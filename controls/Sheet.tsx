@@ -1,9 +1,10 @@
-import type {ReactElement, ReactNode} from 'react';
-import {Modal, ScrollView} from 'react-native';
+import {type ReactElement, type ReactNode, useEffect} from 'react';
+import {Modal} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {Body, Heading, Row} from '../Primitives';
 import {Button} from './Button';
+import {ignoreSecondTap, TapGuard} from './TapGuard';
 
 const Scrim = styled(SafeAreaView)`
   align-items: center;
@@ -22,17 +23,19 @@ const Card = styled.View`
   width: 100%;
 `;
 
+const Contents = styled.ScrollView.attrs({contentContainerStyle: {gap: 12, padding: 12}})``;
+
 /** A card at the foot of the screen, which stays in view behind it. */
 export function Sheet({title, children}: {title: string; children: ReactNode}): ReactElement {
   return (
     <Scrim>
       <Card>
-        <ScrollView contentContainerStyle={{gap: 12, padding: 12}}>
+        <Contents>
           <Heading role="heading" numberOfLines={2}>
             {title}
           </Heading>
           {children}
-        </ScrollView>
+        </Contents>
       </Card>
     </Scrim>
   );
@@ -47,6 +50,7 @@ interface ConfirmProps {
 }
 
 export function Confirm({title, message, verb, onAnswer}: ConfirmProps): ReactElement {
+  useEffect(ignoreSecondTap, []);
   return (
     <Modal
       transparent
@@ -54,13 +58,15 @@ export function Confirm({title, message, verb, onAnswer}: ConfirmProps): ReactEl
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => onAnswer(false)}
     >
-      <Sheet title={title}>
-        <Body>{message}</Body>
-        <Row>
-          <Button grow label="Cancel" text="Cancel" onPress={() => onAnswer(false)} />
-          <Button grow destructive label={verb} text={verb} onPress={() => onAnswer(true)} />
-        </Row>
-      </Sheet>
+      <TapGuard>
+        <Sheet title={title}>
+          <Body>{message}</Body>
+          <Row>
+            <Button grow label="Cancel" text="Cancel" onPress={() => onAnswer(false)} />
+            <Button grow destructive label={verb} text={verb} onPress={() => onAnswer(true)} />
+          </Row>
+        </Sheet>
+      </TapGuard>
     </Modal>
   );
 }

@@ -5,6 +5,7 @@ import {useTheme} from 'styled-components/native';
 import {GAP, TARGET} from '../Primitives';
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
+import {ignoreSecondTap} from './TapGuard';
 
 export interface RowAction {
   label: string;
@@ -37,6 +38,7 @@ export function SwipeRow({name, actions, onPress, children}: SwipeRowProps): Rea
   const swiped = useRef(false);
 
   function settle(opened: boolean): void {
+    ignoreSecondTap();
     setOpen(opened);
     setDragging(false);
     width.setValue(opened ? full : 0);
@@ -84,7 +86,7 @@ export function SwipeRow({name, actions, onPress, children}: SwipeRowProps): Rea
               <Button
                 key={action.label}
                 {...action}
-                style={{width: ACTION_WIDTH}}
+                style={styles.action}
                 onPress={() => {
                   settle(repeats ?? false);
                   act();
@@ -102,5 +104,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexGrow: 1, flexShrink: 1},
   body: {flex: 1, padding: 10},
   dots: {alignItems: 'center', justifyContent: 'center', width: TARGET},
+  action: {width: ACTION_WIDTH},
   actions: {alignItems: 'center', flexDirection: 'row', gap: GAP, overflow: 'hidden'},
 });

@@ -3,6 +3,7 @@ import {AccessibilityInfo} from 'react-native';
 import styled from 'styled-components/native';
 import {Body, Detail, GAP, Row} from '../Primitives';
 import {Button} from './Button';
+import {useVanishingGuard} from './TapGuard';
 
 /** Time to put the bass down and reach the screen. */
 const UNDO_MS = 8000;
@@ -29,6 +30,7 @@ interface ToastProps {
 export function Toast({toast, onDismiss, onUndo}: ToastProps): ReactElement {
   const {text, detail = '', isError} = toast;
   const showMs = 2000 + 45 * (text.length + detail.length) + (onUndo ? UNDO_MS : 0);
+  const notePress = useVanishingGuard();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${text}. ${detail}`);
     const timer = setTimeout(onDismiss, showMs);
@@ -36,7 +38,14 @@ export function Toast({toast, onDismiss, onUndo}: ToastProps): ReactElement {
   }, [toast, text, detail, showMs, onDismiss]);
   return (
     <Card role="alert" $isError={isError}>
-      <Message role="button" accessibilityHint="Dismisses the message" onPress={onDismiss}>
+      <Message
+        role="button"
+        accessibilityHint="Dismisses the message"
+        onPress={() => {
+          notePress();
+          onDismiss();
+        }}
+      >
         <Body>{text}</Body>
         {detail !== '' && <Detail numberOfLines={12}>{detail}</Detail>}
       </Message>

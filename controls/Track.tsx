@@ -2,11 +2,13 @@ import Slider from '@react-native-community/slider';
 import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import {TARGET} from '../Primitives';
 import {adjustable} from './assistive';
 import type {TrackProps} from './adjustment';
 
-/** A slider over 0 to 1. It works in whole steps, which every platform's slider keeps exact. */
+/**
+ * A slider over 0 to 1. It works in whole steps, which every platform's slider keeps exact.
+ * Its height is set by our patch, since a style reaches only the library's wrapper.
+ */
 export function Track({steps, onDrag, onRelease, ...adjustment}: TrackProps): ReactElement {
   const theme = useTheme();
   // Feeding values back during a drag makes a native thumb stutter.
@@ -31,7 +33,6 @@ export function Track({steps, onDrag, onRelease, ...adjustment}: TrackProps): Re
         minimumTrackTintColor={theme.accent}
         maximumTrackTintColor={theme.track}
         thumbTintColor={theme.ink}
-        style={{height: TARGET}}
       />
     </View>
   );

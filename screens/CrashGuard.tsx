@@ -1,4 +1,5 @@
 import {Component, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {Button} from '../controls/Button';
 import {Detail, Form, Ground, Sentence} from '../Primitives';
@@ -22,7 +23,7 @@ export class CrashGuard extends Component<CrashGuardProps, {error: Error | null}
     }
     return (
       <Ground>
-        <SafeAreaView style={{flex: 1}}>
+        <SafeAreaView style={StyleSheet.absoluteFill}>
           <Form>
             <Sentence role="alert">
               This screen ran into a problem. Your songs and settings are safe.

@@ -1,29 +1,42 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useRoute} from '@react-navigation/native';
 import {type ReactElement, type ReactNode, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import styled, {useTheme} from 'styled-components/native';
+import styled from 'styled-components/native';
 import {Button} from '../controls/Button';
 import {Toast} from '../controls/Toast';
 import {Detail, Ground, Heading, Panel, Row, TARGET, Title} from '../Primitives';
 import {toastDismissed} from '../slices/toast';
-import {useAppDispatch, useAppSelector, useRoutes} from './hooks';
+import {useAppDispatch, useAppSelector, useIsLandscape, useRoutes} from './hooks';
+import {NECK_SCREENS} from './routes';
 
-/** In every screen rather than over the stack, where an iOS modal would cover it. */
+/**
+ * In every screen rather than over the stack, where an iOS modal would cover it. It hides no button:
+ * a list makes room for it at its foot, and the neck, which must hold still, goes under it.
+ */
 function Toasts(): ReactElement | null {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(state => state.toast);
+  const isOverNeck = NECK_SCREENS.includes(useRoute().name);
+  const landscape = useIsLandscape();
   const dismiss = useCallback(() => void dispatch(toastDismissed()), [dispatch]);
   function undo(): void {
     dismiss();
     toast?.undo?.forEach(action => dispatch(action));
   }
   return useIsFocused() && toast ? (
-    <View style={styles.toast}>
+    <View
+      style={[styles.toast, isOverNeck && [styles.overNeck, landscape && styles.besideControls]]}
+    >
       <Toast toast={toast} onDismiss={dismiss} onUndo={toast.undo && undo} />
     </View>
   ) : null;
 }
+
+const Frame = styled(SafeAreaView)`
+  background-color: ${({theme}) => theme.panel};
+  flex: 1;
+`;
 
 interface ScreenProps {
   /** The panel of controls at the top. */
@@ -33,16 +46,15 @@ interface ScreenProps {
 }
 
 export function Screen({top, bottom, children}: ScreenProps): ReactElement {
-  const {panel} = useTheme();
   return (
-    <SafeAreaView style={{backgroundColor: panel, flex: 1}}>
+    <Frame>
       <Panel>{top}</Panel>
       <Ground>
-        {children}
+        <Ground>{children}</Ground>
         <Toasts />
       </Ground>
       {bottom}
-    </SafeAreaView>
+    </Frame>
   );
 }
 
@@ -78,12 +90,15 @@ export function TitleBar({title, detail, children}: TitleBarProps): ReactElement
           </Detail>
         )}
       </Names>
-      {children ?? <View style={{width: TARGET}} />}
+      {children ?? <View style={styles.noAction} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   centred: {textAlign: 'center'},
-  toast: {alignSelf: 'center', maxWidth: 480, position: 'absolute', top: 0, width: '100%'},
+  noAction: {width: TARGET},
+  toast: {alignSelf: 'center', maxWidth: 480, width: '100%'},
+  overNeck: {position: 'absolute', top: 0},
+  besideControls: {left: 0, width: '50%'},
 });

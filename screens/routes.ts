@@ -13,4 +13,7 @@ export type Routes = {
   Analysis: {firstLoad: true} | undefined;
 };
 
+/** The screens that show the neck. They are read from a music stand, with both hands on the bass. */
+export const NECK_SCREENS: readonly (string | undefined)[] = ['Practice', 'Fretboard', 'Player'];
+
 export const navigation = createNavigationContainerRef<Routes>();
