@@ -1,9 +1,10 @@
 import {useIsFocused, useRoute} from '@react-navigation/native';
-import {type ReactElement, type ReactNode, useCallback} from 'react';
+import {type ReactElement, type ReactNode, useCallback, useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {Button} from '../controls/Button';
+import {ignoreSecondTap} from '../controls/TapGuard';
 import {Toast} from '../controls/Toast';
 import {Detail, Ground, Heading, Panel, Row, TARGET, Title} from '../Primitives';
 import {toastDismissed} from '../slices/toast';
@@ -19,6 +20,8 @@ function Toasts(): ReactElement | null {
   const toast = useAppSelector(state => state.toast);
   const isOverNeck = NECK_SCREENS.includes(useRoute().name);
   const landscape = useIsLandscape();
+  // At the foot of a list it may appear under the finger.
+  useEffect(() => void (toast && !isOverNeck && ignoreSecondTap()), [toast, isOverNeck]);
   const dismiss = useCallback(() => void dispatch(toastDismissed()), [dispatch]);
   function undo(): void {
     dismiss();
