@@ -31,12 +31,15 @@ function verdictOf({source}: Song, {key, bpm}: Analysis): Partial<Song> {
   };
 }
 
-function offersOf({keyGuesses, bpmGuesses, cents}: Analysis): Partial<Song> {
-  return {
-    keyGuesses,
-    bpmGuesses: bpmGuesses.filter(isUsableTempo),
-    detectedCents: cents === null ? undefined : Math.round(cents),
-  };
+function offersOf({source}: Song, {keyGuesses, bpmGuesses, cents}: Analysis): Partial<Song> {
+  // A loop's tempo and tuning are exact.
+  return source === 'loop'
+    ? {keyGuesses}
+    : {
+        keyGuesses,
+        bpmGuesses: bpmGuesses.filter(isUsableTempo),
+        detectedCents: cents === null ? undefined : Math.round(cents),
+      };
 }
 
 /**
@@ -74,7 +77,7 @@ export const analyseSong =
         },
       });
       if (result) {
-        change({...offersOf(result), ...(!hasVerdict && verdictOf(song, result))});
+        change({...offersOf(song, result), ...(!hasVerdict && verdictOf(song, result))});
       }
     } catch {
       change({analysisState: hasVerdict ? 'done' : 'failed'});

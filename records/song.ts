@@ -36,7 +36,7 @@ export const songSchema = v.object({
   detectedMode: v.optional(v.picklist(MODES)),
   keyConfidence: v.optional(numberBetween(0, 1)),
   bpm: v.optional(bpmSchema),
-  /** Likeliest first. A song that is analysed but has neither list gets them at its next load. */
+  /** Likeliest first. An analysed song that lacks them gets them, and its tuning, at its next load. */
   keyGuesses: v.optional(v.array(keySchema)),
   bpmGuesses: v.optional(v.array(bpmSchema)),
   /** How far the recording is above A440. */

@@ -5,7 +5,7 @@ import {Segments} from '../../controls/Segments';
 import {correctKey} from '../../flows/corrections';
 import {keyLabel, SCALE_TYPE_NAMES, spoken} from '../../labels/music';
 import {Detail, Stack} from '../../Primitives';
-import {detectedKeyOf, isSameKey, keyOf, type Song} from '../../records/song';
+import {detectedKeyOf, keyOf, type Song} from '../../records/song';
 import {selectScaleKey} from '../../slices/selectors';
 import {MODES} from '../../theory/scales';
 import {rootName} from '../../theory/spelling';
@@ -20,28 +20,13 @@ export function KeyCorrection({song}: {song: Song}): ReactElement {
   const dispatch = useAppDispatch();
   const {width} = useWindowDimensions();
   const shown = useAppSelector(selectScaleKey);
-  const [key, detected, guesses] = [keyOf(song), detectedKeyOf(song), song.keyGuesses ?? []];
+  const [key, detected] = [keyOf(song), detectedKeyOf(song)];
   // Choosing only a root or a mode takes the other half from here.
-  const start = key ?? guesses[0] ?? shown;
+  const start = key ?? song.keyGuesses?.[0] ?? shown;
   const back = `Back to detected: ${detected ? keyLabel(detected) : 'uncertain'}`;
   return (
     <Stack>
-      {guesses.length > 0 && (
-        <>
-          <Detail>Best guesses</Detail>
-          <Segments
-            label="Best guesses at the key"
-            segments={guesses.map((guess, value) => ({
-              value,
-              label: keyLabel(guess),
-              spoken: spoken(keyLabel(guess)),
-            }))}
-            value={guesses.findIndex(guess => isSameKey(guess, key))}
-            onChange={index => dispatch(correctKey(guesses[index]))}
-          />
-          <Detail>Any key</Detail>
-        </>
-      )}
+      <Detail aria-hidden>Any key</Detail>
       <Segments
         label="Root"
         columns={width < SIX_ACROSS ? 4 : 6}

@@ -3,28 +3,23 @@ import {Button} from '../../controls/Button';
 import {keyLabel} from '../../labels/music';
 import {bpmLabel} from '../../labels/units';
 import {Body, Heading, Row, Stack} from '../../Primitives';
-import {keyOf, type Song, tempoOf} from '../../records/song';
+import {detectedKeyOf, keyOf, type Song, tempoOf} from '../../records/song';
+import {KeyGuesses, TempoGuesses} from './Guesses';
 import {KeyCorrection} from './KeyCorrection';
 import {TempoCorrection} from './TempoCorrection';
 
 type Part = 'key' | 'tempo';
 
-/** The key and tempo, and their corrections. One that is unsure starts open, on its guesses. */
+/** The key and tempo, and their corrections. Guesses are offered unasked where analysis was unsure. */
 export function Result({song}: {song: Song}): ReactElement {
   const [key, bpm] = [keyOf(song), tempoOf(song)];
-  const [open, setOpen] = useState<Part | null>(
-    !key && song.keyGuesses?.length
-      ? 'key'
-      : bpm === null && song.bpmGuesses?.length
-        ? 'tempo'
-        : null,
-  );
+  const [open, setOpen] = useState<Part | null>(null);
   const tempo = bpm === null ? 'no steady tempo' : bpmLabel(bpm);
   const toggle = (part: Part): ReactElement => (
     <Button
       grow
-      label={`Correct ${part}`}
-      text={`Correct ${part}`}
+      label={`Wrong ${part}?`}
+      text={`Wrong ${part}?`}
       selected={open === part}
       onPress={() => setOpen(open === part ? null : part)}
     />
@@ -38,6 +33,8 @@ export function Result({song}: {song: Song}): ReactElement {
         </Stack>
       )}
       {/* Above their buttons: the sheet grows upwards, so those stay under the finger. */}
+      {(open ? open === 'key' : !detectedKeyOf(song)) && <KeyGuesses song={song} />}
+      {(open ? open === 'tempo' : song.bpm === undefined) && <TempoGuesses song={song} />}
       {open === 'key' && <KeyCorrection song={song} />}
       {open === 'tempo' && <TempoCorrection song={song} />}
       <Row>

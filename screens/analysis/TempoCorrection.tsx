@@ -1,11 +1,10 @@
 import {type ReactElement, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../controls/Button';
-import {Segments} from '../../controls/Segments';
 import {correctTempo} from '../../flows/corrections';
 import {bpmLabel} from '../../labels/units';
-import {Detail, Row, Stack} from '../../Primitives';
-import {type Song, tempoOf} from '../../records/song';
+import {Row, Stack} from '../../Primitives';
+import type {Song} from '../../records/song';
 import {steppedTempo, tappedTempo, withTap} from '../../records/tempoCorrection';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {TempoButton, TempoButtons} from '../player/TempoButtons';
@@ -28,21 +27,9 @@ function TapTempo({song}: {song: Song}): ReactElement {
 
 export function TempoCorrection({song}: {song: Song}): ReactElement {
   const dispatch = useAppDispatch();
-  const guesses = song.bpmGuesses ?? [];
   const back = `Back to detected: ${song.bpm === undefined ? 'no tempo' : bpmLabel(song.bpm)}`;
   return (
     <Stack>
-      {guesses.length > 0 && (
-        <>
-          <Detail>Best guesses</Detail>
-          <Segments
-            label="Best guesses at the tempo"
-            segments={guesses.map(value => ({value, label: bpmLabel(value)}))}
-            value={guesses.find(guess => Math.round(guess) === Math.round(tempoOf(song) ?? 0))}
-            onChange={bpm => dispatch(correctTempo(bpm))}
-          />
-        </>
-      )}
       <TapTempo song={song} />
       <Row>
         <TempoButton grow label="−1 BPM" text="−1" bpm={steppedTempo(song, -1)} />

@@ -35,7 +35,10 @@ export function SongBadges(): ReactElement | null {
   if (!song) {
     return null;
   }
-  const [key, tempo] = [heardKeyLabel(song, WHY_NO_KEY[song.analysisState]), heardTempoLabel(song)];
+  const [key, tempo] = [
+    heardKeyLabel(song, {unknown: WHY_NO_KEY[song.analysisState]}),
+    heardTempoLabel(song),
+  ];
   return (
     <Pressable
       role="button"
