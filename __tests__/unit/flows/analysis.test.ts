@@ -109,3 +109,12 @@ test('a failure leaves the song playing, and Retry works', async () => {
   await settle();
   expect(app.song('tune').analysisState).toBe('done');
 });
+
+test('if the user has moved on, the key is applied without the sheet, which waits for the next load', async () => {
+  app.system.screen = 'Settings';
+  await choose('tune');
+  expect([app.system.sheets, scale()]).toEqual([0, 'A minor blues']);
+  app.system.screen = 'Practice';
+  await choose('tune');
+  expect(app.system.sheets).toBe(1);
+});

@@ -1,6 +1,8 @@
 import {loadSong} from '../../../flows/loadSong';
+import {addToPlaylist} from '../../../flows/playlists';
+import {playPlaylist} from '../../../flows/queue';
 import {LOOPS} from '../../../loops/catalogue';
-import {learningChanged, pedalsLiveChanged} from '../../../slices/pedals';
+import {keyLearnt, learningChanged, pedalsLiveChanged} from '../../../slices/pedals';
 import {selectAbLoop} from '../../../slices/selectors';
 import {launch, settle} from '../support/fakeEdge';
 
@@ -67,4 +69,34 @@ test('a disconnect shows a toast and the music plays on', () => {
   app.pedal.onDisconnect();
   expect(app.state().toast.text).toBe('Pedal disconnected');
   expect(app.deck.playing).toBe(true);
+});
+
+function pressFor(action) {
+  app.store.dispatch(keyLearnt({action, keyCode: 'Space'}));
+  press('Space');
+  return settle();
+}
+
+test('Restart and Next song run a set by foot', async () => {
+  for (const {id} of LOOPS.slice(0, 2)) {
+    await app.run(addToPlaylist(1, id));
+  }
+  await app.run(playPlaylist(1));
+  app.deck.position = 4000;
+  await pressFor('restart');
+  expect(app.deck).toMatchObject({position: 0, playing: true});
+  await pressFor('nextSong');
+  expect(app.state().transport).toMatchObject({songId: LOOPS[1].id, playing: true});
+});
+
+test.each([
+  ['playPause', 'No song is loaded'],
+  ['setAB', 'No song is loaded'],
+  ['restart', 'No song is loaded'],
+  ['nextSong', 'No playlist is playing'],
+])('%s with nothing to act on says "%s"', async (action, text) => {
+  app = await launch();
+  await app.run(pedalsLiveChanged(true));
+  await pressFor(action);
+  expect(app.state().toast.text).toBe(text);
 });
