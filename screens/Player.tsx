@@ -3,8 +3,10 @@ import {type ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../controls/Button';
 import {Measured} from '../controls/Measured';
 import {scaleLabel} from '../labels/music';
-import {Form, GAP, Panel, Stack} from '../Primitives';
+import {Form, GAP, Panel} from '../Primitives';
 import {selectAbLoop, selectSong} from '../slices/selectors';
+import {ChordDisplay} from './chords/ChordDisplay';
+import {ChordFollower} from './chords/ChordFollower';
 import {useAppSelector, useIsLandscape} from './hooks';
 import {PatternNeck} from './neck/PatternNeck';
 import {usePattern} from './neck/usePattern';
@@ -45,14 +47,17 @@ export function Player(): ReactElement {
     >
       <MarkerDrag>
         <View style={layout.page}>
-          <Stack style={layout.drawings}>
+          <View style={layout.drawings}>
+<ChordFollower>
+<ChordDisplay height={landscape ? 32 : 40} />
             <Measured style={styles.neck}>
               {size => <PatternNeck {...size} shown={shown} />}
             </Measured>
+</ChordFollower>
             <Measured style={styles.waveform}>
               {size => <Waveform key={`${zoomed}`} {...size} zoomed={zoomed} />}
             </Measured>
-          </Stack>
+          </View>
           <View style={layout.controls}>
             <Form ref={form} style={styles.form}>
               <MarkerControls />
@@ -76,12 +81,12 @@ const styles = StyleSheet.create({
 // The drawings take the room that the controls leave. Where that is too little, the controls scroll.
 const upright = StyleSheet.create({
   page: {flex: 1},
-  drawings: {flex: 1, minHeight: 250, paddingTop: GAP},
+  drawings: {flex: 1, gap: 2, minHeight: 270, paddingTop: 2},
   controls: {flexShrink: 1},
 });
 
 const sideways = StyleSheet.create({
   page: {flex: 1, flexDirection: 'row'},
-  drawings: {flex: 1, paddingTop: GAP},
+  drawings: {flex: 1, gap: 2, paddingTop: 2},
   controls: {maxWidth: 400, minWidth: 300, width: '44%'},
 });
