@@ -18,7 +18,7 @@ import type {State} from '../slices/root';
 import {selectAbLoop, selectBeats, selectSong} from '../slices/selectors';
 import {errorShown, toastShown} from '../slices/toast';
 import type {Flow} from './flow';
-import {readPosition, rememberPosition, seek} from './transport';
+import {readPosition, seek} from './transport';
 
 const NUDGE_MS = 50;
 const TOO_SHORT = `B must be more than ${MIN_RANGE_MS} ms after A.`;
@@ -45,8 +45,6 @@ const edit =
       return false;
     }
     dispatch(abLoopStored(next));
-    // A new B may have sent the playhead back to A.
-    dispatch(rememberPosition());
     return true;
   };
 

@@ -28,7 +28,7 @@ export function Player(): ReactElement {
   const layout = landscape ? sideways : upright;
   const transport = (
     <Panel>
-      <TransportButtons withRewind />
+      <TransportButtons withSkipBack />
     </Panel>
   );
   return (
@@ -48,12 +48,12 @@ export function Player(): ReactElement {
       <MarkerDrag>
         <View style={layout.page}>
           <View style={layout.drawings}>
-<ChordFollower>
-<ChordDisplay height={landscape ? 32 : 40} />
-            <Measured style={styles.neck}>
-              {size => <PatternNeck {...size} shown={shown} />}
-            </Measured>
-</ChordFollower>
+            <ChordFollower>
+              <ChordDisplay height={landscape ? 32 : 40} />
+              <Measured style={styles.neck}>
+                {size => <PatternNeck {...size} shown={shown} />}
+              </Measured>
+            </ChordFollower>
             <Measured style={styles.waveform}>
               {size => <Waveform key={`${zoomed}`} {...size} zoomed={zoomed} />}
             </Measured>

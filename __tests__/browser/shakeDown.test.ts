@@ -1,15 +1,19 @@
 import assert from 'node:assert/strict';
 import {readFileSync} from 'node:fs';
 import {placeEntry} from '../../flows/storage/layout';
+import {PEDAL_ACTION_NAMES} from '../../labels/pedals';
 import {rootReducer} from '../../slices/root';
 import {
   download,
+  drag,
   find,
   listen,
   openLibrary,
   playLoop,
+  sliderText,
   songRow,
   tap,
+  tapWaveform,
   text,
 } from '../../tools/browser/user';
 import {levelDb, peak} from '../audio/support/measure';
@@ -19,13 +23,14 @@ import {appTest, reopen, storedData, wavUpload} from './support';
 
 const STEPS = 3000;
 const SEED = Number(process.env.SEED ?? 1);
-const KEYS = ['ArrowDown', 'ArrowUp', 'ArrowRight', 'PageUp', 'PageDown', 'KeyQ'];
+const MARKER_KEY = 'KeyM';
+const KEYS = [MARKER_KEY, 'ArrowDown', 'ArrowUp', 'ArrowRight', 'PageUp', 'PageDown', 'KeyQ'];
 
 /** Runs in the page: a point on one of the controls that a finger could reach. */
 function pointOnControl([which, along]) {
   const controls = [
     ...document.querySelectorAll(
-      'button, input, [role=tab], [role=radio], [role=switch], [data-testid]',
+      'button, input, [role=tab], [role=radio], [role=switch], [role=slider], [data-testid]',
     ),
   ]
     .map(control => {
@@ -37,8 +42,66 @@ function pointOnControl([which, along]) {
   return {x, y, label: control.ariaLabel};
 }
 
+/** From Practice, whatever the filters and whether or not its sheet opens, plays the first loop. */
+async function playAgain(page) {
+  await openLibrary(page, 'Loops');
+  await tap(page, 'All styles', 'radio');
+  await tap(page, 'All levels', 'radio');
+  await songRow(page, 'Night Shift Funk').click();
+  await find(page, 'button', /^Night Shift Funk.*Open the player$/)
+    .or(text(page, /^Key:/))
+    .first()
+    .waitFor();
+  await page.waitForTimeout(2000);
+  if (await find(page, 'button', 'Apply').isVisible()) {
+    await tap(page, 'Keep current scale');
+  }
+}
+
+/** Paused, which is the hard case: the playhead never gets far enough from A for a B. */
+async function assertPedalClears(page) {
+  await tap(page, 'Pause');
+  const handles = find(page, 'slider', /^Marker/);
+  for (let presses = 0; (await handles.count()) > 0; presses++) {
+    assert.ok(presses < 3, `Three presses left A at ${await sliderText(page, 'Marker A')}`);
+    await page.keyboard.press(MARKER_KEY);
+  }
+  await tap(page, 'Play');
+}
+
+/** From Practice, with whatever speed, aids and markers the run has left. It ends on Player. */
+async function shakeMarkers(page, random) {
+  await tap(page, 'Settings');
+  await tap(page, `Learn: ${PEDAL_ACTION_NAMES.setAB}`);
+  await page.keyboard.press(MARKER_KEY);
+  await tap(page, 'Back');
+  await playAgain(page);
+  await tap(page, /Open the player/);
+  await assertPedalClears(page);
+
+  // The loop comes round among these presses.
+  for (let round = 0; round < 3; round++) {
+    await tapWaveform(page, 1 - random() / 50);
+    for (let presses = 1 + Math.floor(4 * random()); presses > 0; presses--) {
+      await page.keyboard.press(MARKER_KEY);
+      await page.waitForTimeout(500 * random());
+    }
+    await assertPedalClears(page);
+  }
+
+  await tapWaveform(page, random() / 2);
+  await tap(page, 'Set A');
+  await tapWaveform(page, 0.6 + random() / 4);
+  await tap(page, 'Set B');
+  for (const marker of 'ABAB') {
+    await drag(find(page, 'slider', `Marker ${marker}`), 500 * (random() - 0.5));
+    assert.equal(await find(page, 'slider', /^Marker/).count(), 2);
+    assert.equal(await find(page, 'button', 'Loop A–B').getAttribute('aria-pressed'), 'true');
+  }
+}
+
 appTest(
-  `${STEPS} random taps, drags, pedal presses, imports and reloads leave all well`,
+  `${STEPS} random taps, double taps, drags, pedal presses, imports and reloads leave all well`,
   async page => {
     const random = seededRandom(SEED);
     const pick = items => items[Math.floor(random() * items.length)];
@@ -63,6 +126,9 @@ appTest(
       if (step % 200 === 0) {
         await page.reload();
         await find(page, 'tab', 'Single').waitFor();
+        if (step % 600 === 0) {
+          await shakeMarkers(page, random);
+        }
       } else if (kind < 0.12) {
         await page.keyboard.press(pick(KEYS));
       } else {
@@ -71,6 +137,8 @@ appTest(
         await page.mouse.move(x, y);
         if (kind < 0.18) {
           await page.mouse.wheel(0, 900 * (random() - 0.4));
+        } else if (kind > 0.85) {
+          await page.mouse.dblclick(x, y, {delay: 60 * random()});
         } else {
           await page.mouse.down();
           if (kind < 0.3) {
@@ -89,20 +157,11 @@ appTest(
 
     // Whatever is going on, a loop still plays, and pausing ends all sound once its tails have.
     for (let i = 0; i < 6 && !(await find(page, 'tab', 'Single').isVisible()); i++) {
-      await find(page, 'button', /^(Cancel|Keep current scale|Back)$/)
+      await find(page, 'button', /^(Cancel|Keep current scale|Close|Back)$/)
         .last()
         .click();
     }
-    await openLibrary(page, 'Loops');
-    await songRow(page, 'Night Shift Funk').click();
-    await find(page, 'button', /^Night Shift Funk.*Open the player$/)
-      .or(text(page, /^Key:/))
-      .first()
-      .waitFor();
-    await page.waitForTimeout(2000);
-    if (await find(page, 'button', 'Apply').isVisible()) {
-      await tap(page, 'Keep current scale');
-    }
+    await playAgain(page);
     await tap(page, 'Effects');
     await tap(page, 'Reset all effects');
     assert.ok(levelDb(await listen(page, 2)) > -45);

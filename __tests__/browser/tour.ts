@@ -74,6 +74,11 @@ export async function tour(page, theme, look) {
   await tap(page, 'Set B');
   await tap(page, 'Pause');
   await look('player');
+  await tap(page, 'Zoom to A–B');
+  await tap(page, /^Aids/);
+  await tap(page, 'Snap to beat', 'switch');
+  await tap(page, 'Count-in', 'switch');
+  await look('player-aids');
   await tap(page, 'Effects');
   await look('effects');
   for (const name of Object.values(EFFECT_NAMES)) {

@@ -6,8 +6,9 @@ import {Icon} from '../../controls/Icon';
 import {Toggle} from '../../controls/Toggle';
 import {Body, Detail, GAP, Row, Stack, TARGET} from '../../Primitives';
 import {preferencesChanged} from '../../slices/preferences';
-import {selectBeatStatus} from '../../slices/selectors';
+import {selectBeatStatus, selectCentsOutOfTune, selectSong} from '../../slices/selectors';
 import {useAppDispatch, useAppSelector, useRoutes} from '../hooks';
+import {TuneToA440} from './TuneToA440';
 
 const BEAT_AIDS = [
   {field: 'snapToBeat', name: 'Snap to beat', short: 'Snap'},
@@ -44,10 +45,15 @@ export function Aids({onOpened}: {onOpened(): void}): ReactElement {
   const routes = useRoutes();
   const preferences = useAppSelector(state => state.preferences);
   const status = useAppSelector(selectBeatStatus);
+  const isOutOfTune = useAppSelector(selectCentsOutOfTune) !== null;
+  const isTuned = useAppSelector(state => selectSong(state)?.tuneCents !== undefined);
   const [open, setOpen] = useState(false);
   const lack = status === 'tracking' || status === 'none' ? WITHOUT_BEAT[status] : null;
   const on = BEAT_AIDS.filter(({field}) => preferences[field]).map(aid => aid.short);
-  const notes = on.length > 0 && lack ? [lack.short] : on.map(name => `${name} on`);
+  const notes = [
+    ...(isOutOfTune ? [isTuned ? 'A440' : 'Tune to A440?'] : []),
+    ...(on.length > 0 && lack ? [lack.short] : on),
+  ];
   const summary = notes.join(' · ') || 'Snap, count-in, key and tempo';
   return (
     <View>
@@ -77,6 +83,7 @@ export function Aids({onOpened}: {onOpened(): void}): ReactElement {
             ))}
           </Row>
           {lack && <Note>{lack.long}</Note>}
+          <TuneToA440 />
           <Button
             label="Key and tempo"
             text="Key and tempo"

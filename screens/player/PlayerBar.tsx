@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../../controls/Button';
 import {Panel, Row} from '../../Primitives';
 import {selectSong} from '../../slices/selectors';
@@ -32,21 +32,28 @@ export function PlayerBar(): ReactElement {
   return landscape ? (
     <Panel>
       <Row>
-        <View style={{flex: roomy ? 1 : 1.5}}>{heading}</View>
+        <View style={styles.heading}>{heading}</View>
         {/* On the narrowest phones, the waveform on Player stands in for the slider. */}
-        {(roomy || !queued) && <View style={{flex: 1}}>{slider}</View>}
+        {(roomy || !queued) && <View style={styles.slider}>{slider}</View>}
         {queued && <SkipButtons />}
         <TransportButtons />
       </Row>
     </Panel>
   ) : (
-    <Panel style={{gap: 0, paddingTop: 2}}>
+    <Panel style={styles.upright}>
       {heading}
-      <Row style={{marginBottom: 2}}>
-        <View style={{flex: 1}}>{slider}</View>
+      <Row style={styles.sliderRow}>
+        <View style={styles.slider}>{slider}</View>
         {queued && <SkipButtons />}
       </Row>
       <TransportButtons />
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {flex: 1.5},
+  slider: {flex: 1},
+  upright: {gap: 0, paddingTop: 2},
+  sliderRow: {marginBottom: 2},
+});

@@ -3,7 +3,7 @@ import {StyleSheet, Text, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {TRACK_INSET} from '../../controls/sliderScale';
 import {Track} from '../../controls/Track';
-import {SKIP_MS} from '../../flows/rewind';
+import {SKIP_MS} from '../../flows/skipBack';
 import {seek} from '../../flows/transport';
 import {timeLabel} from '../../labels/time';
 import {Row, TYPE} from '../../Primitives';

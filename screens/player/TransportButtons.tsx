@@ -2,7 +2,7 @@ import {useRoute} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../../controls/Button';
-import {rewind} from '../../flows/rewind';
+import {skipBack} from '../../flows/skipBack';
 import {restart, togglePlay} from '../../flows/transport';
 import {Row} from '../../Primitives';
 import {playbackChanged} from '../../slices/playback';
@@ -10,7 +10,7 @@ import {selectSong} from '../../slices/selectors';
 import {useAppDispatch, useAppSelector, useRoutes} from '../hooks';
 
 /** Restart, play, mute and the way to Effects. */
-export function TransportButtons({withRewind}: {withRewind?: boolean}): ReactElement {
+export function TransportButtons({withSkipBack}: {withSkipBack?: boolean}): ReactElement {
   const dispatch = useAppDispatch();
   const routes = useRoutes();
   const onEffects = useRoute().name === 'Effects';
@@ -20,8 +20,8 @@ export function TransportButtons({withRewind}: {withRewind?: boolean}): ReactEle
   return (
     <Row>
       <Button label="Restart" icon="restart" onPress={() => dispatch(restart())} />
-      {withRewind && (
-        <Button label="Back 5 seconds" text="−5 s" onPress={() => dispatch(rewind())} />
+      {withSkipBack && (
+        <Button label="Back 5 seconds" text="−5 s" onPress={() => dispatch(skipBack())} />
       )}
       <Button
         grow

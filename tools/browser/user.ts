@@ -1,6 +1,7 @@
 // What a person does with the app, for the browser tests and benchmarks.
 import type {Locator, Page} from 'playwright-core';
 import {TRACK_INSET} from '../../controls/sliderScale';
+import {MARGIN} from '../../screens/player/timeline';
 
 type Role = Parameters<Page['getByRole']>[0];
 
@@ -47,6 +48,18 @@ export async function slide(page: Page, name: string, fraction: number): Promise
 
 export function sliderText(page: Page, name: string): Promise<string | null> {
   return find(page, 'slider', name).getAttribute('aria-valuetext');
+}
+
+/** On Player, where marker A or B stands. */
+export async function markerSec(page: Page, marker: string): Promise<number> {
+  const [minutes, seconds] = ((await sliderText(page, `Marker ${marker}`)) ?? '').split(':');
+  return 60 * Number(minutes) + Number(seconds);
+}
+
+/** Taps below the flags, at a fraction of what the waveform shows. */
+export async function tapWaveform(page: Page, fraction: number): Promise<void> {
+  const {x, y, width, height} = await boxOf(page.getByTestId('waveform'));
+  await page.mouse.click(x + MARGIN + (width - 2 * MARGIN) * fraction, y + height - 4);
 }
 
 /** The notes on the neck, as "E8" for the E string's eighth fret. */

@@ -9,7 +9,7 @@ import {
   stepMarkers,
   toggleLooping,
 } from '../../../flows/markers';
-import {rewind} from '../../../flows/rewind';
+import {skipBack} from '../../../flows/skipBack';
 import {pause, play, restart, seek} from '../../../flows/transport';
 import {rangeLengthLabel} from '../../../labels/range';
 import {LOOPS} from '../../../loops/catalogue';
@@ -97,7 +97,7 @@ test('no run of edits leaves invalid markers, or the deck on another range', () 
     marker.map(name => setMarker(name)),
     fc.boolean().map(snapToBeat => preferencesChanged({snapToBeat})),
     ms.map(seek),
-    fc.constantFrom(toggleLooping(), clearMarkers(), restart(), stepMarkers(), rewind()),
+    fc.constantFrom(toggleLooping(), clearMarkers(), restart(), stepMarkers(), skipBack()),
   );
   fc.assert(
     fc.property(fc.array(edit, {maxLength: 30}), edits => {
@@ -138,7 +138,7 @@ test('clearing can be undone, loop and all', () => {
 test('back 5 s stops at the start, and at A while looping', () => {
   const backFrom = ms => {
     app.deck.position = ms;
-    app.store.dispatch(rewind());
+    app.store.dispatch(skipBack());
     return app.deck.position;
   };
   expect([backFrom(20000), backFrom(3000)]).toEqual([15000, 0]);

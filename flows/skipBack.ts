@@ -5,7 +5,7 @@ import {readPosition, seek} from './transport';
 export const SKIP_MS = 5000;
 
 /** Back 5 s, but not out of a range that is looping, which would end the loop. */
-export const rewind = (): Flow => (dispatch, getState) => {
+export const skipBack = (): Flow => (dispatch, getState) => {
   const earliestMs = selectLoopedRange(getState())?.aMs ?? 0;
   dispatch(seek(Math.max(earliestMs, dispatch(readPosition()) - SKIP_MS)));
 };
