@@ -1,5 +1,5 @@
 import {type ReactElement, useRef, useState} from 'react';
-import {type ScrollView, StyleSheet, View} from 'react-native';
+import {type ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../controls/Button';
 import {Measured} from '../controls/Measured';
 import {scaleLabel} from '../labels/music';
@@ -21,6 +21,7 @@ import {Screen, TitleBar} from './Screen';
 export function Player(): ReactElement {
   const shown = usePattern();
   const landscape = useIsLandscape();
+  const isLow = useWindowDimensions().height < 360;
   const form = useRef<ScrollView>(null);
   const title = useAppSelector(state => selectSong(state)?.title ?? 'Player');
   const hasRange = useAppSelector(state => selectAbLoop(state)?.bMs !== undefined);
@@ -49,7 +50,7 @@ export function Player(): ReactElement {
         <View style={layout.page}>
           <View style={layout.drawings}>
             <ChordFollower>
-              <ChordDisplay height={landscape ? 32 : 40} />
+              <ChordDisplay height={isLow ? 32 : 40} />
               <Measured style={styles.neck}>
                 {size => <PatternNeck {...size} shown={shown} />}
               </Measured>

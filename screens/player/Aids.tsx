@@ -3,6 +3,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import styled from 'styled-components/native';
 import {Button} from '../../controls/Button';
 import {Icon} from '../../controls/Icon';
+import {ignoreSecondTap} from '../../controls/TapGuard';
 import {Toggle} from '../../controls/Toggle';
 import {Body, Detail, GAP, Row, Stack, TARGET} from '../../Primitives';
 import {preferencesChanged} from '../../slices/preferences';
@@ -61,7 +62,10 @@ export function Aids({onOpened}: {onOpened(): void}): ReactElement {
         role="button"
         aria-label={`Aids, ${summary}`}
         aria-expanded={open}
-        onPress={() => setOpen(!open)}
+        onPress={() => {
+          ignoreSecondTap();
+          setOpen(!open);
+        }}
         style={({pressed}) => [styles.heading, pressed && styles.pressed]}
       >
         <Body>Aids</Body>
