@@ -25,11 +25,19 @@ export const playlistSchema = v.object({
 
 export type Playlist = v.InferOutput<typeof playlistSchema>;
 
+function slotName(slot: number): string {
+  return `Playlist ${slot}`;
+}
+
+export function isUnused({slot, name, songIds}: Playlist): boolean {
+  return songIds.length === 0 && name === slotName(slot);
+}
+
 export function emptyPlaylist(slot: number): Playlist {
   return {
     id: uuid.v4(),
     slot,
-    name: `Playlist ${slot}`,
+    name: slotName(slot),
     songIds: [],
     updatedAt: new Date().toISOString(),
   };

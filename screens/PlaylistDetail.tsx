@@ -1,14 +1,17 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useCallback} from 'react';
 import {FlatList} from 'react-native-gesture-handler';
 import {Button} from '../controls/Button';
 import {deletePlaylist} from '../flows/playlists';
 import {playPlaylist} from '../flows/queue';
-import {COLUMN, GAP, Row, Sentence, Stack} from '../Primitives';
+import {COLUMN, Row, Sentence} from '../Primitives';
+import {isUnused} from '../records/playlist';
 import {toastShown} from '../slices/toast';
 import {useAppDispatch, useAppSelector} from './hooks';
-import {type Drag, PlaylistEntry} from './library/PlaylistEntry';
+import {ListHeader} from './library/parts';
+import {PlaylistEntry} from './library/PlaylistEntry';
 import {PlaylistName} from './library/PlaylistName';
+import {useRowDrag} from './library/useRowDrag';
 import type {Routes} from './routes';
 import {Screen, TitleBar} from './Screen';
 
@@ -19,16 +22,22 @@ export function PlaylistDetail({
   const dispatch = useAppDispatch();
   const {slot} = route.params;
   const playlist = useAppSelector(state => state.playlists[slot - 1]);
-  const [drag, setDrag] = useState<Drag | null>(null);
   const count = playlist.songIds.length;
+  const {drag, grip, shiftOf, list, onHeaderMeasure} = useRowDrag(count);
 
-  function playFrom(index?: number): void {
-    navigation.popTo('Practice');
-    void dispatch(playPlaylist(slot, index));
-  }
+  const play = useCallback(
+    async (index?: number, isDoubtful = false): Promise<void> => {
+      const loaded = dispatch(playPlaylist(slot, index));
+      // A song that is still unavailable says so here, beside its row.
+      if ((!isDoubtful || (await loaded)) && navigation.isFocused()) {
+        navigation.popTo('Practice');
+      }
+    },
+    [dispatch, navigation, slot],
+  );
 
   const header = (
-    <Stack style={{padding: GAP}}>
+    <ListHeader onLayout={({nativeEvent}) => onHeaderMeasure(nativeEvent.layout.height)}>
       <PlaylistName key={playlist.id} playlist={playlist} />
       <Row>
         <Button
@@ -38,35 +47,38 @@ export function PlaylistDetail({
           text="Play"
           icon="play"
           disabled={count === 0}
-          onPress={() => playFrom()}
+          onPress={() => void play()}
         />
         <Button
           grow
           destructive
           label="Hold to delete the playlist"
           text="Hold to delete"
+          disabled={isUnused(playlist)}
           onPress={() => dispatch(toastShown({text: 'Press and hold to delete this playlist'}))}
           onLongPress={() => dispatch(deletePlaylist(slot))}
         />
       </Row>
-    </Stack>
+    </ListHeader>
   );
   return (
     <Screen top={<TitleBar title={playlist.name} />}>
       <FlatList
+        {...list}
         data={playlist.songIds}
         extraData={drag}
         keyExtractor={id => id}
-        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={COLUMN}
         ListHeaderComponent={header}
         ListEmptyComponent={<Sentence>Add songs from the Library</Sentence>}
         renderItem={({item: id, index}) => (
           <PlaylistEntry
-            {...{slot, id, index, count, drag}}
-            onDrag={setDrag}
-            onPress={() => playFrom(index)}
+            {...{slot, id, index, grip}}
+            isLast={index === count - 1}
+            held={drag?.from === index}
+            shift={shiftOf(index)}
+            onPlay={play}
           />
         )}
       />

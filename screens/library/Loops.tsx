@@ -40,6 +40,7 @@ export function Loops(): ReactElement {
             segments={STYLES}
             value={style}
             onChange={setStyle}
+            wraps
             style={styles.styles}
           />
           <Segments label="Difficulty" segments={LEVELS} value={level} onChange={setLevel} />
@@ -51,6 +52,6 @@ export function Loops(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  styles: {flexWrap: 'wrap', marginBottom: 6},
+  styles: {marginBottom: 6},
   count: {paddingLeft: 4},
 });

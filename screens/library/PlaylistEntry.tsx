@@ -1,70 +1,55 @@
-import {type ReactElement, useRef, useState} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {useTheme} from 'styled-components/native';
 import {Icon} from '../../controls/Icon';
 import {moveInPlaylist, removeFromPlaylist} from '../../flows/playlists';
 import {TARGET} from '../../Primitives';
-import {useAppDispatch} from '../hooks';
+import {useAppDispatch, useAppSelector} from '../hooks';
 import {SongRow} from './SongRow';
-
-export interface Drag {
-  from: number;
-  to: number;
-}
+import type {RowGrip} from './useRowDrag';
 
 interface PlaylistEntryProps {
   slot: number;
   id: string;
   index: number;
-  count: number;
-  drag: Drag | null;
-  onDrag(drag: Drag | null): void;
-  onPress(): void;
+  isLast: boolean;
+  grip: RowGrip;
+  held: boolean;
+  /** How far it has stepped aside for the row that is held. */
+  shift: number;
+  onPlay(index: number, isDoubtful: boolean): void;
 }
 
-/** How many rows this one steps aside for the row that is being dragged. */
-function displacement(index: number, {from, to}: Drag): number {
-  return Number(index >= to && index < from) - Number(index <= to && index > from);
-}
-
-export function PlaylistEntry({
+// Apart, so that a drag redraws only the rows that it passes.
+export const PlaylistEntry = memo(function PlaylistEntryView({
   slot,
   id,
   index,
-  count,
-  drag,
-  onDrag,
-  onPress,
+  isLast,
+  grip,
+  held,
+  shift,
+  onPlay,
 }: PlaylistEntryProps): ReactElement {
   const dispatch = useAppDispatch();
   const theme = useTheme();
-  const height = useRef(1);
-  const [offset] = useState(() => new Animated.Value(0));
+  const isDoubtful = useAppSelector(state => state.songs[id]?.availability !== 'available');
   const move = (by: number): void => dispatch(moveInPlaylist(slot, id, by));
-  const target = (dy: number): number =>
-    Math.max(0, Math.min(count - 1, index + Math.round(dy / height.current)));
   const pan = usePanGesture({
     activeOffsetY: [-3, 3],
-    onUpdate: ({translationY}) => {
-      offset.setValue(translationY);
-      if (target(translationY) !== drag?.to) {
-        onDrag({from: index, to: target(translationY)});
-      }
-    },
-    onDeactivate: ({translationY, canceled}) => {
-      offset.setValue(0);
-      onDrag(null);
+    onUpdate: ({translationY}) => grip.onDrag(index, translationY),
+    onDeactivate: ({canceled}) => {
+      const by = grip.onDrop();
       if (!canceled) {
-        move(target(translationY) - index);
+        move(by);
       }
     },
   });
-  const held = drag?.from === index;
-  const translateY = drag && !held ? displacement(index, drag) * height.current : offset;
+  const translateY = held ? grip.offset : shift;
   return (
     <Animated.View
-      onLayout={({nativeEvent}) => (height.current = nativeEvent.layout.height || height.current)}
+      onLayout={({nativeEvent}) => grip.onMeasure(nativeEvent.layout.height)}
       style={[styles.row, {transform: [{translateY}]}, held && {backgroundColor: theme.panel}]}
     >
       <GestureDetector gesture={pan}>
@@ -74,7 +59,7 @@ export function PlaylistEntry({
       </GestureDetector>
       <SongRow
         id={id}
-        onPress={onPress}
+        onPress={() => onPlay(index, isDoubtful)}
         actions={[
           {
             label: 'Move up',
@@ -87,7 +72,7 @@ export function PlaylistEntry({
             label: 'Move down',
             icon: 'arrow-down',
             repeats: true,
-            disabled: index === count - 1,
+            disabled: isLast,
             onPress: () => move(1),
           },
           {
@@ -100,7 +85,7 @@ export function PlaylistEntry({
       />
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
