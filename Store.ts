@@ -5,6 +5,7 @@ import {remindOfCloudCopy} from './flows/backup/create';
 import {trackBeats} from './flows/beats';
 import {syncDeck} from './flows/deckSync';
 import type {Dispatch, Services} from './flows/flow';
+import {releaseLooseFiles} from './flows/grants';
 import {syncLockScreen} from './flows/lockScreen';
 import {reopenLastSong} from './flows/openSong';
 import {routePedals} from './flows/pedals';
@@ -61,6 +62,7 @@ export async function startApp({
     rememberPosition();
     saveNow();
   });
+  releaseLooseFiles(store, services);
   syncDeck(store, deck);
   syncLockScreen(store, services.audioSession);
   keepSongSettings(store);

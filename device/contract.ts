@@ -17,6 +17,8 @@ export interface SongPick {
 export interface OpenedSong {
   /** What the deck decodes. */
   url: string;
+  /** The file's first `HEAD_BYTES` bytes, a character for each. */
+  head(): Promise<string>;
   /** Frees the working copy. Never touches the original. */
   close(): void;
 }

@@ -5,7 +5,7 @@ import {iosSongSource} from './iosSongSource';
 import {isNothingChosen, isPickerRefused} from './pickerErrors';
 import type {ChosenFile} from './songSource';
 import FileGrants from './specs/NativeFileGrantsAndroid';
-import {discard, fileUrl, makeWorkingCopy} from './workingCopies';
+import {discard, fileUrl, headOf, makeWorkingCopy} from './workingCopies';
 
 const source = FileGrants ? androidSongSource(FileGrants) : iosSongSource;
 
@@ -46,7 +46,7 @@ export const songFiles: SongFiles = {
     }
     try {
       const path = await makeWorkingCopy(libraryRef, fileName);
-      return {url: fileUrl(path), close: () => discard(path)};
+      return {url: fileUrl(path), head: () => headOf(path), close: () => discard(path)};
     } catch (error) {
       if (isErrorWithCode(error) && source.isGone(error, libraryRef)) {
         return null;

@@ -1,5 +1,6 @@
 /// <reference types="vite/client" />
 import {createStore, del, get, set} from 'idb-keyval';
+import {HEAD_BYTES} from '../records/songFile';
 import type {SongFiles, SongPick} from './contract';
 import {chooseFiles} from './fileInput.web';
 
@@ -45,7 +46,8 @@ export const songFiles: SongFiles = {
       return null;
     }
     const url = URL.createObjectURL(new Blob([kept.bytes], {type: kept.type}));
-    return {url, close: () => URL.revokeObjectURL(url)};
+    const head = String.fromCharCode(...new Uint8Array(kept.bytes.slice(0, HEAD_BYTES)));
+    return {url, head: async () => head, close: () => URL.revokeObjectURL(url)};
   },
 
   release: libraryRef => del(libraryRef, store),

@@ -6,6 +6,7 @@ import {
   read,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import {HEAD_BYTES} from '../records/songFile';
 
 const FOLDER = `${CachesDirectoryPath}/working-copies`;
 
@@ -34,10 +35,10 @@ export function freshWorkingPath(extension: string): Promise<string> {
   return workingPath(`copy-${++copies}${extension}`);
 }
 
-async function isMp4(path: string): Promise<boolean> {
+/** The first bytes, a character for each. */
+export function headOf(path: string): Promise<string> {
   // Android fails to read past the end of an empty file.
-  const boxType = await read(path, 4, 4, 'ascii').catch(() => '');
-  return boxType === 'ftyp';
+  return read(path, HEAD_BYTES, 0, 'ascii').catch(() => '');
 }
 
 /** Copies a song to a path of our own, with the extension by which the decoder will be chosen. */
@@ -46,7 +47,7 @@ export async function makeWorkingCopy(source: string, fileName: string): Promise
   const path = await freshWorkingPath(extension);
   try {
     await copyFile(source, path);
-    if (extension === '.m4a' || !(await isMp4(path))) {
+    if (extension === '.m4a' || (await headOf(path)).slice(4) !== 'ftyp') {
       return path;
     }
     await moveFile(path, `${path}.m4a`);

@@ -1,83 +1,131 @@
 import uuid from 'react-native-uuid';
-import type {Measured} from '../audio/contract';
 import type {PickedSong} from '../device/contract';
-import {countLabel} from '../labels/units';
-import {type Song, UNPLAYED_SONG} from '../records/song';
-import {fileIdentity, namesFromFile} from '../records/songFile';
+import {importReport, type ImportTally} from '../labels/importReport';
+import {type Song, UNANALYSED, UNPLAYED_SONG} from '../records/song';
+import {beginsLikeAudio, fileIdentity, namesFromFile} from '../records/songFile';
+import {importsChanged, refsLoosened} from '../slices/grants';
 import {noticesChanged} from '../slices/notices';
-import {songStored} from '../slices/songs';
-import {errorShown, toastShown} from '../slices/toast';
+import {songsStored} from '../slices/songs';
+import {causeText, errorShown, toastShown} from '../slices/toast';
 import type {Flow, Services} from './flow';
 import {REFUSALS} from './loadSong';
 
-async function measure(picked: PickedSong, {deck, songFiles}: Services): Promise<Measured> {
+/** A change to the library takes time in proportion to its size, so files join it in batches. */
+const BATCH_MS = 1000;
+
+type CheckedFile = PickedSong & Pick<Song, 'durationMs' | 'availability'>;
+
+/** Rejects with the reason if the file is not to be added. */
+async function check(picked: PickedSong, {deck, songFiles}: Services): Promise<CheckedFile> {
   const file = await songFiles.open(picked.libraryRef, picked.fileName);
   if (!file) {
     throw new Error('The file could not be opened.');
   }
-  return deck.measure(file.url).finally(() => file.close());
+  try {
+    const length = await deck.measure(file.url);
+    if (length.ok) {
+      return {...picked, durationMs: Math.round(length.durationMs), availability: 'available'};
+    }
+    if (length.reason === 'tooLong') {
+      throw new Error(REFUSALS.tooLong);
+    }
+    const head = await file.head();
+    if (!beginsLikeAudio(head)) {
+      throw new Error(head === '' ? 'It is empty.' : 'It is not audio.');
+    }
+    return {...picked, durationMs: 0, availability: 'unplayable'};
+  } finally {
+    file.close();
+  }
 }
 
-/** Resolves to what is wrong with the file, if anything. */
-const importOne =
-  (picked: PickedSong): Flow<Promise<string | undefined>> =>
-  async (dispatch, getState, services) => {
-    const songs = (): Song[] => Object.values(getState().songs);
-    const known = songs().find(song => fileIdentity(song) === fileIdentity(picked));
-    try {
-      const measured = await measure(picked, services);
-      if (!measured.ok && measured.reason === 'tooLong') {
-        return REFUSALS.tooLong;
+function newSong(file: CheckedFile): Song {
+  return {
+    ...UNPLAYED_SONG,
+    ...namesFromFile(file.fileName),
+    ...file,
+    id: uuid.v4(),
+    source: 'library',
+    addedAt: new Date().toISOString(),
+  };
+}
+
+/** The same name and size may be another recording. The deck's song keeps its beat until it is left. */
+function importedAgain(known: Song, file: CheckedFile, isLoaded: boolean): Song {
+  return {
+    ...known,
+    ...(!isLoaded && UNANALYSED),
+    ...namesFromFile(file.fileName),
+    ...file,
+    analysisState: 'pending',
+  };
+}
+
+const addBatch =
+  (files: CheckedFile[], tally: ImportTally): Flow =>
+  (dispatch, getState) => {
+    const {songs, transport} = getState();
+    const byFile = new Map(Object.values(songs).map(song => [fileIdentity(song), song]));
+    const replacedRefs: string[] = [];
+    const batch = files.map(file => {
+      const known = byFile.get(fileIdentity(file));
+      if (file.availability === 'unplayable') {
+        const message = 'It is protected, or in a form that this device cannot decode.';
+        tally.unplayable.push({fileName: file.fileName, message});
+      } else {
+        tally[!known ? 'added' : known.availability === 'available' ? 'repeated' : 'revived']++;
       }
-      dispatch(
-        songStored({
-          ...UNPLAYED_SONG,
-          ...namesFromFile(picked.fileName),
-          id: uuid.v4(),
-          source: 'library',
-          addedAt: new Date().toISOString(),
-          ...(known && getState().songs[known.id]),
-          ...picked,
-          durationMs: measured.ok ? Math.round(measured.durationMs) : 0,
-          availability: measured.ok ? 'available' : 'unplayable',
-        }),
-      );
-      return measured.ok ? undefined : `Cannot be played. ${REFUSALS.undecodable}`;
-    } catch (error) {
-      return error instanceof Error ? error.message : String(error);
-    } finally {
-      for (const ref of [picked.libraryRef, known?.libraryRef]) {
-        if (ref && !songs().some(song => song.libraryRef === ref)) {
-          await services.songFiles.release(ref);
-        }
+      if (known?.libraryRef && known.libraryRef !== file.libraryRef) {
+        replacedRefs.push(known.libraryRef);
+      }
+      const song = known
+        ? importedAgain(known, file, known.id === transport.songId)
+        : newSong(file);
+      byFile.set(fileIdentity(file), song);
+      return song;
+    });
+    dispatch(songsStored(batch));
+    dispatch(refsLoosened(replacedRefs));
+  };
+
+const addAll =
+  (picked: PickedSong[], tally: ImportTally): Flow<Promise<void>> =>
+  async (dispatch, _, services) => {
+    const waiting: CheckedFile[] = [];
+    const refusedRefs: string[] = [];
+    const addWaiting = (): void =>
+      void (waiting.length > 0 && dispatch(addBatch(waiting.splice(0), tally)));
+    const timer = setInterval(addWaiting, BATCH_MS);
+    for (const file of picked) {
+      try {
+        waiting.push(await check(file, services));
+      } catch (error) {
+        tally.refused.push({fileName: file.fileName, message: causeText(error)});
+        refusedRefs.push(file.libraryRef);
       }
     }
+    clearInterval(timer);
+    addWaiting();
+    dispatch(refsLoosened(refusedRefs));
   };
 
 export const importSongs =
   (): Flow<Promise<void>> =>
   async (dispatch, _, {songFiles}) => {
+    dispatch(importsChanged(1));
     try {
       const {songs, failures, denied} = await songFiles.pick();
       dispatch(noticesChanged({accessDenied: denied}));
-      const problems = failures.map(({fileName, message}) => `${fileName}: ${message}`);
-      for (const picked of songs) {
-        const problem = await dispatch(importOne(picked));
-        if (problem) {
-          problems.push(`${picked.fileName}: ${problem}`);
-        }
-      }
-      if (problems.length > 0) {
-        dispatch(
-          errorShown(
-            `${countLabel(problems.length, 'file')} could not be used`,
-            problems.join('\n'),
-          ),
-        );
-      } else if (songs.length > 0) {
-        dispatch(toastShown({text: `Imported ${countLabel(songs.length, 'song')}`}));
+      const tally = {added: 0, revived: 0, repeated: 0, unplayable: [], refused: [...failures]};
+      await dispatch(addAll(songs, tally));
+      const [text, ...lines] = importReport(tally);
+      if (text) {
+        const isError = tally.unplayable.length + tally.refused.length > 0;
+        dispatch(toastShown({text, detail: lines.join('\n'), isError}));
       }
     } catch (error) {
       dispatch(errorShown('Could not import', error));
+    } finally {
+      dispatch(importsChanged(-1));
     }
   };

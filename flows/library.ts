@@ -1,20 +1,27 @@
-import {songRemoved} from '../slices/songs';
-import {errorShown} from '../slices/toast';
+import {abLoopStored} from '../slices/abLoops';
+import {refsLoosened} from '../slices/grants';
+import {songPlaced} from '../slices/playlists';
+import {songRemoved, songsStored} from '../slices/songs';
+import {toastShown} from '../slices/toast';
 import type {Flow} from './flow';
 
 /** Takes an import out of the app and its playlists. The file itself is not touched. */
 export const removeSong =
-  (id: string): Flow<Promise<void>> =>
-  async (dispatch, getState, {songFiles}) => {
-    const {libraryRef} = getState().songs[id] ?? {};
-    dispatch(songRemoved(id));
-    // On Android a file that has grown or been renamed is a second song with the same grant.
-    if (
-      libraryRef &&
-      !Object.values(getState().songs).some(song => song.libraryRef === libraryRef)
-    ) {
-      await songFiles
-        .release(libraryRef)
-        .catch(error => dispatch(errorShown('Could not let go of the file', error)));
+  (id: string): Flow =>
+  (dispatch, getState) => {
+    const {songs, abLoops, playlists} = getState();
+    const song = songs[id];
+    if (!song) {
+      return;
     }
+    const undo = [
+      songsStored([song]),
+      ...(abLoops[id] ? [abLoopStored(abLoops[id])] : []),
+      ...playlists
+        .filter(({songIds}) => songIds.includes(id))
+        .map(({slot, songIds}) => songPlaced({slot, id, index: songIds.indexOf(id)})),
+    ];
+    dispatch(songRemoved(id));
+    dispatch(toastShown({text: `Removed ${song.title}`, undo}));
+    dispatch(refsLoosened(song.libraryRef ? [song.libraryRef] : []));
   };

@@ -1,5 +1,5 @@
 import {emptyPlaylist, type Playlist} from '../records/playlist';
-import {playlistStored} from '../slices/playlists';
+import {playlistStored, songPlaced} from '../slices/playlists';
 import {errorShown, toastShown} from '../slices/toast';
 import type {Flow} from './flow';
 
@@ -26,8 +26,19 @@ export const addToPlaylist =
     return true;
   };
 
-export const removeFromPlaylist = (slot: number, songId: string): Flow =>
-  edit(slot, ({songIds}) => ({songIds: songIds.filter(id => id !== songId)}));
+export const removeFromPlaylist =
+  (slot: number, id: string): Flow =>
+  (dispatch, getState) => {
+    const {playlists, songs} = getState();
+    const {songIds} = playlists[slot - 1];
+    const index = songIds.indexOf(id);
+    if (index >= 0) {
+      dispatch(edit(slot, () => ({songIds: songIds.filter(each => each !== id)})));
+      dispatch(
+        toastShown({text: `Removed ${songs[id].title}`, undo: [songPlaced({slot, id, index})]}),
+      );
+    }
+  };
 
 export const moveInPlaylist = (slot: number, songId: string, by: number): Flow =>
   edit(slot, ({songIds}) => {
@@ -42,7 +53,7 @@ export const renamePlaylist = (slot: number, name: string): Flow => edit(slot, (
 export const deletePlaylist =
   (slot: number): Flow =>
   (dispatch, getState) => {
-    const {playlists} = getState();
+    const playlist = getState().playlists[slot - 1];
     dispatch(playlistStored(emptyPlaylist(slot)));
-    dispatch(toastShown({text: `Deleted ${playlists[slot - 1].name}`}));
+    dispatch(toastShown({text: `Deleted ${playlist.name}`, undo: [playlistStored(playlist)]}));
   };

@@ -8,6 +8,7 @@ import {SETTINGS} from './saved';
 import {songSchema} from './song';
 
 export const MAX_BACKUP_MB = 10;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;
 
 // A reference means nothing on another phone, and is never to be opened from a file's say-so.
 const backedUpSongSchema = v.omit(songSchema, [
@@ -56,23 +57,52 @@ function upToDate(json: unknown): unknown {
   return {...json, version: FORMAT_VERSION, songs, playlists, settings};
 }
 
+const NOT_A_BACKUP = 'It is not a backup made by this app.';
+
+function jsonOf(text: string): unknown {
+  // trim() also drops a byte-order mark.
+  const trimmed = text.trim();
+  try {
+    return JSON.parse(trimmed);
+  } catch {
+    const beginsAsOne = /^{\s*"/.test(trimmed);
+    throw new Error(
+      trimmed === ''
+        ? 'It is empty.'
+        : beginsAsOne
+          ? 'It has been cut short or damaged.'
+          : NOT_A_BACKUP,
+    );
+  }
+}
+
+/** In place of the schema library's words, which quote whatever the file holds. */
+function plainWords({input}: v.BaseIssue<unknown>): string {
+  if (input === undefined) {
+    return 'The value is missing';
+  }
+  return typeof input === 'number'
+    ? `The value cannot be ${input}`
+    : 'The value does not belong there';
+}
+
 /** Throws an error that names the cause. `loopIds` are songs that every install has. */
 export function parseBackup(text: string, loopIds: readonly string[]): Backup {
-  let json: unknown;
-  try {
-    // trim() also drops a byte-order mark.
-    json = JSON.parse(text.trim());
-  } catch (error) {
-    throw new Error(`It is not valid JSON in UTF-8: ${(error as Error).message}`);
+  const json = jsonOf(text);
+  if (!v.is(v.object({version: v.number()}), json)) {
+    throw new Error(NOT_A_BACKUP);
   }
-  if (v.is(v.object({version: v.pipe(v.number(), v.gtValue(FORMAT_VERSION))}), json)) {
+  if (json.version > FORMAT_VERSION) {
     throw new Error(
       `It was made by a newer version of the app (format ${json.version}). Update the app to restore it.`,
     );
   }
-  const {success, output, issues} = v.safeParse(backupSchema, upToDate(json), {abortEarly: true});
+  const {success, output, issues} = v.safeParse(backupSchema, upToDate(json), {
+    abortEarly: true,
+    message: plainWords,
+  });
   if (!success) {
-    throw new Error(`${v.getDotPath(issues[0]) ?? 'It is not a backup'}: ${issues[0].message}`);
+    throw new Error(`It is damaged at ${v.getDotPath(issues[0])}. ${issues[0].message}.`);
   }
   const known = new Set([...loopIds, ...output.songs.map(song => song.id)]);
   const uses = [
@@ -80,9 +110,8 @@ export function parseBackup(text: string, loopIds: readonly string[]): Backup {
     {user: 'An A–B range', songIds: output.settings.abLoops.map(loop => loop.songId)},
   ];
   for (const {user, songIds} of uses) {
-    const unknown = songIds.find(id => !known.has(id));
-    if (unknown) {
-      throw new Error(`${user} names an unknown song, ${unknown}`);
+    if (songIds.some(id => !known.has(id))) {
+      throw new Error(`${user} names a song that the file does not list.`);
     }
   }
   return output;

@@ -23,6 +23,7 @@ export const LAUNCH_RECORDS = {
   lastSongId: v.nullable(idSchema),
   queue: v.nullable(queueSchema),
   cloudCopyQueued: v.boolean(),
+  looseRefs: v.array(v.string()),
 };
 
 type Outputs<Schemas extends v.ObjectEntries> = {

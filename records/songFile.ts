@@ -16,3 +16,15 @@ export function namesFromFile(fileName: string): Pick<Song, 'title' | 'artist'> 
   const [, artist, title] = /^(.+?) [-–] (.+)$/.exec(name) ?? [];
   return title ? {title, artist} : {title: name};
 }
+
+export const HEAD_BYTES = 8;
+
+/** How MP3, AAC, MP4, WAV, AIFF, FLAC, Ogg, CAF, AMR, WMA and WebM begin. FF FE begins UTF-16 text. */
+const AUDIO_HEAD =
+  // eslint-disable-next-line no-control-regex
+  /^(ID3|\xff[\xe0-\xfd]|[^]{4}ftyp|RIFF|RF64|FORM|fLaC|OggS|caff|#!AMR|0&\xb2u|\x1aE\xdf\xa3)/;
+
+/** Tells audio that this device cannot decode from what is no audio at all. */
+export function beginsLikeAudio(head: string): boolean {
+  return AUDIO_HEAD.test(head);
+}

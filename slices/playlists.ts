@@ -10,6 +10,12 @@ export const playlistsSlice = createSlice({
     playlistStored(state, {payload}: PayloadAction<Playlist>) {
       state[payload.slot - 1] = payload;
     },
+    songPlaced(state, {payload}: PayloadAction<{slot: number; id: string; index: number}>) {
+      const {songIds} = state[payload.slot - 1];
+      if (!songIds.includes(payload.id)) {
+        songIds.splice(payload.index, 0, payload.id);
+      }
+    },
   },
   extraReducers: builder =>
     builder.addCase(songRemoved, (state, {payload: id}) => {
@@ -19,4 +25,4 @@ export const playlistsSlice = createSlice({
     }),
 });
 
-export const {playlistStored} = playlistsSlice.actions;
+export const {playlistStored, songPlaced} = playlistsSlice.actions;

@@ -3,6 +3,7 @@ import type {Saved} from '../records/saved';
 import {abLoopsSlice} from './abLoops';
 import {analysisSlice} from './analysis';
 import {effectsSlice} from './effects';
+import {grantsSlice} from './grants';
 import {noticesSlice} from './notices';
 import {pedalsSlice} from './pedals';
 import {playbackSlice} from './playback';
@@ -18,6 +19,7 @@ const slices = combineSlices(
   abLoopsSlice,
   analysisSlice,
   effectsSlice,
+  grantsSlice,
   noticesSlice,
   pedalsSlice,
   playbackSlice,

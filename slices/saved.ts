@@ -15,16 +15,18 @@ export function savedOf(state: State): Saved {
     lastSongId: state.transport.lastSongId,
     queue: state.transport.queue,
     cloudCopyQueued: state.notices.cloudCopyQueued,
+    looseRefs: state.grants.looseRefs,
   };
 }
 
 export function withSaved(state: State, saved: Saved): State {
-  const {pedalMappings, lastSongId, queue, cloudCopyQueued, ...slices} = saved;
+  const {pedalMappings, lastSongId, queue, cloudCopyQueued, looseRefs, ...slices} = saved;
   return {
     ...state,
     ...slices,
     pedals: {...state.pedals, mappings: pedalMappings},
     transport: {...state.transport, lastSongId, queue},
     notices: {...state.notices, cloudCopyQueued},
+    grants: {...state.grants, looseRefs},
   };
 }

@@ -5,8 +5,10 @@ export const songsSlice = createSlice({
   name: 'songs',
   initialState: {} as Record<string, Song>,
   reducers: {
-    songStored(state, {payload: song}: PayloadAction<Song>) {
-      state[song.id] = song;
+    songsStored(state, {payload: songs}: PayloadAction<Song[]>) {
+      for (const song of songs) {
+        state[song.id] = song;
+      }
     },
     songChanged(state, {payload}: PayloadAction<Pick<Song, 'id'> & Partial<Song>>) {
       if (state[payload.id]) {
@@ -19,4 +21,4 @@ export const songsSlice = createSlice({
   },
 });
 
-export const {songStored, songChanged, songRemoved} = songsSlice.actions;
+export const {songsStored, songChanged, songRemoved} = songsSlice.actions;

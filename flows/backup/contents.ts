@@ -1,10 +1,13 @@
+import {LOOPS} from '../../loops/catalogue';
 import type {Backup} from '../../records/backup';
 import {DEFAULT_EFFECTS} from '../../records/effectSlot';
 import {FORMAT_VERSION} from '../../records/migration';
 import {emptyPlaylist, SLOTS} from '../../records/playlist';
 import {type Saved, SETTINGS, type Settings} from '../../records/saved';
-import type {Song} from '../../records/song';
+import {type Song, UNANALYSED} from '../../records/song';
 import {laidOver, withLocalIds} from '../storage/assemble';
+
+export const LOOP_IDS = LOOPS.map(loop => loop.id);
 
 export function backupOf(saved: Saved): Backup {
   const settings = Object.entries(saved).filter(([name]) => name in SETTINGS);
@@ -27,13 +30,26 @@ export function backupOf(saved: Saved): Backup {
   };
 }
 
+function analysisOf(song: Song): Partial<Song> {
+  return Object.fromEntries(Object.entries(song).filter(([name]) => name in UNANALYSED));
+}
+
+/** What the user chose is the backup's. The file, and what was found in it, are this device's. */
 function merged(saved: Song, local: Song | undefined): Song {
-  const analysed = saved.analysisState === 'done' || local?.analysisState === 'done';
+  if (local?.fileName && !saved.fileName) {
+    // Its record could not be read when the backup was made.
+    return local;
+  }
+  const analysed = [local, saved].find(song => song?.analysisState === 'done');
   return {
-    ...local,
     ...saved,
-    availability: local?.availability ?? saved.availability,
-    analysisState: analysed ? 'done' : 'pending',
+    ...UNANALYSED,
+    ...(analysed && analysisOf(analysed)),
+    ...(local && {
+      libraryRef: local.libraryRef,
+      availability: local.availability,
+      durationMs: local.durationMs || saved.durationMs,
+    }),
   };
 }
 

@@ -1,11 +1,10 @@
-import {LOOPS} from '../../loops/catalogue';
-import {type Backup, MAX_BACKUP_MB, parseBackup} from '../../records/backup';
+import {type Backup, MAX_BACKUP_BYTES, MAX_BACKUP_MB, parseBackup} from '../../records/backup';
 import type {Saved} from '../../records/saved';
 import {savedReplaced} from '../../slices/root';
 import {savedOf} from '../../slices/saved';
 import {errorShown, toastShown} from '../../slices/toast';
 import type {Flow} from '../flow';
-import {restored} from './contents';
+import {LOOP_IDS, restored} from './contents';
 
 const INVALID = 'Backup file invalid';
 
@@ -13,15 +12,12 @@ const INVALID = 'Backup file invalid';
 export const pickBackup =
   (): Flow<Promise<Backup | null>> =>
   async (dispatch, _, {backupFiles}) => {
-    const picked = await backupFiles.pick(MAX_BACKUP_MB * 1024 * 1024).catch(error => {
+    const picked = await backupFiles.pick(MAX_BACKUP_BYTES).catch(error => {
       dispatch(errorShown('Could not read the file', error));
     });
     if (picked?.ok) {
       try {
-        return parseBackup(
-          picked.text,
-          LOOPS.map(loop => loop.id),
-        );
+        return parseBackup(picked.text, LOOP_IDS);
       } catch (error) {
         dispatch(errorShown(INVALID, error));
       }

@@ -86,5 +86,7 @@ export function unwrap(key: string, text: string): Unchecked {
 /** Throws if the record is not valid. `settings` are the others that were saved at its version. */
 export function check({version, fields}: Unchecked, settings: Fields): SomeSaved {
   const [name] = Object.keys(fields);
-  return v.parse(someSavedSchema, {[name]: migrated({...settings, ...fields}, version)[name]});
+  // Unlike a backup, storage lacks `lastSongId` only if there was no last song.
+  const records = migrated({lastSongId: null, ...settings, ...fields}, version);
+  return v.parse(someSavedSchema, {[name]: records[name]});
 }

@@ -34,6 +34,8 @@ export function withOlder(now: Saved, records: SomeSaved, initial: Saved): Saved
   const songs = {...Object.fromEntries(twice.map(id => [id, unknownSong(id)])), ...initial.songs};
   return {
     ...merged({...initial, songs}, older, now),
+    // It goes with the song that is loaded.
+    queue: now.queue,
     playlists: now.playlists.map((playlist, i) => ({
       ...merged(initial.playlists[i], older.playlists[i], playlist),
       songIds: [...new Set([...older.playlists[i].songIds, ...playlist.songIds])],

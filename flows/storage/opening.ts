@@ -15,7 +15,7 @@ const TRIES_AT_LAUNCH = 3;
 export const RETRY_MS = 5000;
 
 const takeIn =
-  (texts: Texts, initial: Saved): Flow =>
+  (texts: Texts, initial: Saved, isLate: boolean): Flow =>
   (dispatch, getState, {archive}) => {
     const found = sortOut(texts);
     const stored = laidOver(initial, found.records);
@@ -30,7 +30,7 @@ const takeIn =
     if (found.unreadable > 0) {
       const detail = `${countLabel(found.unreadable, 'record')} set aside, not deleted.`;
       dispatch(errorShown('Some saved data could not be read', detail));
-    } else if (found.broughtBack.length > 0 || !isUntouched) {
+    } else if (found.broughtBack.length > 0 || isLate) {
       dispatch(toastShown({text: 'Your saved data is back'}));
     }
   };
@@ -47,7 +47,7 @@ export const readSaved =
     dispatch(savedReplaced(initial));
     const attempt = (count: number): Promise<void> =>
       archive.read().then(
-        texts => dispatch(takeIn(texts, initial)),
+        texts => dispatch(takeIn(texts, initial, count > TRIES_AT_LAUNCH)),
         error => {
           if (count < TRIES_AT_LAUNCH) {
             return attempt(count + 1);

@@ -69,7 +69,7 @@ export function MySongs(): ReactElement {
         ids={ids}
         header={<ImportControls />}
         empty="Import songs from your music library"
-        onRemove={id => (holding(id).length > 0 ? setAsking(id) : void dispatch(removeSong(id)))}
+        onRemove={id => (holding(id).length > 0 ? setAsking(id) : dispatch(removeSong(id)))}
       />
       {asking && (
         <Confirm
@@ -79,7 +79,7 @@ export function MySongs(): ReactElement {
           onAnswer={confirmed => {
             setAsking(null);
             if (confirmed) {
-              void dispatch(removeSong(asking));
+              dispatch(removeSong(asking));
             }
           }}
         />

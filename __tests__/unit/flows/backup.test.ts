@@ -7,10 +7,14 @@ import {addToPlaylist, renamePlaylist} from '../../../flows/playlists';
 import {playPlaylist} from '../../../flows/queue';
 import {pause, seek} from '../../../flows/transport';
 import {LOOPS} from '../../../loops/catalogue';
+import {parseBackup} from '../../../records/backup';
+import {abLoopStored} from '../../../slices/abLoops';
 import {effectChanged} from '../../../slices/effects';
 import {scaleChanged} from '../../../slices/scale';
+import {songChanged} from '../../../slices/songs';
 import {toastDismissed} from '../../../slices/toast';
 import {launch, settle, withImports} from '../support/fakeEdge';
+import {fakeStorage} from '../support/fakeStorage';
 
 jest.useFakeTimers();
 
@@ -107,19 +111,21 @@ const edited = edit => () => {
 };
 
 test.each([
-  ['cut-off JSON', () => text.slice(0, 500), /not valid JSON/],
-  ['an empty file', () => '', /not valid JSON/],
+  ['cut-off JSON', () => text.slice(0, 500), /^It has been cut short or damaged.$/],
+  ['an empty file', () => '', /^It is empty.$/],
+  ['a song', () => 'ID3\x04\0\uFFFD\uFFFD', /^It is not a backup made by this app.$/],
+  ['garbled bytes for a value', edited(b => (b.createdAt = '\uFFFD\0')), /^[ -~]*createdAt[ -~]*$/],
   ['other JSON', () => '"hello"', /not a backup/],
   ['too large a file', () => ({ok: false, reason: 'tooLarge'}), /10 MB/],
   ['a newer version', edited(b => (b.version = 99)), /newer version/],
-  ['no playlists', edited(b => delete b.playlists), /^playlists/],
+  ['no playlists', edited(b => delete b.playlists), /at playlists. The value is missing/],
   ['a repeated slot', edited(b => (b.playlists[0].slot = 3)), /slot 3 is repeated/],
   ['slot 17', edited(b => (b.playlists[0].slot = 17)), /playlists.0.slot.*17/],
   ['a long name', edited(b => (b.playlists[0].name = 'x'.repeat(41))), /40 characters/],
   [
     'an unknown song',
     edited(b => b.playlists[4].songIds.push(OTHER_ID)),
-    /Playlist 5 names an unknown song/,
+    /Playlist 5 names a song that the file does not list/,
   ],
   [
     'a song twice in a playlist',
@@ -145,6 +151,62 @@ test('the loaded song keeps its place through a restore', async () => {
   await source.run(seek(2500));
   await restore(source, text);
   expect([source.deck.position, source.song('b').lastPosMs]).toEqual([2500, 2500]);
+});
+
+test('a backup made after a song became unreadable restores, and an earlier one mends the song', async () => {
+  const song = source.song('Übung');
+  source.storage.data[`song/${song.id}`] = '{"version":2,"value":{"id"';
+  const app = await source.relaunch();
+  await app.run(createBackup());
+  await restore(app, app.backupFiles.saved[0].text);
+  expect(app.state().toast.text).toBe('Backup restored');
+  expect(songsOf(app, 3)[2].title).toBe('Unknown song');
+  await restore(app, text);
+  expect(songsOf(app, 3)[2].title).toBe('Übung');
+});
+
+test('a song imported after the backup keeps all that it has; a listed one is as it was then', async () => {
+  source.disk['later.mp3'] = {};
+  source.songFiles.nextPick = ['later.mp3'];
+  await source.run(importSongs());
+  for (const {id} of [source.song('later'), source.song('Übung')]) {
+    await source.run(abLoopStored({songId: id, aMs: 100, enabled: false}));
+    await source.run(songChanged({id, correctedBpm: 148}));
+  }
+  await restore(source, text);
+  const own = ({id, correctedBpm}) => [source.state().abLoops[id]?.aMs, correctedBpm];
+  expect(own(source.song('later'))).toEqual([100, 148]);
+  expect(own(source.song('Übung'))).toEqual([undefined, undefined]);
+});
+
+test('a restore during an import drops no song, however slow the writes', async () => {
+  const names = Array.from({length: 60}, (_, i) => `${i}.mp3`);
+  names.forEach(name => (source.disk[name] = {copyMs: 50}));
+  source.songFiles.nextPick = names;
+  source.storage.lagMs = () => 200;
+  source.store.dispatch(importSongs());
+  await settle(800);
+  source.store.dispatch(restoreBackup(parseBackup(text, [])));
+  await settle(5000);
+  const app = await source.relaunch();
+  expect(names.filter((_, i) => !app.song(`${i}`))).toEqual([]);
+});
+
+test('no backup is made that lacks unread data, or is too large to restore', async () => {
+  const storage = fakeStorage(source.storage.data);
+  storage.broken = ['getMany'];
+  const unread = await launch({storage});
+  await source.run(songChanged({id: source.song('b').id, title: '練'.repeat(3.6e6)}));
+  for (const [app, cause] of [
+    [unread, /not been read/],
+    [source, /10 MB/],
+  ]) {
+    await app.run(copyToCloud());
+    expect([app.backupFiles.shared, app.state().toast.detail]).toEqual([
+      [],
+      expect.stringMatching(cause),
+    ]);
+  }
 });
 
 test('a reference in a backup is never opened', async () => {

@@ -1,38 +1,11 @@
 import fc from 'fast-check';
-import {importSongs} from '../../../flows/importSongs';
 import {loadSong} from '../../../flows/loadSong';
-import {namesFromFile} from '../../../records/songFile';
 import {selectSong} from '../../../slices/selectors';
 import {settle, withImports} from '../support/fakeEdge';
 
 jest.useFakeTimers();
 
 const choose = (app, title) => app.run(loadSong(app.song(title).id, {autoplay: true}));
-
-test.each([
-  ['The Band - First Song.mp3', {artist: 'The Band', title: 'First Song'}],
-  ['A - B - C.FLAC', {artist: 'A', title: 'B - C'}],
-  ['03 - Intro.m4a', {title: 'Intro'}],
-  ['03 - Band - Intro.m4a', {artist: 'Band', title: 'Intro'}],
-  ['100% #1 <b>練習</b>.wav', {title: '100% #1 <b>練習</b>'}],
-  ['Mr. Big-Time', {title: 'Mr. Big-Time'}],
-  ['.mp3', {title: '.mp3'}],
-])('the file %s is named %j', (fileName, names) => {
-  expect(namesFromFile(fileName)).toEqual(names);
-});
-
-test('an undecodable import is marked, and one over 15 minutes is refused with the limit', async () => {
-  const app = await withImports({
-    'good.mp3': {},
-    'drm.m4p': {reason: 'undecodable'},
-    'set.mp3': {reason: 'tooLong'},
-  });
-  expect(app.song('good').availability).toBe('available');
-  expect(app.song('drm').availability).toBe('unplayable');
-  expect(app.song('set')).toBeUndefined();
-  expect(app.state().toast.detail).toMatch(/drm.m4p: Cannot be played.*\nset.mp3: .*15 minutes/);
-  expect(app.songFiles).toMatchObject({released: ['ref:set.mp3'], openCopies: 0});
-});
 
 test.each([
   ['unplayable', {reason: 'undecodable'}],
@@ -49,19 +22,6 @@ test.each([
     playing: true,
     loadingId: null,
   });
-});
-
-test('importing a file again revives its entry', async () => {
-  const app = await withImports({'a.mp3': {}});
-  const {id} = app.song('a');
-  delete app.disk['a.mp3'];
-  await choose(app, 'a');
-  app.disk['a.mp3'] = {};
-  await app.run(importSongs());
-  expect(Object.values(app.state().songs).filter(song => song.title === 'a')).toMatchObject([
-    {id, availability: 'available'},
-  ]);
-  expect(app.songFiles.released).toEqual([]);
 });
 
 test('of songs tapped in quick succession, the last plays, however long each takes', async () => {

@@ -1,14 +1,15 @@
 import {randomUUID} from 'node:crypto';
+import {readFileSync} from 'node:fs';
 import {loadSong} from '../../../flows/loadSong';
 import {setMarker} from '../../../flows/markers';
-import {addToPlaylist} from '../../../flows/playlists';
+import {addToPlaylist, deletePlaylist} from '../../../flows/playlists';
 import {LOOPS} from '../../../loops/catalogue';
 import {defaultSlot} from '../../../records/effectSlot';
 import {effectChanged} from '../../../slices/effects';
 import {playbackChanged} from '../../../slices/playback';
 import {scaleChanged} from '../../../slices/scale';
-import {songStored} from '../../../slices/songs';
-import {launch, settle} from '../support/fakeEdge';
+import {songsStored} from '../../../slices/songs';
+import {launch, settle, withImports} from '../support/fakeEdge';
 import {fakeStorage} from '../support/fakeStorage';
 
 jest.useFakeTimers();
@@ -113,6 +114,68 @@ test('while storage cannot be read nothing is written, and then old and new are 
   expect(scale).toMatchObject({strings: 5, pattern: 2});
 });
 
+test('one failed read at launch goes unnoticed', async () => {
+  const before = await launch();
+  await before.run(addToPlaylist(1, LOOPS[0].id));
+  const storage = fakeStorage(before.storage.data);
+  storage.fails = jest.fn().mockReturnValueOnce(true);
+  const {toast, playlists} = (await launch({storage})).state();
+  expect([toast, playlists[0].songIds]).toEqual([null, [LOOPS[0].id]]);
+});
+
+test('what version 1 set aside after a failed read comes back once, joined to what followed', async () => {
+  const old = JSON.parse(readFileSync('__tests__/fixtures/storage-v1.json', 'utf8'));
+  const oldList = JSON.parse(old['playlist/3']).value;
+  const range = {songId: LOOPS[5].id, aMs: 0, bMs: 900, enabled: true};
+  const list = {...oldList, id: randomUUID(), name: 'Playlist 3', songIds: [LOOPS[5].id]};
+  let app = await launch({
+    disk: {'A Band - Übung.mp3': {}},
+    storage: fakeStorage({
+      ...old,
+      cloudCopyQueued: stored(false),
+      'set-aside/1700000000000/playlist/3': old['playlist/3'],
+      'set-aside/1700000000500/abLoops': old.abLoops,
+      'set-aside/1700000000500/scale': 'damaged',
+      'playlist/3': stored(list),
+      abLoops: stored({[range.songId]: range}),
+    }),
+  });
+  expect(app.state().toast.text).toBe('Your saved data is back');
+  expect(app.state().playlists[2]).toMatchObject({
+    name: 'Set 🎸',
+    songIds: [...oldList.songIds, LOOPS[5].id],
+  });
+  expect(app.state().abLoops).toEqual({...JSON.parse(old.abLoops).value, [range.songId]: range});
+  expect(setAside(app.storage)).toEqual(['damaged']);
+
+  await app.run(deletePlaylist(3));
+  app = await app.relaunch();
+  expect([app.state().toast, app.state().playlists[2].songIds]).toEqual([null, []]);
+});
+
+test('an unreadable song keeps its places, and is itself again once it can be read', async () => {
+  let app = await withImports({'a.mp3': {}});
+  const song = app.song('a');
+  await app.run(addToPlaylist(1, song.id));
+  const text = app.storage.data[`song/${song.id}`];
+  app.storage.data[`song/${song.id}`] = text.slice(0, 40);
+  app = await app.relaunch();
+  expect(app.state().playlists[0].songIds).toEqual([app.song('Unknown song').id]);
+
+  const key = Object.keys(app.storage.data).find(each => each.startsWith('set-aside/'));
+  app.storage.data[key] = text;
+  expect((await app.relaunch()).state().songs[song.id]).toEqual(song);
+});
+
+test('a success is not the last word while saving fails', async () => {
+  const app = await launch();
+  app.storage.broken = ['setMany'];
+  await app.run(scaleChanged({pattern: 4}));
+  await app.run(addToPlaylist(1, LOOPS[0].id));
+  await settle(5000);
+  expect(app.state().toast.text).toBe('Could not save your changes. Trying again.');
+});
+
 test('a failed write is shown and tried again', async () => {
   const app = await launch();
   app.storage.broken = ['setMany'];
@@ -126,9 +189,8 @@ test('a failed write is shown and tried again', async () => {
 test('a library with more songs than one query can name opens whole', async () => {
   const app = await launch();
   const ids = Array.from({length: 1200}, () => randomUUID());
-  for (const id of ids) {
-    app.store.dispatch(songStored({...app.state().songs[LOOPS[0].id], id, source: 'library'}));
-  }
+  const loop = app.state().songs[LOOPS[0].id];
+  app.store.dispatch(songsStored(ids.map(id => ({...loop, id, source: 'library'}))));
   await settle();
   expect(Object.keys((await app.relaunch()).state().songs)).toHaveLength(LOOPS.length + 1200);
 });

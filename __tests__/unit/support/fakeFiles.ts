@@ -1,20 +1,26 @@
 import {wait} from './wait';
 
+/** Grants outlive a launch, as the disk does. */
+const grantsByDisk = new WeakMap();
+
+/** A file of `disk` may give `copyMs`, and `head` for its first bytes. */
 export function fakeSongFiles(disk) {
+  const granted = grantsByDisk.get(disk) ?? new Set();
+  grantsByDisk.set(disk, granted);
   const files = {
     nextPick: [],
     denied: false,
-    released: [],
+    granted,
     openCopies: 0,
-    pick: async () => ({
-      songs: files.nextPick.map(fileName => ({
+    async pick() {
+      const songs = files.nextPick.map(fileName => ({
         fileName,
         fileSize: 1000,
         libraryRef: `ref:${fileName}`,
-      })),
-      failures: [],
-      denied: files.denied,
-    }),
+      }));
+      songs.forEach(song => granted.add(song.libraryRef));
+      return {songs, failures: [], denied: files.denied};
+    },
     async open(ref) {
       const url = ref.slice('ref:'.length);
       await wait(disk[url]?.copyMs ?? 1);
@@ -22,9 +28,9 @@ export function fakeSongFiles(disk) {
         return null;
       }
       files.openCopies++;
-      return {url, close: () => files.openCopies--};
+      return {url, head: async () => disk[url].head ?? 'ID3', close: () => files.openCopies--};
     },
-    release: async ref => files.released.push(ref),
+    release: async ref => granted.delete(ref),
     bundledUrl: async name => name,
   };
   return files;
