@@ -1,8 +1,10 @@
 import {isAnyOf} from '@reduxjs/toolkit';
 import {savedReplaced} from '../slices/root';
+import {selectSong} from '../slices/selectors';
+import {songChanged} from '../slices/songs';
 import {loadRequested, playheadMoved, playingChanged} from '../slices/transport';
 import {after, type FlowStore, watch} from './flow';
-import {rememberPosition} from './transport';
+import {readPosition} from './transport';
 
 const EVERY_MS = 5000;
 
@@ -10,7 +12,13 @@ const isOccasion = isAnyOf(playingChanged, playheadMoved, loadRequested, savedRe
 
 /** Keeps the loaded song's `lastPosMs` where the deck has it. Returns a function that does so now. */
 export function keepPosition(store: FlowStore): () => void {
-  const remember = (): void => store.dispatch(rememberPosition());
+  function remember(): void {
+    const song = selectSong(store.getState());
+    if (song) {
+      store.dispatch(songChanged({id: song.id, lastPosMs: store.dispatch(readPosition())}));
+    }
+  }
+
   // A new B may send the playhead back to A.
   after(
     store,

@@ -1,6 +1,5 @@
 import {abLoopStored} from '../slices/abLoops';
 import {selectAbLoop, selectBeatStatus, selectLoopedRange, selectSong} from '../slices/selectors';
-import {songChanged} from '../slices/songs';
 import {errorShown, toastShown} from '../slices/toast';
 import {playheadMoved, playingChanged} from '../slices/transport';
 import type {Flow} from './flow';
@@ -12,13 +11,6 @@ export const readPosition =
   (): Flow<number> =>
   (_, getState, {deck}) =>
     Math.max(0, Math.min(selectSong(getState())?.durationMs ?? 0, Math.round(deck.positionMs())));
-
-export const rememberPosition = (): Flow => (dispatch, getState) => {
-  const song = selectSong(getState());
-  if (song) {
-    dispatch(songChanged({id: song.id, lastPosMs: dispatch(readPosition())}));
-  }
-};
 
 /** Seeking outside the A–B range turns looping off and keeps the markers. */
 export const seek =
