@@ -43,9 +43,11 @@ appTest('a playlist twice in Add to playlist plays nothing', async page => {
   await openLibrary(page, 'Loops');
   await tap(page, `Actions for ${TITLES[0]}`);
   await tap(page, 'Add to playlist');
+  const fetched = [];
+  page.on('request', request => request.url().endsWith('.mp3') && fetched.push(request.url()));
   await tapSpot(songRow(page, 'Playlist 5'));
-  await tap(page, 'Back');
-  assert.ok(await text(page, 'Choose a loop or song').isVisible());
+  assert.deepEqual(fetched, []);
+  assert.ok(await isShown(page, 'Loops', 'tab'));
 });
 
 appTest("a row's dots twice remove nothing, and Move up twice plays nothing", async page => {

@@ -2,7 +2,7 @@
 import {openPhoneRig} from '../../../tools/engine/phone';
 import assert from 'node:assert/strict';
 import {it, type TestContext} from 'node:test';
-import {AudioContext} from 'react-native-audio-api';
+import {AudioContext, AudioManager} from 'react-native-audio-api';
 import {openLiveDeck} from '../../../audio/liveDeck';
 import {bufferSec, outputDelaySec} from '../../../audio/player/speaker';
 import {DEFAULT_EFFECTS} from '../../../records/effectSlot';
@@ -170,4 +170,12 @@ it("reads the driver's buffer and delay as they change", async test => {
   await rig.advance(0.001);
   assert.equal(context.currentTime, 4096 / SAMPLE_RATE);
   assert.deepEqual([bufferSec(context), outputDelaySec(context)], [4096 / SAMPLE_RATE, 0.2]);
+});
+
+it('opens at 48 kHz though a headset in call mode is attached', async test => {
+  test.mock.method(AudioManager, 'getDevicePreferredSampleRate', () => 16000);
+  assert.equal(new AudioContext().sampleRate, 16000);
+  const deck = openLiveDeck({onEnded() {}});
+  await deck.load({url: wavUrl('phone', tone(110, 1))});
+  assert.equal(deck.samples().sampleRate, 48000);
 });
