@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Platform, Pressable, type StyleProp, StyleSheet, Text, type ViewStyle} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import {TARGET, TYPE} from '../Primitives';
+import {TARGET, TYPE, type TypeSize} from '../Primitives';
 import {toggleState} from './assistive';
 import {Icon, type IconName} from './Icon';
 import {useVanishingGuard} from './TapGuard';
@@ -22,7 +22,7 @@ interface ButtonProps {
   disabled?: boolean;
   /** Shares a row's spare width. */
   grow?: boolean;
-  textSize?: number;
+  textSize?: TypeSize;
   style?: StyleProp<ViewStyle>;
 }
 

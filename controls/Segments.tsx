@@ -1,5 +1,6 @@
 import {memo, type ReactElement, useCallback, useLayoutEffect, useRef} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import type {TypeSize} from '../Primitives';
 import {Button} from './Button';
 
 export interface Segment<Value> {
@@ -18,12 +19,14 @@ interface SegmentsProps<Value> {
   wraps?: boolean;
   /** Wraps into rows of this many. */
   columns?: number;
-  textSize?: number;
+  textSize?: TypeSize;
   style?: StyleProp<ViewStyle>;
 }
 
 interface ChoiceProps
-  extends Segment<string | number>, Pick<SegmentsProps<never>, 'tabs' | 'columns' | 'textSize'> {
+  extends
+    Segment<string | number>,
+    Pick<SegmentsProps<never>, 'tabs' | 'wraps' | 'columns' | 'textSize'> {
   selected: boolean;
   onChoose(value: string | number): void;
 }
@@ -34,6 +37,7 @@ const Choice = memo(function ChoiceView({
   label,
   spoken,
   tabs,
+  wraps,
   columns,
   onChoose,
   ...rest
@@ -46,13 +50,16 @@ const Choice = memo(function ChoiceView({
       label={spoken ?? label}
       text={label}
       onPress={() => onChoose(value)}
-      style={columns !== undefined && {flexBasis: `${100 / (columns + 1) + 1}%`}}
+      style={[
+        wraps && styles.even,
+        columns !== undefined && {flexBasis: `${100 / (columns + 1) + 1}%`},
+      ]}
     />
   );
 });
 
 export function Segments<Value extends string | number>(props: SegmentsProps<Value>): ReactElement {
-  const {segments, columns, tabs, textSize} = props;
+  const {segments, wraps, columns, tabs, textSize} = props;
   const latest = useRef(props);
   useLayoutEffect(() => {
     latest.current = props;
@@ -65,13 +72,13 @@ export function Segments<Value extends string | number>(props: SegmentsProps<Val
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={props.label}
-      style={[styles.row, (props.wraps || columns !== undefined) && styles.wrap, props.style]}
+      style={[styles.row, (wraps || columns !== undefined) && styles.wrap, props.style]}
     >
       {segments.map(segment => (
         <Choice
           key={segment.value}
           {...segment}
-          {...{tabs, columns, textSize, onChoose}}
+          {...{tabs, wraps, columns, textSize, onChoose}}
           selected={segment.value === props.value}
         />
       ))}
@@ -79,4 +86,8 @@ export function Segments<Value extends string | number>(props: SegmentsProps<Val
   );
 }
 
-const styles = StyleSheet.create({row: {flexDirection: 'row', gap: 4}, wrap: {flexWrap: 'wrap'}});
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 4},
+  wrap: {flexWrap: 'wrap'},
+  even: {minWidth: 80},
+});

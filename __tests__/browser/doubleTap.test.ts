@@ -45,7 +45,7 @@ appTest('a playlist twice in Add to playlist plays nothing', async page => {
   await tap(page, 'Add to playlist');
   const fetched = [];
   page.on('request', request => request.url().endsWith('.mp3') && fetched.push(request.url()));
-  await tapSpot(songRow(page, 'Playlist 5'));
+  await tapSpot(songRow(page, 'Playlist 8'));
   assert.deepEqual(fetched, []);
   assert.ok(await isShown(page, 'Loops', 'tab'));
 });
