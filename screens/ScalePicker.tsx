@@ -67,7 +67,7 @@ export function ScalePicker(): ReactElement {
         )}
         <SongKeyButton />
         <Detail>Pattern</Detail>
-        <PatternRow shown={shown} />
+        <PatternRow pattern={shown.pattern} />
         <Detail>Instrument and labels</Detail>
         <ScaleOption field="strings" />
         <ScaleOption field="labelStyle" />

@@ -24,6 +24,9 @@ export const scaleSlice = createSlice({
     patternStepped(state, {payload: step}: PayloadAction<1 | -1>) {
       state.pattern = wrapped(PATTERNS, state.pattern, step);
     },
+    octaveChanged(state, {payload: up}: PayloadAction<boolean>) {
+      state.octaveUpFrom = up ? state.pattern : null;
+    },
     viewStepped(state, {payload: step}: PayloadAction<1 | -1>) {
       state.viewMode = wrapped(VIEW_MODES, state.viewMode, step);
     },
@@ -34,5 +37,5 @@ export const scaleSlice = createSlice({
   },
 });
 
-export const {scaleChanged, keyApplied, patternStepped, viewStepped, noteToggled} =
+export const {scaleChanged, keyApplied, patternStepped, octaveChanged, viewStepped, noteToggled} =
   scaleSlice.actions;

@@ -1,34 +1,21 @@
-import {memo, type ReactElement} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import {fretsIn, stringsOf} from '../../theory/neck';
+import {type FretSpan, fretsIn, stringsOf} from '../../theory/neck';
 import {FretNumbers, StringNames} from './captions';
-import {type Geometry, INLAYS, NAMES_WIDTH} from './geometry';
+import {type Geometry, geometryOf, INLAYS, NAMES_WIDTH, type NeckShape} from './geometry';
 
-/** The wood, frets, strings and captions under the notes. */
-export const Board = memo(function BoardView({geometry}: {geometry: Geometry}): ReactElement {
+const Wood = memo(function WoodView(shape: NeckShape): ReactElement {
   const theme = useTheme();
-  const {width, height, from, to, strings, edge, x, y, boardHeight, noteSize} = geometry;
+  const geometry = geometryOf(shape);
+  const {width, from, to, strings, edge, y, boardHeight, noteSize} = geometry;
   const wood = geometry.across({from: Math.max(1, from), to});
   const wire = (fret: number): string => `M${edge(fret)} 0V${boardHeight}`;
   const wires = fretsIn({from: Math.max(1, from), to: to + 1}).map(wire);
-  const inlays = fretsIn(geometry)
-    .filter(fret => INLAYS.includes(fret))
-    .flatMap(fret =>
-      (fret % 12 === 0 ? [1, strings - 1] : [2]).map(
-        gap => `M${x(fret)} ${(gap * boardHeight) / strings}h0.01`,
-      ),
-    );
   const thickness = Math.max(0.7, noteSize / 30);
   return (
-    <Svg aria-hidden width={width} height={height}>
-      <Rect x={wood.left} width={wood.width} height={boardHeight} fill={theme.wood} />
-      <Path
-        d={inlays.join('')}
-        stroke={theme.inlay}
-        strokeWidth={Math.max(3, noteSize / 4)}
-        strokeLinecap="round"
-      />
+    <>
+      <Rect {...wood} height={boardHeight} fill={theme.wood} />
       <Path d={wires.join('')} stroke={theme.fretWire} strokeWidth={1.5} />
       {from <= 1 && <Path d={wire(1)} stroke={theme.ink} strokeWidth={4} />}
       {stringsOf(strings).map((string, i) => (
@@ -39,13 +26,57 @@ export const Board = memo(function BoardView({geometry}: {geometry: Geometry}): 
           strokeWidth={thickness * (1 + 0.35 * (strings - 1 - i))}
         />
       ))}
-      <FretNumbers geometry={geometry} />
-      {geometry.named && (
+      {shape.named && (
         <StringNames
           geometry={geometry}
-          x={geometry.leftHanded ? width - NAMES_WIDTH / 2 : NAMES_WIDTH / 2}
+          x={shape.leftHanded ? width - NAMES_WIDTH / 2 : NAMES_WIDTH / 2}
         />
       )}
-    </Svg>
+    </>
   );
 });
+
+const Inlays = memo(function InlaysView({geometry}: {geometry: Geometry}): ReactElement {
+  const {strings, x, boardHeight, noteSize} = geometry;
+  const dots = fretsIn(geometry)
+    .filter(fret => INLAYS.includes(fret))
+    .flatMap(fret =>
+      (fret % 12 === 0 ? [1, strings - 1] : [2]).map(
+        gap => `M${x(fret)} ${(gap * boardHeight) / strings}h0.01`,
+      ),
+    );
+  return (
+    <Path
+      d={dots.join('')}
+      stroke={useTheme().inlay}
+      strokeWidth={Math.max(3, noteSize / 4)}
+      strokeLinecap="round"
+    />
+  );
+});
+
+interface BoardProps {
+  geometry: Geometry;
+  shaded?: FretSpan;
+  /** Drawn on top, inside the Svg. */
+  children?: ReactNode;
+}
+
+/** The wood, frets, strings and captions under the notes. */
+export function Board({geometry, shaded, children}: BoardProps): ReactElement {
+  const {accent} = useTheme();
+  const {width, height, from, to, strings, leftHanded, named, boardHeight} = geometry;
+  // Away from the nut any frets look alike, so a move along the neck leaves the wood as it is.
+  const moved = Math.max(0, from - 2);
+  return (
+    <Svg aria-hidden width={width} height={height}>
+      <Wood {...{width, height, strings, leftHanded, named}} from={from - moved} to={to - moved} />
+      <Inlays geometry={geometry} />
+      <FretNumbers geometry={geometry} />
+      {shaded && (
+        <Rect {...geometry.across(shaded)} height={boardHeight} fill={accent} fillOpacity={0.28} />
+      )}
+      {children}
+    </Svg>
+  );
+}

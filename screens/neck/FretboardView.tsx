@@ -39,14 +39,14 @@ export function FretboardView({shown, width, height}: ViewProps): ReactElement {
   const fretWidth = windowWidth / fretsInView;
   const shape = {...WHOLE_NECK, height, width: fretWidth * (LAST_FRET + 1)};
   const geometry = geometryOf({...shape, strings, leftHanded});
-  const [notes, faint] = useMemo(() => {
-    const all = notesIn(scale, strings, WHOLE_NECK).filter(note =>
-      ROLES_SHOWN[filter].includes(roleOf(scale.type, note.semitones)),
-    );
-    return [false, true].map(isHidden =>
-      all.filter(note => hidden.includes(positionId(note)) === isHidden),
-    );
-  }, [scale, strings, filter, hidden]);
+  const notes = useMemo(
+    () =>
+      notesIn(scale, strings, WHOLE_NECK).filter(note =>
+        ROLES_SHOWN[filter].includes(roleOf(scale.type, note.semitones)),
+      ),
+    [scale, strings, filter],
+  );
+  const faint = notes.filter(note => hidden.includes(positionId(note)));
   const toggle = useCallback(
     (note: FrettedNote) => void dispatch(noteToggled(positionId(note))),
     [dispatch],
@@ -61,14 +61,12 @@ export function FretboardView({shown, width, height}: ViewProps): ReactElement {
         return;
       }
       const {string, fret} = geometry.at(x, y);
-      [...notes, ...faint]
-        .filter(note => note.string === string && note.fret === fret)
-        .forEach(toggle);
+      notes.filter(note => note.string === string && note.fret === fret).forEach(toggle);
     },
   });
 
   const scroller = useRef<NativeScrollView>(null);
-  const patternX = geometry.across(widened(span, fretsInView)).left;
+  const patternX = geometry.across(widened(span, fretsInView)).x;
   const showPattern = (): void => scroller.current?.scrollTo({x: patternX, animated: false});
   useEffect(showPattern, [patternX]);
 
@@ -85,7 +83,7 @@ export function FretboardView({shown, width, height}: ViewProps): ReactElement {
       >
         <GestureDetector gesture={tap} touchAction="pan-x">
           <View collapsable={false}>
-            <Neck {...shape} {...{settings, notes, faint}} shaded={span} onNote={toggle} />
+            <Neck {...shape} {...{settings, notes, hidden, faint}} shaded={span} onNote={toggle} />
           </View>
         </GestureDetector>
       </ScrollView>

@@ -1,47 +1,43 @@
-import {memo, type ReactElement, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import type {Size} from '../../controls/Measured';
-import type {FretSpan} from '../../theory/neck';
+import type {FretSpan, Position} from '../../theory/neck';
 import {Board} from './Board';
-import {geometryOf} from './geometry';
+import {Dots} from './Dots';
 import {Notes, type NotesProps} from './Notes';
 import {RootRings} from './RootRings';
+import {useGeometry} from './useGeometry';
 
 interface NeckProps extends Size, FretSpan, NotesProps {
   /** Shows the strings' names. */
   named?: boolean;
   shaded?: FretSpan;
+  /** Drawn as faint circles: the scale around a pattern, or hidden notes. */
+  faint?: readonly Position[];
 }
 
 /** Every view of a scale is drawn by this. Each layer redraws only for what it shows. */
 export const Neck = memo(function NeckView(props: NeckProps): ReactElement {
-  const {width, height, from, to, named, shaded, ...marks} = props;
-  const {settings, notes, faint = [], map, onNote} = marks;
-  const {strings, leftHanded} = settings;
-  const {accent} = useTheme();
-  const geometry = useMemo(
-    () => geometryOf({width, height, from, to, named, strings, leftHanded}),
-    [width, height, from, to, named, strings, leftHanded],
-  );
+  const {width, height, shaded, faint, settings, notes, hidden, onNote} = props;
+  const theme = useTheme();
+  const geometry = useGeometry({...props, ...settings});
   return (
-    <View aria-hidden={map} style={{width, height}}>
-      <Board geometry={geometry} />
-      {shaded && (
-        <View
-          style={[
-            styles.shade,
-            {...geometry.across(shaded), height: geometry.boardHeight, backgroundColor: accent},
-          ]}
-        />
-      )}
-      <Notes {...marks} geometry={geometry} />
-      {/* A ring must not give away the name of a note that was hidden. */}
-      {!map && (
-        <RootRings {...{settings, geometry}} taken={onNote ? [...notes, ...faint] : notes} />
-      )}
+    <View style={{width, height}}>
+      <Board geometry={geometry} shaded={shaded}>
+        {faint && (
+          <Dots
+            geometry={geometry}
+            places={faint}
+            size={geometry.noteSize * 0.45}
+            fill={theme.wood}
+            stroke={theme.track}
+            strokeWidth={1.5}
+          />
+        )}
+      </Board>
+      <Notes {...{geometry, settings, notes, hidden, onNote}} />
+      <RootRings {...{geometry, settings}} taken={notes} />
     </View>
   );
 });
-
-const styles = StyleSheet.create({shade: {opacity: 0.28, position: 'absolute'}});

@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {activatable} from '../../controls/assistive';
 import {spoken} from '../../labels/music';
-import type {FrettedNote} from '../../theory/neck';
+import {type FrettedNote, positionId} from '../../theory/neck';
 import {roleOf} from '../../theory/scales';
 import {degreeName, noteName} from '../../theory/spelling';
 import type {Geometry} from './geometry';
@@ -14,46 +14,40 @@ import type {NeckSettings} from './usePattern';
 export interface NotesProps {
   settings: NeckSettings;
   notes: readonly FrettedNote[];
-  /** Drawn as faint rings: the scale around a pattern, or hidden notes. */
-  faint?: readonly FrettedNote[];
-  /** Dots only, and nothing for a screen reader. */
-  map?: boolean;
-  /** Makes notes and faint rings buttons for a screen reader. */
+  /** Those of `notes`, such as "E:5", that are only a place to tap. */
+  hidden?: readonly string[];
+  /** Makes the notes buttons for a screen reader. */
   onNote?(note: FrettedNote): void;
 }
 
 export const Notes = memo(function NotesView(
   props: NotesProps & {geometry: Geometry},
 ): ReactElement {
-  const {settings, geometry, notes, faint = [], map, onNote} = props;
+  const {settings, geometry, notes, hidden, onNote} = props;
   const {scale, labelStyle} = settings;
   const styles = noteStyles(useTheme(), geometry.noteSize);
-
-  // One list in a fixed order, so that a screen reader keeps its place when a note is hidden.
-  const marks = [...notes, ...faint]
-    .map((note, i) => ({note, isFaint: i >= notes.length, top: geometry.y(note.string)}))
-    .sort((a, b) => b.top - a.top || a.note.fret - b.note.fret);
   return (
     <>
-      {marks.map(({note, isFaint, top}, i) => {
-        const name = noteName(scale, note.semitones);
-        const degree = labelStyle === 'degree' && degreeName(note.semitones);
-        const label = spoken(
-          `${name}, ${degree ? `degree ${degree}, ` : ''}${note.string} string, fret ${note.fret}${isFaint ? ', hidden' : ''}`,
-        );
+      {notes.map((note, i) => {
+        const {semitones, string, fret} = note;
+        const isHidden = hidden?.includes(positionId(note));
+        const name = noteName(scale, semitones);
+        const degree = labelStyle === 'degree' && degreeName(semitones);
+        const said = spoken(degree ? `${name}, degree ${degree}` : name);
         return (
           <View
             // Moving a view costs less than making one.
             key={i}
-            {...(!map &&
-              (onNote || !isFaint) && {accessible: true, role: 'img', 'aria-label': label})}
+            accessible
+            role="img"
+            aria-label={`${said}, ${string} string, fret ${fret}${isHidden ? ', hidden' : ''}`}
             {...(onNote && activatable(() => onNote(note)))}
             style={[
-              styles[isFaint ? 'faint' : roleOf(scale.type, note.semitones)],
-              {left: geometry.x(note.fret), top},
+              styles[isHidden ? 'hidden' : roleOf(scale.type, semitones)],
+              {left: geometry.x(fret), top: geometry.y(string)},
             ]}
           >
-            {!map && !isFaint && <NoteLabel text={degree || name} styles={styles} />}
+            {!isHidden && <NoteLabel text={degree || name} styles={styles} />}
           </View>
         );
       })}

@@ -13,7 +13,7 @@ import type {NeckSettings} from './usePattern';
 interface RootRingsProps {
   settings: NeckSettings;
   geometry: Geometry;
-  /** Where a ring needs no name of its own. */
+  /** Where a note has its own name, or has been hidden and must not show one. */
   taken: readonly Position[];
 }
 

@@ -3,10 +3,9 @@ import {StyleSheet, Text, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {spoken} from '../../labels/music';
 import {GAP, TYPE} from '../../Primitives';
-import {LAST_FRET} from '../../theory/neck';
 import {FORMULAS, roleOf} from '../../theory/scales';
 import {degreeName, noteName} from '../../theory/spelling';
-import {Neck} from './Neck';
+import {NeckMap} from './NeckMap';
 import {PatternNeck} from './PatternNeck';
 import type {NeckSettings, ViewProps} from './usePattern';
 
@@ -48,7 +47,7 @@ const Legend = memo(function LegendView({scale, labelStyle}: NeckSettings): Reac
 });
 
 export function SingleView({width, height, shown}: ViewProps): ReactElement {
-  const {settings, notes, span} = shown;
+  const {settings} = shown;
   // On its side a map would be squashed, and its fret numbers would vie with the neck's.
   const hasMap = height >= Math.max(NEEDS.map, width * 0.75);
   const mapHeight = hasMap ? Math.min(width / 4.5, height * 0.22) : 0;
@@ -56,16 +55,7 @@ export function SingleView({width, height, shown}: ViewProps): ReactElement {
   const room = height - mapHeight - legendHeight - (hasMap ? 2 * GAP : 0);
   return (
     <View style={styles.column}>
-      {hasMap && (
-        <Neck
-          map
-          {...{width, settings, notes}}
-          height={mapHeight}
-          from={0}
-          to={span.to > 15 ? LAST_FRET : 15}
-          shaded={span}
-        />
-      )}
+      {hasMap && <NeckMap {...{shown, width}} height={mapHeight} />}
       <PatternNeck
         {...{shown, width}}
         height={Math.min(room, (width * settings.strings) / 5)}

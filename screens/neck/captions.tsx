@@ -1,5 +1,5 @@
 // The print around a neck. Both go inside an Svg.
-import type {ReactElement, ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {G, Text} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {DRAWING_FONT, TYPE} from '../../Primitives';
@@ -27,7 +27,11 @@ export function StringNames({geometry, x}: {geometry: Geometry; x: number}): Rea
   );
 }
 
-export function FretNumbers({geometry}: {geometry: Geometry}): ReactElement {
+export const FretNumbers = memo(function FretNumbersView({
+  geometry,
+}: {
+  geometry: Geometry;
+}): ReactElement {
   const {numberSize, fretWidth, from, to, height, x} = geometry;
   const crowded = to - from > 12 && fretWidth < 40;
   return (
@@ -41,4 +45,4 @@ export function FretNumbers({geometry}: {geometry: Geometry}): ReactElement {
         ))}
     </Print>
   );
-}
+});

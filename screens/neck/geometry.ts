@@ -26,7 +26,7 @@ export interface Geometry extends NeckShape {
   /** The side of a fret's space that is nearer the nut. Fret 0 is the space beyond the nut. */
   edge(fret: number): number;
   /** The room that some frets take. */
-  across(frets: FretSpan): {left: number; width: number};
+  across(frets: FretSpan): {x: number; width: number};
   x(fret: number): number;
   y(string: StringName): number;
   at(x: number, y: number): Partial<Position>;
@@ -38,7 +38,7 @@ export function geometryOf(shape: NeckShape): Geometry {
   const namesWidth = shape.named ? NAMES_WIDTH : 0;
   const fretWidth = (width - namesWidth) / (to - from + 1);
   const numberSize = Math.round(Math.max(12, Math.min(40, fretWidth * 0.5, height / 9)));
-  const boardHeight = height - Math.round(numberSize * 1.15);
+  const boardHeight = Math.max(0, height - Math.round(numberSize * 1.15));
   const stringGap = boardHeight / strings;
   const cell = Math.min(fretWidth, stringGap);
   const downwards = stringsOf(strings).reverse();
@@ -53,7 +53,7 @@ export function geometryOf(shape: NeckShape): Geometry {
     noteSize: Math.round(Math.max(cell * 0.8, Math.min(cell - 0.5, 24))),
     edge,
     across: frets => ({
-      left: Math.min(edge(frets.from), edge(frets.to + 1)),
+      x: Math.min(edge(frets.from), edge(frets.to + 1)),
       width: (frets.to - frets.from + 1) * fretWidth,
     }),
     x: fret => edge(fret + 0.5),

@@ -3,7 +3,7 @@ import {StyleSheet, type TextStyle, type ViewStyle} from 'react-native';
 import type {Palette} from '../../Palette';
 import type {Role} from '../../theory/scales';
 
-export type NoteStyles = Record<Role | 'faint' | 'ring' | 'bareRing', ViewStyle> &
+export type NoteStyles = Record<Role | 'hidden' | 'ring' | 'bareRing', ViewStyle> &
   Record<'letter' | 'letters' | 'bareInk', TextStyle>;
 
 /** Sheets, not inline styles, which cost a browser several times as much for each of sixty notes. */
@@ -33,12 +33,7 @@ export const noteStyles = lruMemoize(
       root: {...centred(size), backgroundColor: theme.rootNote, borderRadius: size / 6},
       chord: {...centred(size), backgroundColor: theme.chordNote},
       scale: {...centred(size), backgroundColor: theme.scaleNote},
-      faint: {
-        ...centred(size / 2),
-        backgroundColor: theme.wood,
-        borderColor: theme.track,
-        borderWidth: 1.5,
-      },
+      hidden: {...centred(size), borderWidth: 0},
       ring: {
         ...centred(size * 1.25),
         borderColor: theme.chordRing,

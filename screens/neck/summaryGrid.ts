@@ -20,7 +20,7 @@ function gridOf(area: Size, columns: number, numberOnTop: boolean): Cell[] {
     const width = Math.floor(area.width / inRow);
     const neck = {
       width: width - 2 * FRAME - (numberOnTop ? 0 : NUMBER_ROOM),
-      height: height - 2 * FRAME - (numberOnTop ? NUMBER_ROOM : 0),
+      height: Math.max(0, height - 2 * FRAME - (numberOnTop ? NUMBER_ROOM : 0)),
     };
     return {width, height, neck, numberOnTop};
   });

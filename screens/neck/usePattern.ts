@@ -4,7 +4,7 @@ import type {ScaleSelection} from '../../records/scaleSelection';
 import type {State} from '../../slices/root';
 import {selectShownScale} from '../../slices/selectors';
 import {type FretSpan, type FrettedNote, spanOf} from '../../theory/neck';
-import {patternNotes} from '../../theory/patterns';
+import {fitsOctaveUp, isOctaveUp, patternNotes} from '../../theory/patterns';
 import type {Scale} from '../../theory/scales';
 import {useAppSelector} from '../hooks';
 
@@ -19,6 +19,9 @@ export interface ShownPattern extends Pick<ScaleSelection, 'pattern' | 'octaveUp
   scale: Scale;
   notes: FrettedNote[];
   span: FretSpan;
+  /** It is shown an octave up; it would fit there. */
+  raised: boolean;
+  canRaise: boolean;
 }
 
 export interface ViewProps extends Size {
@@ -35,7 +38,7 @@ const selectSettings = createSelector(
   (scale, strings, labelStyle, leftHanded) => ({scale, strings, labelStyle, leftHanded}),
 );
 
-const selectPattern = createSelector(
+export const selectPattern = createSelector(
   [
     selectSettings,
     (state: State) => state.scale.pattern,
@@ -44,7 +47,16 @@ const selectPattern = createSelector(
   (settings, pattern, octaveUpFrom): ShownPattern => {
     const {scale, strings} = settings;
     const notes = patternNotes(scale, pattern, strings, octaveUpFrom);
-    return {settings, scale, pattern, octaveUpFrom, notes, span: spanOf(notes)};
+    return {
+      settings,
+      scale,
+      pattern,
+      octaveUpFrom,
+      notes,
+      span: spanOf(notes),
+      raised: isOctaveUp(scale, pattern, octaveUpFrom),
+      canRaise: fitsOctaveUp(scale, pattern),
+    };
   },
 );
 

@@ -2,37 +2,33 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../controls/Button';
 import {GAP, Heading, TYPE} from '../../Primitives';
-import {patternStepped, scaleChanged} from '../../slices/scale';
-import {fitsOctaveUp, isOctaveUp} from '../../theory/patterns';
-import {useAppDispatch} from '../hooks';
-import type {ShownPattern} from '../neck/usePattern';
+import {octaveChanged, patternStepped} from '../../slices/scale';
+import {useAppDispatch, useAppSelector} from '../hooks';
+import {selectPattern} from '../neck/usePattern';
 import {ScaleSegments} from './ScaleOption';
 
-function OctaveButton({shown}: {shown: ShownPattern}): ReactElement {
+// Like the steps, it keeps out of the redraw for a new pattern unless its own look changes.
+const OctaveButton = memo(function OctaveButtonView(): ReactElement {
   const dispatch = useAppDispatch();
-  const {scale, pattern, octaveUpFrom} = shown;
-  const raised = isOctaveUp(scale, pattern, octaveUpFrom);
+  const raised = useAppSelector(state => selectPattern(state).raised);
+  const fits = useAppSelector(state => selectPattern(state).canRaise);
   return (
     <Button
       label="Octave up"
-      text={'Octave\nup'}
+      text="Octave up"
       selected={raised}
-      disabled={!fitsOctaveUp(scale, pattern)}
-      onPress={() => dispatch(scaleChanged({octaveUpFrom: raised ? null : pattern}))}
+      disabled={!fits}
+      onPress={() => dispatch(octaveChanged(!raised))}
+      style={styles.octave}
     />
   );
-}
+});
 
-export function PatternRow({shown}: {shown: ShownPattern}): ReactElement {
+export function PatternRow({pattern}: {pattern: number}): ReactElement {
   return (
     <View style={styles.row}>
-      <ScaleSegments
-        field="pattern"
-        value={shown.pattern}
-        textSize={TYPE.body}
-        style={styles.grow}
-      />
-      <OctaveButton shown={shown} />
+      <ScaleSegments field="pattern" value={pattern} textSize={TYPE.body} style={styles.grow} />
+      <OctaveButton />
     </View>
   );
 }
@@ -49,17 +45,17 @@ const Step = memo(function StepView({step}: {step: 1 | -1}): ReactElement {
 });
 
 /** For landscape, where a row of buttons would take the neck's height. */
-export function PatternColumn({shown, tight}: {shown: ShownPattern; tight: boolean}): ReactElement {
+export function PatternColumn({pattern, tight}: {pattern: number; tight: boolean}): ReactElement {
   return (
     <View style={styles.column}>
       <Step step={1} />
       {!tight && (
         <Heading aria-hidden style={styles.number}>
-          {shown.pattern}
+          {pattern}
         </Heading>
       )}
       <Step step={-1} />
-      <OctaveButton shown={shown} />
+      <OctaveButton />
     </View>
   );
 }
@@ -67,6 +63,7 @@ export function PatternColumn({shown, tight}: {shown: ShownPattern; tight: boole
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: GAP},
   grow: {flexGrow: 1},
+  octave: {flexShrink: 1, width: 76},
   column: {gap: GAP, justifyContent: 'center'},
   number: {textAlign: 'center'},
 });

@@ -1,4 +1,12 @@
-import {memo, type ReactElement, startTransition, useContext, useEffect, useState} from 'react';
+import {
+  memo,
+  type ReactElement,
+  startTransition,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Button} from '../../controls/Button';
 import {Measured} from '../../controls/Measured';
@@ -36,7 +44,11 @@ const Pane = memo(function PaneView({
     <View style={[styles.pane, onePattern && landscape && styles.beside]}>
       <Measured style={styles.fill}>{size => <Drawing {...size} shown={shown} />}</Measured>
       {onePattern &&
-        (landscape ? <PatternColumn {...{shown, tight}} /> : <PatternRow shown={shown} />)}
+        (landscape ? (
+          <PatternColumn pattern={shown.pattern} tight={tight} />
+        ) : (
+          <PatternRow pattern={shown.pattern} />
+        ))}
       {mode === 'fretboard' && (
         <FretboardControls>
           <Button
@@ -50,31 +62,39 @@ const Pane = memo(function PaneView({
   );
 });
 
-/** All four views stay drawn, so that a tab or a pedal only uncovers one. The hidden ones lag, and ring no chord. */
+/** Keeps a browser's focus out of a covered view. That restyles all of it, so it waits for the lag. */
+const focusLock = (inert: boolean): object => (Platform.OS === 'web' ? {inert} : {});
+
+/** All four views stay drawn, so that a tab or a pedal only uncovers one. The covered ones lag. */
 export function ScaleArea(): ReactElement {
-  const current = useAppSelector(state => state.scale.viewMode);
+  const view = useAppSelector(state => state.scale.viewMode);
   const shown = usePattern();
   const root = useContext(ChordRootContext);
-  const [lagging, setLagging] = useState<ShownPattern | null>(null);
+  const now = useMemo(() => ({view, shown, root}), [view, shown, root]);
+  const [lagging, setLagging] = useState<typeof now | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setLagging(shown)), LAG_MS);
+    const timer = setTimeout(() => startTransition(() => setLagging(now)), LAG_MS);
     return () => clearTimeout(timer);
-  }, [shown]);
+  }, [now]);
   return (
     <View style={styles.fill}>
       {VIEW_MODES.map(mode => {
-        const covered = mode !== current;
-        const pattern = covered ? lagging : shown;
+        const covered = mode !== view;
+        const drawn = covered ? lagging : now;
         return (
           <View
             key={mode}
             aria-hidden={covered}
             collapsable={false}
-            style={[StyleSheet.absoluteFill, covered && styles.covered]}
+            style={[StyleSheet.absoluteFill, styles.layer, covered && styles.covered]}
           >
-            <ChordRootContext value={covered ? null : root}>
-              {pattern && <Pane mode={mode} shown={pattern} />}
-            </ChordRootContext>
+            {drawn && (
+              <View {...focusLock(mode !== (lagging ?? now).view)} style={styles.fill}>
+                <ChordRootContext value={drawn.root}>
+                  <Pane mode={mode} shown={drawn.shown} />
+                </ChordRootContext>
+              </View>
+            )}
           </View>
         );
       })}
@@ -86,9 +106,9 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   pane: {flex: 1, gap: GAP, padding: GAP},
   beside: {flexDirection: 'row'},
-  // Only `visibility` keeps a browser's focus out too.
+  layer: Platform.select<object>({web: {willChange: 'opacity'}, default: {}}),
   covered: Platform.select<object>({
-    web: {visibility: 'hidden'},
+    web: {opacity: 0, zIndex: -1},
     default: {opacity: 0, pointerEvents: 'none'},
   }),
 });
