@@ -12,7 +12,7 @@ const SURVEYED = 0.03;
 const KEY_FOUND = 0.45;
 
 /**
- * Finds a song's key and tempo, a short slice at each step. To cancel, stop stepping.
+ * Finds a song's key, tuning and tempo, a short slice at each step. To cancel, stop stepping.
  * `known` settles only what sound leaves open: major against minor, and half against double time.
  */
 export function* analyse(samples: Samples, known?: Key & {bpm: number}): Slices<Analysis> {
@@ -21,11 +21,5 @@ export function* analyse(samples: Samples, known?: Key & {bpm: number}): Slices<
   const keys = keyOfChroma(chroma, known);
   const repetition = yield* within(KEY_FOUND, 1, repetitionOf(survey));
   yield 1;
-  const bpm = tempoOf(repetition, known?.bpm);
-  return {
-    ...keys,
-    bpm,
-    bpmGuesses: bpm ? [bpm] : [],
-    cents: keys.keyGuesses.length ? chroma.cents : null,
-  };
+  return {...keys, ...tempoOf(repetition, known?.bpm)};
 }

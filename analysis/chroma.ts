@@ -1,7 +1,7 @@
 import {pitchClass} from '../theory/scales';
 import {framesPerValue, mixDown} from './mixdown';
 import type {Slices} from './slices';
-import {spectrumOf} from './spectrum';
+import {hann, spectrumOf} from './spectrum';
 import {excerptStarts, type Survey} from './survey';
 
 /** How much each pitch class sounds, from C up, in the song's own tuning. */
@@ -57,51 +57,48 @@ function findPeaks(
   }
 }
 
-/** Finds the grid of semitones that fits best, and counts each step by its nearness to it. */
-function tuned(all: Float64Array, bass: Float64Array, windows: number): Chroma {
-  let [x, y, total] = [0, 0, 0];
-  all.forEach((weight, step) => {
-    x += weight * Math.cos((2 * Math.PI * step) / STEPS);
-    y += weight * Math.sin((2 * Math.PI * step) / STEPS);
-    total += weight;
+/** Counts each step towards its pitch class, by its nearness to a grid `tuning` semitones above A440's. */
+function folded(steps: Float64Array, tuning: number): number[] {
+  const chroma = new Array<number>(12).fill(0);
+  steps.forEach((weight, step) => {
+    const pitch = step / STEPS - tuning;
+    chroma[pitchClass(Math.round(pitch))] += weight * Math.cos(Math.PI * pitch) ** 2;
   });
-  const tuning = Math.atan2(y, x) / (2 * Math.PI);
-  const fold = (steps: Float64Array): number[] => {
-    const chroma = new Array<number>(12).fill(0);
-    steps.forEach((weight, step) => {
-      const pitch = step / STEPS - tuning;
-      chroma[pitchClass(Math.round(pitch))] += weight * Math.cos(Math.PI * pitch) ** 2;
-    });
-    return chroma;
-  };
-  return {
-    all: fold(all),
-    bass: fold(bass),
-    cents: 100 * tuning,
-    inTune: Math.hypot(x, y) / total || 0,
-    pitched: Math.hypot(x, y) / windows || 0,
-  };
+  return chroma;
 }
 
 export function* chromaOf(survey: Survey): Slices<Chroma> {
   const windowFrames = WINDOW * framesPerValue(survey.sampleRate);
   const starts = excerptStarts(survey, windowFrames, WINDOWS);
-  const hann = new Float64Array(WINDOW).map((_, n) => Math.sin((Math.PI * n) / WINDOW) ** 2);
-  const spectrum = spectrumOf(hann);
+  const spectrum = spectrumOf(hann(WINDOW));
   const mono = new Float32Array(WINDOW);
   const all = new Float64Array(OCTAVE);
   const bass = new Float64Array(OCTAVE);
+  // Each peak pulls towards its place on a circle that is one semitone round.
+  let [x, y, total] = [0, 0, 0];
   const count = (hz: number, share: number): void => {
-    const step = Math.round(OCTAVE * Math.log2(hz / LOW_C_HZ)) % OCTAVE;
+    const pitch = 12 * Math.log2(hz / LOW_C_HZ);
+    const step = Math.round(STEPS * pitch) % OCTAVE;
     const weight = Math.sqrt(share) || 0;
     // The bass has a count of its own, and would otherwise drown the chords.
-    all[step] += hz < BASS_HZ ? (weight * hz) / BASS_HZ : weight;
+    const inAll = hz < BASS_HZ ? (weight * hz) / BASS_HZ : weight;
+    all[step] += inAll;
     bass[step] += hz < BASS_HZ ? weight : 0;
+    x += inAll * Math.cos(2 * Math.PI * pitch) || 0;
+    y += inAll * Math.sin(2 * Math.PI * pitch) || 0;
+    total += inAll;
   };
   for (let n = 0; n < starts.length; n++) {
     yield n / starts.length;
     mixDown(survey, starts[n], mono);
     findPeaks(spectrum(mono, 0), survey.sampleRate / windowFrames, count);
   }
-  return tuned(all, bass, starts.length);
+  const tuning = Math.atan2(y, x) / (2 * Math.PI);
+  return {
+    all: folded(all, tuning),
+    bass: folded(bass, tuning),
+    cents: 100 * tuning,
+    inTune: Math.hypot(x, y) / total || 0,
+    pitched: Math.hypot(x, y) / starts.length || 0,
+  };
 }

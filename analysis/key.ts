@@ -1,6 +1,6 @@
 import {type Key, type Mode, MODES, pitchClass} from '../theory/scales';
 import type {Chroma} from './chroma';
-import {type Analysis, GUESSES} from './result';
+import type {Analysis} from './result';
 
 /** The numbers that were tuned on labelled music. The accuracy benchmark cross-validates them. */
 export interface KeyWeights {
@@ -29,6 +29,8 @@ const KEYLESS_FIT = 0.6;
 // Each sign of tonality counts for nothing up to the first of these, and in full from the second.
 const TONELESS = 0.1;
 const TONAL = 0.3;
+// With less tonality than this, the tuning may be that of a drum.
+const TUNED = 0.4;
 
 function sum(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
@@ -60,10 +62,28 @@ function tonalityOf({all, inTune, pitched}: Chroma): number {
   return Math.max(0, Math.min(1, (weakest - TONELESS) / (TONAL - TONELESS)));
 }
 
+function isRelative(key: Key, other: Key): boolean {
+  const apart = pitchClass(other.keyRoot - key.keyRoot);
+  return key.mode !== other.mode && apart === (key.mode === 'major' ? 9 : 3);
+}
+
 /** The same key, its parallel or its relative. */
 function isKin(key: Key, other: Key): boolean {
-  const apart = pitchClass(other.keyRoot - key.keyRoot);
-  return apart === 0 || (key.mode !== other.mode && apart === (key.mode === 'major' ? 9 : 3));
+  return key.keyRoot === other.keyRoot || isRelative(key, other);
+}
+
+/**
+ * `key`, then the three that have six or seven of its notes and the likeliest of the rest.
+ * Those three are the usual right answers to a wrong key, even when they fit the sound poorly.
+ */
+function guessesAround(key: Key, candidates: Key[]): Key[] {
+  const isAway = (other: Key, ...semitones: number[]): boolean =>
+    other.mode === key.mode && semitones.includes(pitchClass(other.keyRoot - key.keyRoot));
+  const isNear = (other: Key): boolean => isAway(other, 5, 7) || isRelative(key, other);
+  const outsider = candidates.find(other => !isAway(other, 0) && !isNear(other));
+  return [key, ...candidates.filter(other => other === outsider || isNear(other))].map(
+    ({keyRoot, mode}) => ({keyRoot, mode}),
+  );
 }
 
 /** All 24 keys, likeliest first, each with its odds against there being no key. */
@@ -86,9 +106,9 @@ export function keyOfChroma(
   chroma: Chroma,
   known?: Key,
   weights = KEY_WEIGHTS,
-): Pick<Analysis, 'key' | 'keyGuesses'> {
+): Pick<Analysis, 'key' | 'keyGuesses' | 'cents'> {
   if (sum(chroma.all) === 0) {
-    return {key: null, keyGuesses: []};
+    return {key: null, keyGuesses: [], cents: null};
   }
   const candidates = ranked(chroma, weights);
   const [best] = candidates;
@@ -99,11 +119,9 @@ export function keyOfChroma(
     : best.odds;
   const share = odds / (1 + sum(candidates.map(each => each.odds)));
   const tonality = tonalityOf(chroma);
-  const others = candidates
-    .filter(each => each.keyRoot !== keyRoot || each.mode !== mode)
-    .map(each => ({keyRoot: each.keyRoot, mode: each.mode}));
   return {
     key: {keyRoot, mode, confidence: share * tonality},
-    keyGuesses: tonality > 0 ? [{keyRoot, mode}, ...others].slice(0, GUESSES) : [],
+    keyGuesses: tonality > 0 ? guessesAround({keyRoot, mode}, candidates) : [],
+    cents: tonality > TUNED ? chroma.cents : null,
   };
 }

@@ -5,9 +5,9 @@ import type {Survey} from './survey';
 
 // In values of the mix: a window of about 12 ms every 9 ms.
 const WINDOW = 64;
-const HOP = 48;
+export const HOP = 48;
 // Neighbours overlap at constant power, so that a click counts the same wherever it falls.
-const TAPER = new Float64Array(WINDOW).map((_, n) => {
+export const TAPER = new Float64Array(WINDOW).map((_, n) => {
   const fromEdge = Math.min(n + 0.5, WINDOW - n - 0.5);
   return Math.sin((Math.PI / 2) * Math.min(1, fromEdge / (WINDOW - HOP)));
 });

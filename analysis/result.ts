@@ -1,13 +1,11 @@
 import type {Key} from '../theory/scales';
 
-export const GUESSES = 4;
-
 /** Key and tempo succeed or fail separately; null is what was not found. */
 export interface Analysis {
   /** The best guess, however unsure. `confidence` runs from 0 to 1. */
   key: (Key & {confidence: number}) | null;
   bpm: number | null;
-  /** Up to four keys to offer, likeliest first, so starting with `key`. None if nothing is tonal. */
+  /** Five keys to offer, starting with `key`. None if nothing is tonal. */
   keyGuesses: Key[];
   /** Up to four tempos to offer, likeliest first, so starting with `bpm`. */
   bpmGuesses: number[];

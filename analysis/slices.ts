@@ -11,3 +11,15 @@ export function* within<Result>(from: number, to: number, part: Slices<Result>):
     yield from + (to - from) * step.value;
   }
 }
+
+/** Does `work` on the numbers from 0 up to `count`, `size` of them in each slice. */
+export function* inSlices(
+  count: number,
+  size: number,
+  work: (from: number, to: number) => void,
+): Slices<void> {
+  for (let from = 0; from < count; from += size) {
+    yield from / count;
+    work(from, Math.min(count, from + size));
+  }
+}

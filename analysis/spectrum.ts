@@ -3,6 +3,10 @@ import FFT from 'fft.js';
 /** Gives the power in each bin of the windowed samples at `from`. The array is reused. */
 export type Spectrum = (samples: Float32Array, from: number) => Float64Array;
 
+export function hann(size: number): Float64Array {
+  return new Float64Array(size).map((_, n) => Math.sin((Math.PI * n) / size) ** 2);
+}
+
 export function spectrumOf(window: Float64Array): Spectrum {
   const size = window.length;
   const fft = new FFT(size);

@@ -1,4 +1,5 @@
 import type {Repetition} from './repetition';
+import type {Analysis} from './result';
 
 /** The numbers that were tuned on labelled music. The accuracy benchmark cross-validates them. */
 export interface TempoWeights {
@@ -25,6 +26,9 @@ const LEAST_CONTRAST = 0.3;
 const EMPTY = 0.02;
 const PEAK_LAGS = [-2, -1, 0, 1, 2];
 const SAME_TEMPO = 0.02;
+// The beat tracker finds the same beats from tempos that are nearer than this.
+const OTHER_TEMPO = 0.08;
+const GUESSES = 4;
 
 function likenessAt({likeness}: Repetition, lag: number): number {
   const whole = Math.floor(lag);
@@ -49,18 +53,19 @@ function evennessOf(repetition: Repetition, step: number): number {
   return (area(1) + area(3)) / (area(2) + area(4));
 }
 
-function likeliestBeat(repetition: Repetition, {spread, division}: TempoWeights): number {
-  let best = {beat: 0, score: -Infinity};
+/** The beats, in lags, that score better than those next to them. The likeliest comes first. */
+function likelyBeats(repetition: Repetition, {spread, division}: TempoWeights): number[] {
+  const tried = [];
   for (let bpm = SLOWEST; bpm <= FASTEST; bpm *= SEARCH_STEP) {
     const beat = (60 * repetition.lagsPerSec) / bpm;
     const divided = Math.max(likenessAt(repetition, beat / 2), likenessAt(repetition, beat / 3));
     const preference = Math.exp(-0.5 * (Math.log2(bpm / PREFERRED) / spread) ** 2);
-    const score = (strengthOf(repetition, beat) + division * divided) * preference;
-    if (score > best.score) {
-      best = {beat, score};
-    }
+    tried.push({beat, score: (strengthOf(repetition, beat) + division * divided) * preference});
   }
-  return best.beat;
+  return tried
+    .filter(({score}, n, all) => !(all[n - 1]?.score >= score || all[n + 1]?.score > score))
+    .sort((a, b) => b.score - a.score)
+    .map(({beat}) => beat);
 }
 
 /** Fits a line through the peaks at each multiple of the beat, each placed between lags by a parabola. */
@@ -78,23 +83,48 @@ function refined({likeness}: Repetition, beat: number): number {
   return moment / weight || beat;
 }
 
-/** Null if nothing repeats. `knownBpm` is taken if it is what was heard, or its half or double. */
+function bpmOf(repetition: Repetition, beat: number): number {
+  return (60 * repetition.lagsPerSec) / refined(repetition, beat);
+}
+
+function isSignificant(repetition: Repetition, beat: number): boolean {
+  return strengthOf(repetition, beat) * Math.sqrt(repetition.hops) > SIGNIFICANT;
+}
+
+/** Settles half against double time. */
+function counted(
+  repetition: Repetition,
+  beat: number,
+  doubling: number,
+  knownBpm?: number,
+): number {
+  const heard = bpmOf(repetition, beat);
+  if (knownBpm && [0.5, 1, 2].some(n => Math.abs((n * heard) / knownBpm - 1) < SAME_TEMPO)) {
+    return knownBpm;
+  }
+  if (2 * heard <= FASTEST && evennessOf(repetition, beat / 2) > doubling) {
+    return 2 * heard;
+  }
+  return heard / 2 >= SLOWEST && evennessOf(repetition, beat) < EMPTY ? heard / 2 : heard;
+}
+
+/** No tempo if nothing repeats. `knownBpm` is taken if it is what was heard, or its half or double. */
 export function tempoOf(
   repetition: Repetition,
   knownBpm?: number,
   weights = TEMPO_WEIGHTS,
-): number | null {
-  const beat = likeliestBeat(repetition, weights);
-  const significance = strengthOf(repetition, beat) * Math.sqrt(repetition.hops);
-  if (!(significance > SIGNIFICANT && repetition.contrast > LEAST_CONTRAST)) {
-    return null;
+): Pick<Analysis, 'bpm' | 'bpmGuesses'> {
+  const beats = likelyBeats(repetition, weights);
+  if (!(isSignificant(repetition, beats[0]) && repetition.contrast > LEAST_CONTRAST)) {
+    return {bpm: null, bpmGuesses: []};
   }
-  const heard = (60 * repetition.lagsPerSec) / refined(repetition, beat);
-  if (knownBpm && [0.5, 1, 2].some(n => Math.abs((n * heard) / knownBpm - 1) < SAME_TEMPO)) {
-    return knownBpm;
+  const bpm = counted(repetition, beats[0], weights.doubling, knownBpm);
+  const bpmGuesses = [bpm];
+  for (const beat of beats.filter(each => isSignificant(repetition, each))) {
+    const guess = bpmOf(repetition, beat);
+    if (bpmGuesses.every(other => Math.abs(guess / other - 1) > OTHER_TEMPO)) {
+      bpmGuesses.push(guess);
+    }
   }
-  if (2 * heard <= FASTEST && evennessOf(repetition, beat / 2) > weights.doubling) {
-    return 2 * heard;
-  }
-  return heard / 2 >= SLOWEST && evennessOf(repetition, beat) < EMPTY ? heard / 2 : heard;
+  return {bpm, bpmGuesses: bpmGuesses.slice(0, GUESSES)};
 }

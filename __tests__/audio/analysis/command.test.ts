@@ -22,7 +22,7 @@ it('prints a line for each file, and goes on after a bad one', () => {
   writeFileSync(join(folder, 'silent.wav'), floatWav([new Float32Array(8000)], 8000));
   writeFileSync(join(folder, 'text.mp3'), 'Not audio');
   const {stdout, status} = analyze('text.mp3', 'gone.wav', name, './silent.wav');
-  const [text, gone, {confidence, bpm, ...music}, silent] = stdout
+  const [text, gone, {confidence, bpm, cents, beatsMs, ...music}, silent] = stdout
     .trim()
     .split('\n')
     .map(line => JSON.parse(line));
@@ -30,12 +30,17 @@ it('prints a line for each file, and goes on after a bad one', () => {
   assert.deepEqual(gone, {file: 'gone.wav', error: 'There is no such file.'});
   assert.deepEqual(music, {file: name, keyRoot: 9, mode: 'minor'});
   assert.ok(confidence >= 0.5 && Math.abs(bpm - 98) <= 0.25, stdout);
+  assert.ok(Math.abs(cents) <= 2, stdout);
+  assert.equal(beatsMs.length, 25);
+  beatsMs.forEach((ms, n) => assert.ok(Math.abs(ms - (n * 60000) / 98) <= 3, stdout));
   assert.deepEqual(silent, {
     file: './silent.wav',
     keyRoot: null,
     mode: null,
     confidence: null,
     bpm: null,
+    cents: null,
+    beatsMs: null,
   });
   assert.equal(status, 1);
 });
