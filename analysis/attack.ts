@@ -6,8 +6,8 @@ const FADE_MS = 8;
 const SHARP = 2;
 const FLOOR = 0.01;
 
-/** When the sharpest attack within `reachMs` of `ms` starts, or `ms` if the sound there only swells. */
-export function attackNear({mix, valuesPerMs}: Rhythm, ms: number, reachMs: number): number {
+/** When the sharpest attack within `reachMs` of `ms` starts. Null if the sound there only swells. */
+export function attackNear({mix, valuesPerMs}: Rhythm, ms: number, reachMs: number): number | null {
   const margin = Math.round(2 * FADE_MS * valuesPerMs);
   const from = Math.round((ms - reachMs) * valuesPerMs) - margin;
   const count = 2 * (Math.round(reachMs * valuesPerMs) + margin);
@@ -17,19 +17,20 @@ export function attackNear({mix, valuesPerMs}: Rhythm, ms: number, reachMs: numb
   let loudest = 0;
   for (let n = count - 1, mean = 0; n >= 0; n--) {
     // This favours the treble, so that the waves of held notes do not pass for attacks.
-    const bend = mix[from + n] - 2 * mix[from + n - 1] + mix[from + n - 2] || 0;
-    powers[n] = bend * bend;
+    const bend = mix[from + n] - 2 * mix[from + n - 1] + mix[from + n - 2];
+    powers[n] = Number.isFinite(bend) ? bend * bend : 0;
     after[n] = mean += rate * (powers[n] - mean);
     loudest = mean > loudest ? mean : loudest;
   }
   const floor = FLOOR * loudest;
-  let [attack, sharpest] = [ms, SHARP];
+  let attack: number | null = null;
+  let sharpest = SHARP;
   for (let n = 0, before = 0; n < count - margin; n++) {
     if (n >= margin && after[n] > sharpest * (before + floor)) {
       sharpest = after[n] / (before + floor);
-      attack = (from + n) / valuesPerMs;
+      attack = Math.max(0, from + n) / valuesPerMs;
     }
     before += rate * (powers[n] - before);
   }
-  return Math.max(0, attack);
+  return attack;
 }

@@ -11,8 +11,10 @@ const LEAST_LIKENESS = 0.12;
 const CHANCE = 0.35;
 // The ripple of held notes repeats too, but its power stays under this.
 const LEAST_REPEATED = 0.025;
-// A beat has missed its note if an accent this much greater lies within a tenth of a second.
+// A beat has missed its note if an accent this much greater lies nearer than a sixteenth note,
+// or within a tenth of a second.
 const MISSED_BY = 2;
+const MISSED_BEATS = 0.22;
 const MISSED_HOPS = 11;
 // A passage with less than this share of the song's likeness is a break, whatever sounds in it.
 const BREAK = 0.25;
@@ -43,15 +45,16 @@ function hasBeat(blocks: Block[]): boolean {
   );
 }
 
-/** The share of beats that fall just beside a note, as they do when it is played in free time. */
+/** The share of beats that fall just beside a note, as they do in free time or at a wrong tempo. */
 function* missedShare(chain: number[], accents: Float32Array): Slices<number> {
+  const near = Math.max(MISSED_HOPS, Math.round((MISSED_BEATS * accents.length) / chain.length));
   const most = (hop: number, reach: number): number =>
     Math.max(...accents.subarray(Math.max(0, hop - reach), hop + reach + 1));
   let missed = 0;
   yield* inSlices(chain.length, BEATS_PER_SLICE, (from, to) => {
     missed += chain
       .slice(from, to)
-      .filter(hop => most(hop, MISSED_HOPS) > most(hop, 1) + MISSED_BY).length;
+      .filter(hop => most(hop, near) > most(hop, 1) + MISSED_BY).length;
   });
   return missed / chain.length;
 }

@@ -8,8 +8,8 @@ import {excerptStarts, type Survey} from './survey';
 export interface Chroma {
   all: number[];
   bass: number[];
-  /** How far the grid of semitones lies above A440's, from -50 to 50. */
-  cents: number;
+  /** How far the grid of semitones lies above A440's, from -50 to 50. Null in a very short clip. */
+  cents: number | null;
   /** From 0 to 1: how closely the spectral peaks keep to one grid of semitones. */
   inTune: number;
   /** How much stands in peaks on that grid, in the mean window. It does not depend on volume. */
@@ -19,6 +19,8 @@ export interface Chroma {
 // Windows of about 0.4 s, which part the semitones of a bass's lowest octave.
 const WINDOW = 2048;
 const WINDOWS = 160;
+// In fewer, noise can seem to keep to a tuning.
+const FEWEST_WINDOWS = 8;
 const LOWEST_HZ = 40;
 const BASS_HZ = 200;
 const HIGHEST_HZ = 2000;
@@ -97,7 +99,7 @@ export function* chromaOf(survey: Survey): Slices<Chroma> {
   return {
     all: folded(all, tuning),
     bass: folded(bass, tuning),
-    cents: 100 * tuning,
+    cents: starts.length < FEWEST_WINDOWS ? null : 100 * tuning,
     inTune: Math.hypot(x, y) / total || 0,
     pitched: Math.hypot(x, y) / starts.length || 0,
   };

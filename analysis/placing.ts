@@ -23,14 +23,17 @@ function median(values: number[]): number {
   return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
 }
 
-function* retimed(played: Played[], msOf: (beat: Played, n: number) => number): Slices<Played[]> {
-  const result: Played[] = [];
+function* mapped<Result>(
+  played: Played[],
+  change: (beat: Played, n: number) => Result,
+): Slices<Result[]> {
+  const results: Result[] = [];
   yield* inSlices(played.length, BEATS_PER_SLICE, (from, to) => {
     for (let n = from; n < to; n++) {
-      result.push({count: played[n].count, ms: msOf(played[n], n)});
+      results.push(change(played[n], n));
     }
   });
-  return result;
+  return results;
 }
 
 /** Where the beats around the nth would put it. */
@@ -41,6 +44,26 @@ function expectedMs(played: Played[], n: number): number {
     around.slice(apart).map(({ms, count}, m) => (ms - around[m].ms) / (count - around[m].count)),
   );
   return median(around.map(({ms, count}) => ms + (played[n].count - count) * beatMs));
+}
+
+/** Moves each beat to its attack or, if it has none that is plain, into line with its neighbours. */
+function* onAttacks(rhythm: Rhythm, played: Played[]): Slices<Played[]> {
+  const attacks = yield* within(
+    0,
+    0.7,
+    mapped(played, ({ms}) => attackNear(rhythm, ms, REACH_MS)),
+  );
+  const found = played.map(({count, ms}, n) => ({count, ms: attacks[n] ?? ms}));
+  const settle = ({count, ms}: Played, n: number): Played => {
+    const expected = expectedMs(found, n);
+    const off = Math.abs(ms - expected);
+    const stays = off > MOVED_MS || (off < LOOSE_MS && attacks[n] !== null);
+    return {
+      count,
+      ms: stays ? ms : (attackNear(rhythm, expected, LOOSE_MS) ?? Math.max(0, expected)),
+    };
+  };
+  return yield* within(0.7, 1, mapped(found, settle));
 }
 
 /** Where beat `count` would fall at the mean tempo of `played`, measured from `edge`. */
@@ -57,20 +80,7 @@ export function* placed(
   first: number,
   last: number,
 ): Slices<number[]> {
-  const attacks = yield* within(
-    0,
-    0.7,
-    retimed(played, ({ms}) => attackNear(rhythm, ms, REACH_MS)),
-  );
-  const settled = yield* within(
-    0.7,
-    1,
-    retimed(attacks, ({ms}, n) => {
-      const expected = expectedMs(attacks, n);
-      const off = Math.abs(ms - expected);
-      return off > LOOSE_MS && off < MOVED_MS ? attackNear(rhythm, expected, LOOSE_MS) : ms;
-    }),
-  );
+  const settled = yield* onAttacks(rhythm, played);
   yield 1;
   const anchors = [
     carriedOn(settled.slice(0, EDGE_BEATS), settled[0], first),

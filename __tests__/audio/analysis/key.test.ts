@@ -10,6 +10,7 @@ import {
   keyShown,
   MAJOR_CADENCE,
   MINOR_CADENCE,
+  mixed,
 } from './music';
 
 describe('the key of a cadence', () => {
@@ -37,9 +38,39 @@ describe('the key of a cadence', () => {
   });
 });
 
-describe('the key is uncertain', () => {
-  const assertUncertain = (samples, what) =>
-    assert.equal(keyShown(analysed([samples])), 'uncertain', what);
+it('the tuning is found within 2 cents, in any timbre and over drums', () => {
+  const beat = drums(100, 8);
+  for (const harmonics of [1, 4, 10]) {
+    for (const cents of [-47, -40, -25, -13, 0, 4, 35]) {
+      const found = analysed([
+        mixed(chords(MINOR_CADENCE, {harmonics, semitones: cents / 100}), beat),
+      ]).cents;
+      assert.ok(found !== null && Math.abs(found - cents) <= 2, `${cents} read as ${found}`);
+    }
+  }
+});
+
+it('the guesses are the key, its fifths, its relative and one more', () => {
+  for (const [cadence, key, near] of [
+    [MAJOR_CADENCE, '0 major', ['5 major', '7 major', '9 minor']],
+    [MINOR_CADENCE, '9 minor', ['2 minor', '4 minor', '0 major']],
+  ]) {
+    const guesses = analysed([chords(cadence)]).keyGuesses.map(
+      each => `${each.keyRoot} ${each.mode}`,
+    );
+    assert.deepEqual([guesses[0], guesses.length, new Set(guesses).size], [key, 5, 5]);
+    assert.deepEqual(
+      near.filter(each => !guesses.includes(each)),
+      [],
+    );
+  }
+});
+
+describe('the key is uncertain, and there is no tuning', () => {
+  const assertUncertain = (samples, what) => {
+    const found = analysed([samples]);
+    assert.deepEqual([keyShown(found), found.cents], ['uncertain', null], what);
+  };
 
   it('for white and brown noise of any length', () => {
     for (let seed = 1; seed <= 40; seed++) {

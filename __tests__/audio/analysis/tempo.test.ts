@@ -34,6 +34,17 @@ describe('the tempo, within 0.25 BPM', () => {
   });
 });
 
+it('the guesses start with the tempo, and hold both sides of three against two', () => {
+  for (const slow of [80, 99, 110]) {
+    const {bpm, bpmGuesses} = analysed([mixed(clicks(slow, 20), clicks(1.5 * slow, 20))]);
+    assert.equal(bpmGuesses[0], bpm);
+    for (const played of [slow, 1.5 * slow]) {
+      const near = bpmGuesses.filter(guess => Math.abs(guess - played) < 0.5);
+      assert.equal(near.length, 1, `${played} BPM among ${bpmGuesses}`);
+    }
+  }
+});
+
 describe('there is no tempo', () => {
   it('in noise of any length', () => {
     for (let seed = 1; seed <= 30; seed++) {
