@@ -13,12 +13,15 @@ const Card = styled(Row)<{$isError?: boolean}>`
   border: 2px solid ${({theme, $isError}) => ($isError ? theme.danger : theme.attention)};
   border-radius: 4px;
   margin: ${GAP}px;
-  padding-right: ${GAP}px;
 `;
 
 const Message = styled.Pressable`
   flex: 1;
   padding: 12px;
+`;
+
+const Undo = styled(Button)`
+  margin: ${GAP}px;
 `;
 
 interface ToastProps {
@@ -49,7 +52,7 @@ export function Toast({toast, onDismiss, onUndo}: ToastProps): ReactElement {
         <Body>{text}</Body>
         {detail !== '' && <Detail numberOfLines={12}>{detail}</Detail>}
       </Message>
-      {onUndo && <Button label="Undo" text="Undo" onPress={onUndo} />}
+      {onUndo && <Undo label="Undo" text="Undo" onPress={onUndo} />}
     </Card>
   );
 }
