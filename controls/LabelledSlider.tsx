@@ -2,7 +2,7 @@ import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Body} from '../Primitives';
 import {fractionOf, type SliderRange, stepped, stepsOf, valueAt} from './sliderScale';
-import {Track} from './Track';
+import {SliderBar} from './SliderBar';
 
 // Often enough to sound continuous, since the audio glides between values.
 const REPORT_EVERY_MS = 80;
@@ -51,7 +51,7 @@ export function LabelledSlider({
         <Body>{label}</Body>
         <Body>{text}</Body>
       </View>
-      <Track
+      <SliderBar
         {...{label, text, onDrag, onRelease}}
         steps={stepsOf(range)}
         fraction={fractionOf(range, value)}

@@ -7,7 +7,7 @@ export interface Adjustment {
   onStep(direction: 1 | -1): void;
 }
 
-export interface TrackProps extends Adjustment {
+export interface SliderBarProps extends Adjustment {
   /** How many steps the range has. */
   steps: number;
   /** The finger is moving. */

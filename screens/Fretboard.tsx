@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Measured} from '../controls/Measured';
+import {Sized} from '../controls/Sized';
 import {scaleLabel} from '../labels/music';
 import {GAP} from '../Primitives';
 import {useIsLandscape} from './hooks';
@@ -27,7 +27,7 @@ export function Fretboard(): ReactElement {
       bottom={<PlayerBar />}
     >
       <WithChords>
-        <Measured style={styles.neck}>{size => <FretboardView {...size} shown={shown} />}</Measured>
+        <Sized style={styles.neck}>{size => <FretboardView {...size} shown={shown} />}</Sized>
       </WithChords>
     </Screen>
   );

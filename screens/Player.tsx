@@ -1,7 +1,7 @@
 import {type ReactElement, useRef, useState} from 'react';
 import {type ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Button} from '../controls/Button';
-import {Measured} from '../controls/Measured';
+import {Sized} from '../controls/Sized';
 import {scaleLabel} from '../labels/music';
 import {Form, GAP, Panel} from '../Primitives';
 import {selectAbLoop, selectSong} from '../slices/selectors';
@@ -51,13 +51,11 @@ export function Player(): ReactElement {
           <View style={layout.drawings}>
             <ChordFollower>
               <ChordDisplay height={isLow ? 32 : 40} />
-              <Measured style={styles.neck}>
-                {size => <PatternNeck {...size} shown={shown} />}
-              </Measured>
+              <Sized style={styles.neck}>{size => <PatternNeck {...size} shown={shown} />}</Sized>
             </ChordFollower>
-            <Measured style={styles.waveform}>
+            <Sized style={styles.waveform}>
               {size => <Waveform key={`${zoomed}`} {...size} zoomed={zoomed} />}
-            </Measured>
+            </Sized>
           </View>
           <View style={layout.controls}>
             <Form ref={form} style={styles.form}>

@@ -1,7 +1,7 @@
 import {type ReactElement, useEffect, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Button} from '../controls/Button';
-import {Measured} from '../controls/Measured';
+import {Sized} from '../controls/Sized';
 import {keyLabel, scaleLabel} from '../labels/music';
 import {pitchLabel} from '../labels/units';
 import {Detail, Form, GAP} from '../Primitives';
@@ -71,9 +71,7 @@ export function ScalePicker(): ReactElement {
         <Detail>Instrument and labels</Detail>
         <ScaleOption field="strings" />
         <ScaleOption field="labelStyle" />
-        <Measured style={styles.preview}>
-          {size => <PatternNeck {...size} shown={shown} />}
-        </Measured>
+        <Sized style={styles.preview}>{size => <PatternNeck {...size} shown={shown} />}</Sized>
       </Form>
     </Screen>
   );

@@ -2,7 +2,7 @@ import {lruMemoize} from '@reduxjs/toolkit';
 import {type ReactElement, useContext} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import {Measured, type Size} from '../../controls/Measured';
+import {Sized, type Size} from '../../controls/Sized';
 import {spokenChord} from '../../labels/chords';
 import type {Palette} from '../../Palette';
 import {GAP} from '../../Primitives';
@@ -68,9 +68,7 @@ function Chart({place, width, height}: Size & {place: ChartPlace}): ReactElement
 export function ChordDisplay(room: {height: number} | {width: number}): ReactElement | null {
   const place = useContext(ChartPlaceContext);
   return (
-    place && (
-      <Measured style={[styles.room, room]}>{size => <Chart {...size} place={place} />}</Measured>
-    )
+    place && <Sized style={[styles.room, room]}>{size => <Chart {...size} place={place} />}</Sized>
   );
 }
 

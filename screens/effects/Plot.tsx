@@ -2,7 +2,7 @@ import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path, Text} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
-import type {Size} from '../../controls/Measured';
+import type {Size} from '../../controls/Sized';
 import {DRAWING_FONT} from '../../Primitives';
 import type {EffectSlot} from '../../records/effectSlot';
 import type {EffectKind} from '../../records/effectTable';

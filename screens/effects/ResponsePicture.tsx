@@ -2,7 +2,7 @@ import {memo, type ReactElement} from 'react';
 import {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {eqResponseDb, filterResponseDb} from '../../audio/effects/curves';
-import type {Size} from '../../controls/Measured';
+import type {Size} from '../../controls/Sized';
 import {hertzAxis, Line, type PictureProps, Plot, trace} from './Plot';
 import {useMeters} from './useMeters';
 

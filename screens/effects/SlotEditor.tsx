@@ -1,7 +1,7 @@
 import {type ComponentType, memo, type ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {Button} from '../../controls/Button';
-import {Measured} from '../../controls/Measured';
+import {Sized} from '../../controls/Sized';
 import {Segments} from '../../controls/Segments';
 import {presetOf} from '../../labels/effects';
 import {GAP, Stack} from '../../Primitives';
@@ -71,9 +71,9 @@ export function SlotEditor({slot, bpm}: Pick<PictureProps, 'slot' | 'bpm'>): Rea
   return (
     <Stack style={{flexDirection: sideBySide ? 'row' : 'column', paddingBottom: 2 * GAP}}>
       <Stack style={column}>
-        <Measured style={{height: 104, marginHorizontal: GAP}}>
+        <Sized style={{height: 104, marginHorizontal: GAP}}>
           {size => <Picture {...size} {...{slot, bpm}} />}
-        </Measured>
+        </Sized>
         <Presets {...{kind, bpmSync}} chosen={presetOf(slot)?.name} />
         {outOfPlay && <SyncControls kind={kind} on={bpmSync} />}
       </Stack>

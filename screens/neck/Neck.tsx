@@ -1,7 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useTheme} from 'styled-components/native';
-import type {Size} from '../../controls/Measured';
+import type {Size} from '../../controls/Sized';
 import type {FretSpan, Position} from '../../theory/neck';
 import {Board} from './Board';
 import {Dots} from './Dots';

@@ -1,4 +1,4 @@
-import type {Size} from '../../controls/Measured';
+import type {Size} from '../../controls/Sized';
 import {
   type FretSpan,
   type Position,

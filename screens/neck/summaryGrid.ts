@@ -1,4 +1,4 @@
-import type {Size} from '../../controls/Measured';
+import type {Size} from '../../controls/Sized';
 import type {StringCount} from '../../theory/neck';
 import {PATTERN_FRETS, PATTERNS} from '../../theory/patterns';
 import {geometryOf} from './geometry';

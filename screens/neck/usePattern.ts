@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import type {Size} from '../../controls/Measured';
+import type {Size} from '../../controls/Sized';
 import type {ScaleSelection} from '../../records/scaleSelection';
 import type {State} from '../../slices/root';
 import {selectShownScale} from '../../slices/selectors';

@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {TRACK_INSET} from '../../controls/sliderScale';
-import {Track} from '../../controls/Track';
+import {SliderBar} from '../../controls/SliderBar';
 import {SKIP_MS} from '../../flows/skipBack';
 import {seek} from '../../flows/transport';
 import {timeLabel} from '../../labels/time';
@@ -57,7 +57,7 @@ export function PositionSlider({
     <Row>
       <View style={styles.track}>
         <Markers durationMs={durationMs} />
-        <Track
+        <SliderBar
           label="Position"
           text={`${time} of ${timeLabel(durationMs)}`}
           steps={400}

@@ -4,7 +4,7 @@ import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 import Svg, {Path} from 'react-native-svg';
 import styled, {useTheme} from 'styled-components/native';
 import {waveformBars} from '../../analysis/waveform';
-import type {Size} from '../../controls/Measured';
+import type {Size} from '../../controls/Sized';
 import {seek} from '../../flows/transport';
 import {rangeLengthLabel} from '../../labels/range';
 import {timeLabel} from '../../labels/time';

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Button} from '../../controls/Button';
-import {Measured} from '../../controls/Measured';
+import {Sized} from '../../controls/Sized';
 import {GAP} from '../../Primitives';
 import {type ScaleSelection, VIEW_MODES} from '../../records/scaleSelection';
 import {ChordRootContext} from '../chords/ChordFollower';
@@ -42,7 +42,7 @@ const Pane = memo(function PaneView({
   const onePattern = mode === 'single' || mode === 'zoom';
   return (
     <View style={[styles.pane, onePattern && landscape && styles.beside]}>
-      <Measured style={styles.fill}>{size => <Drawing {...size} shown={shown} />}</Measured>
+      <Sized style={styles.fill}>{size => <Drawing {...size} shown={shown} />}</Sized>
       {onePattern &&
         (landscape ? (
           <PatternColumn pattern={shown.pattern} tight={tight} />

@@ -1,13 +1,13 @@
 import {type CSSProperties, type ReactElement, useLayoutEffect, useRef} from 'react';
 import {useTheme} from 'styled-components/native';
-import type {TrackProps} from './adjustment';
+import type {SliderBarProps} from './adjustment';
 import {adjustable} from './assistive';
 
 /**
  * The browser's own slider, as a phone has its own. The community slider's browser half redraws
  * through React on every move and has no keyboard focus. Styled in web/page.css.
  */
-export function Track({steps, onDrag, onRelease, ...adjustment}: TrackProps): ReactElement {
+export function SliderBar({steps, onDrag, onRelease, ...adjustment}: SliderBarProps): ReactElement {
   const theme = useTheme();
   const input = useRef<HTMLInputElement>(null);
   const held = useRef(false);

@@ -3,13 +3,13 @@ import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {adjustable} from './assistive';
-import type {TrackProps} from './adjustment';
+import type {SliderBarProps} from './adjustment';
 
 /**
  * A slider over 0 to 1. It works in whole steps, which every platform's slider keeps exact.
  * Its height is set by our patch, since a style reaches only the library's wrapper.
  */
-export function Track({steps, onDrag, onRelease, ...adjustment}: TrackProps): ReactElement {
+export function SliderBar({steps, onDrag, onRelease, ...adjustment}: SliderBarProps): ReactElement {
   const theme = useTheme();
   // Feeding values back during a drag makes a native thumb stutter.
   const [heldAt, setHeldAt] = useState<number | null>(null);

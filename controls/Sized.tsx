@@ -6,13 +6,13 @@ export interface Size {
   height: number;
 }
 
-interface MeasuredProps {
+interface SizedProps {
   style?: StyleProp<ViewStyle>;
   children(size: Size): ReactNode;
 }
 
 /** Takes the room that `style` gives it, and tells a drawing how much that is. */
-export function Measured({style, children}: MeasuredProps): ReactElement {
+export function Sized({style, children}: SizedProps): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
   return (
     <View
