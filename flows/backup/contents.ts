@@ -40,11 +40,12 @@ function merged(saved: Song, local: Song | undefined): Song {
     // Its record could not be read when the backup was made.
     return local;
   }
-  const analysed = [local, saved].find(song => song?.analysisState === 'done');
+  const analysed = local?.analysisState === 'done' ? local : saved;
   return {
     ...saved,
     ...UNANALYSED,
-    ...(analysed && analysisOf(analysed)),
+    ...analysisOf(analysed),
+    analysisState: analysed.analysisState === 'done' ? 'done' : 'pending',
     ...(local && {
       libraryRef: local.libraryRef,
       availability: local.availability,
