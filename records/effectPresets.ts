@@ -48,6 +48,7 @@ export const EFFECT_PRESETS: {[Kind in EffectKind]: Preset<Partial<ParamsOf<Kind
     {name: 'Wide', params: {rateHz: 0.35, delayMs: 22, depthMs: 4, widthPct: 100, mixPct: 60}},
     {name: 'Eighties', params: {rateHz: 1.1, delayMs: 10, depthMs: 3.5, widthPct: 90, mixPct: 80}},
   ],
+  // With a fixed threshold, no make-up suits both a quiet song and a loud one.
   compressor: [
     {name: 'Gentle', params: {thresholdDb: -20, ratio: 2, kneeDb: 12, makeupDb: 4}},
     {
@@ -62,7 +63,7 @@ export const EFFECT_PRESETS: {[Kind in EffectKind]: Preset<Partial<ParamsOf<Kind
       name: 'Squash',
       params: {thresholdDb: -20, ratio: 10, attackMs: 2, releaseMs: 90, makeupDb: 9},
     },
-  ],
+  ].map(({name, params}) => ({name, params: {...params, followsSong: 1}})),
 };
 
 /** Choosing a preset also switches the effect on: it is chosen to be heard. */

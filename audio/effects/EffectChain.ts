@@ -6,11 +6,12 @@ import type {Meters} from '../contract';
 import {buildChorus} from './chorus';
 import {buildCompressor} from './compressor';
 import {buildDelay} from './delay';
-import type {Effect, Pulse} from './effect';
+import {type Effect, type Music, UNKNOWN_MUSIC} from './effect';
 import {buildEq} from './eq';
 import {buildFilter} from './filter';
 import {buildFlanger} from './flanger';
-import {buildLimiter} from './limiter';
+import {buildGuard} from './guard';
+import {buildLimiter, lookAheadSec} from './limiter';
 import {MeterBridge} from './meters';
 import {Nodes} from './Nodes';
 import {buildReverb} from './reverb';
@@ -18,28 +19,34 @@ import {Stage, type StageOptions} from './Stage';
 
 interface Link {
   kind: EffectKind;
+  stage: Pick<Stage<never>, 'running' | 'clearTail'>;
   apply(slot: EffectSlot | undefined): void;
-  running(): Omit<Effect<never>, 'update'> | undefined;
 }
 
-const AT_ONCE = {overSec: 0.001};
+const GUARD_ENTRY = {overSec: 0.001};
+/** Its line fills first. The crossfade to the later song is short, so that it is not heard as a comb. */
+const LIMITER_ENTRY = {afterSec: 0.004, overSec: 0.003, eased: true};
+const FOLLOW_MUSIC: readonly EffectKind[] = ['compressor', 'flanger', 'delay'];
 const mix = ({mixPct}: {mixPct: number}): number => mixPct / 100;
 
-/** The seven effects in their order, then the limiter. */
+/** The seven effects in their order, between a guard and a limiter that run while any of them does. */
 export class EffectChain {
   readonly input: AudioNode;
   private readonly nodes: Nodes;
   private readonly links: Link[] = [];
+  private readonly guard: Stage<unknown>;
   private readonly limiter: Stage<unknown>;
   private readonly meters: MeterBridge;
   private end: AudioNode;
   private slots: readonly EffectSlot[] = [];
-  private pulse: Pulse | null = null;
+  private music = UNKNOWN_MUSIC;
   private keepAlive: AudioNode | null = null;
 
   constructor(context: AudioContext, agenda: Agenda, destination: AudioNode) {
     this.nodes = new Nodes(context, agenda);
-    this.input = this.end = this.nodes.bus();
+    this.input = this.nodes.bus();
+    this.guard = new Stage(this.nodes, this.input, {build: buildGuard, entry: GUARD_ENTRY});
+    this.end = this.guard.output;
     this.add('filter', {build: buildFilter});
     this.add('eq', {build: buildEq});
     const compressor = this.add('compressor', {build: buildCompressor});
@@ -47,63 +54,55 @@ export class EffectChain {
     this.add('flanger', {build: buildFlanger, mix});
     this.add('delay', {build: buildDelay, mix});
     this.add('reverb', {build: buildReverb, mix});
-    this.limiter = new Stage(this.nodes, this.end, {build: buildLimiter, entry: AT_ONCE});
+    this.limiter = new Stage(this.nodes, this.end, {build: buildLimiter, entry: LIMITER_ENTRY});
     const {output} = this.limiter;
     output.connect(destination);
     this.meters = new MeterBridge(this.nodes, output, destination, () => compressor.running);
   }
 
+  /** The bus that the limiter reads. */
+  get afterEffects(): AudioNode {
+    return this.end;
+  }
+
+  /** How much later sound leaves than it enters. */
+  get delaySec(): number {
+    return this.limiter.running ? lookAheadSec(this.nodes.context.sampleRate) : 0;
+  }
+
   /** A kind that is left out is off. A slot that is the same object as before costs nothing. */
   setSlots(slots: readonly EffectSlot[]): void {
     const before = this.slots;
-    const isNew = (slot: EffectSlot): boolean => !before.includes(slot);
-    const hasChanged = slots.length !== before.length || slots.some(isNew);
     this.slots = slots;
-    if (hasChanged && (slots.some(slot => slot.enabled) || this.isAtWork())) {
-      this.limiter.turnOn(null, null);
+    if (slots.some(slot => slot.enabled)) {
+      // Without a source that never ends, the phone stops a line or convolver between songs.
+      this.keepAlive ??= this.nodes.wire(this.nodes.constant(), this.input);
+      [this.guard, this.limiter].forEach(stage => stage.turnOn(null, this.music));
     }
-    this.apply(slot => !slot || isNew(slot));
+    this.apply(slot => !slot || !before.includes(slot));
   }
 
-  /** The song's tempo times the rate really used. */
-  setTempo(bpm: number | null): void {
-    const {pulse} = this;
-    const atSec = this.nodes.context.currentTime;
-    if (bpm === null || !Number.isFinite(bpm) || bpm <= 0) {
-      this.setPulse(null);
-    } else if (bpm !== pulse?.bpm) {
-      const beat = pulse ? pulse.beat + ((atSec - pulse.atSec) * pulse.bpm) / 60 : 0;
-      this.setPulse({bpm, beat, atSec});
-    }
-  }
-
-  /** The song is at `beat` at that time. Call it after `setTempo`, and at every start of play. */
-  align(beat: number, atContextSec: number): void {
-    if (this.pulse && Number.isFinite(beat)) {
-      this.setPulse({bpm: this.pulse.bpm, beat, atSec: atContextSec});
-    }
-    if (this.nodes.isUnheard) {
-      this.links.forEach(link => link.running()?.finish?.());
+  /** Call it at every start of play, too. */
+  setMusic(music: Music): void {
+    this.music = music;
+    this.apply(slot => slot !== undefined && FOLLOW_MUSIC.includes(slot.kind));
+    if (this.nodes.isUnheard && !music.isPaused) {
+      this.links.forEach(({stage}) => stage.running?.finish?.());
     }
   }
 
   clearTails(kind?: EffectKind): void {
     const links = this.links.filter(link => !kind || link.kind === kind);
-    links.forEach(link => link.running()?.clearTail?.());
+    links.forEach(({stage}) => stage.clearTail());
   }
 
   /** How long sound may ring on after the input stops. */
   tailSec(): number {
-    return this.links.reduce((sum, link) => sum + (link.running()?.tailSec?.() ?? 0), 0);
+    return this.links.reduce((sum, {stage}) => sum + (stage.running?.tailSec?.() ?? 0), 0);
   }
 
   openMeters(): Meters {
     return this.meters.open();
-  }
-
-  private setPulse(pulse: Pulse | null): void {
-    this.pulse = pulse;
-    this.apply(slot => slot?.bpmSync === true);
   }
 
   private apply(isDue: (slot: EffectSlot | undefined) => boolean): void {
@@ -115,13 +114,9 @@ export class EffectChain {
     }
   }
 
-  private isAtWork(): boolean {
-    return this.links.some(link => link.running());
-  }
-
-  private restLimiter(): void {
-    if (!this.isAtWork()) {
-      this.limiter.turnOff();
+  private restIfIdle(): void {
+    if (!this.links.some(({stage}) => stage.running)) {
+      [this.guard, this.limiter].forEach(stage => stage.turnOff());
     }
   }
 
@@ -129,19 +124,19 @@ export class EffectChain {
     kind: Kind,
     options: StageOptions<ParamsOf<Kind>, Built>,
   ): Stage<ParamsOf<Kind>, Built> {
-    const stage = new Stage(this.nodes, this.end, {...options, onSleep: () => this.restLimiter()});
+    const stage = new Stage(this.nodes, this.end, {...options, onSleep: () => this.restIfIdle()});
     this.end = stage.output;
     this.links.push({
       kind,
-      running: () => stage.running,
+      stage,
       apply: slot => {
-        if (!slot?.enabled) {
+        if (slot?.enabled) {
+          const music = slot.bpmSync ? this.music : {...this.music, clock: null};
+          // Cleaned again, because a NaN in a parameter could never be taken back.
+          stage.turnOn(cleanParams(kind, slot.params), music);
+        } else {
           stage.turnOff();
-          return;
         }
-        // Without a source that never ends, the phone stops a line or convolver between songs.
-        this.keepAlive ??= this.nodes.wire(this.nodes.constant(), this.input);
-        stage.turnOn(cleanParams(kind, slot.params), slot.bpmSync ? this.pulse : null);
       },
     });
     return stage;

@@ -12,12 +12,10 @@ import {
 } from 'react-native-audio-api';
 import type {Agenda} from '../Agenda';
 import {ease} from '../ease';
+import {bufferSec} from '../player/speaker';
 
-/** Changes start this far ahead, so that the audio thread cannot meet one already under way. */
-export const LEAD_SEC = 0.01;
+const LEAST_LEAD_SEC = 0.01;
 const GLIDE_SEC = 0.008;
-/** By this time a default glide is about 80 dB from its target. */
-export const SETTLE_SEC = LEAD_SEC + 10 * GLIDE_SEC;
 
 export interface Glide {
   /** The time constant. */
@@ -44,6 +42,21 @@ export class Nodes {
   /** Until something has been rendered, a change needs no fade and takes effect at once. */
   get isUnheard(): boolean {
     return this.context.currentTime === 0;
+  }
+
+  /** Changes start this far ahead, so that the audio thread cannot meet one already under way. */
+  get leadSec(): number {
+    return LEAST_LEAD_SEC + bufferSec(this.context);
+  }
+
+  /** When a change that is asked for now starts. */
+  get soonSec(): number {
+    return this.isUnheard ? 0 : this.context.currentTime + this.leadSec;
+  }
+
+  /** After this long a default glide is about 80 dB from its target. */
+  get settleSec(): number {
+    return this.leadSec + 10 * GLIDE_SEC;
   }
 
   /** A group that can be released on its own. */
@@ -85,6 +98,13 @@ export class Nodes {
 
   line(maxSec: number): DelayNode {
     return this.hold(this.context.createDelay(maxSec));
+  }
+
+  fixedLine(frames: number): DelayNode {
+    const seconds = frames / this.context.sampleRate;
+    const line = this.line(2 * seconds);
+    line.delayTime.value = seconds;
+    return line;
   }
 
   /** Runs for good, at 0 until its offset is given a value. */
@@ -138,7 +158,7 @@ export class Nodes {
       this.set(param, value);
       return;
     }
-    const soon = this.context.currentTime + LEAD_SEC;
+    const soon = this.soonSec;
     this.cancelFrom(param, soon);
     let fromSec = soon + afterSec;
     if (eased) {

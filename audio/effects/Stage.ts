@@ -1,9 +1,9 @@
 import type {AudioNode, GainNode} from 'react-native-audio-api';
-import type {BuildEffect, Effect, Pulse} from './effect';
-import {type Glide, type Nodes, SETTLE_SEC} from './Nodes';
+import type {BuildEffect, Effect, Music} from './effect';
+import type {Glide, Nodes} from './Nodes';
 
 /** Effects come in this much after the limiter, which has to be in place first. */
-const ENTRY_SEC = 0.01;
+const ENTRY_SEC = 0.04;
 
 export interface StageOptions<Params, Built> {
   build: BuildEffect<Params, Built>;
@@ -40,7 +40,7 @@ export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
     return this.state === 'asleep' ? undefined : this.wiring?.effect;
   }
 
-  turnOn(params: Params, pulse: Pulse | null): void {
+  turnOn(params: Params, music: Music): void {
     const {nodes, dry, options} = this;
     const {effect, send, back} = (this.wiring ??= this.build());
     const waking = this.state === 'asleep';
@@ -49,7 +49,7 @@ export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
     if (waking) {
       effect.wake?.();
     }
-    effect.update(params, pulse);
+    effect.update(params, music);
     if (waking) {
       back.connect(this.output);
     }
@@ -64,23 +64,41 @@ export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
       return;
     }
     const {nodes, dry} = this;
-    const {effect, send, back} = this.wiring;
-    const fadeOut = (): void => {
-      nodes.glide(back.gain, 0, {eased: dry !== null});
-      this.cancelLeaving = nodes.agenda.after(SETTLE_SEC, () => {
-        back.disconnect();
-        this.state = 'asleep';
-        this.options.onSleep?.();
-      });
-    };
+    const {effect, send} = this.wiring;
     this.state = 'leaving';
+    effect.leave?.();
     if (dry) {
       nodes.glide(dry.gain, 1, {eased: true});
-      fadeOut();
+      this.fadeOutAfter(0);
     } else {
       // Disconnecting sooner would freeze the tail, to be replayed at the next switch-on.
       nodes.glide(send.gain, 0);
-      this.cancelLeaving = nodes.agenda.after(SETTLE_SEC + (effect.tailSec?.() ?? 0), fadeOut);
+      this.fadeOutAfter(nodes.settleSec + (effect.tailSec?.() ?? 0));
+    }
+  }
+
+  clearTail(): void {
+    const effect = this.running;
+    if (effect?.clearTail) {
+      effect.clearTail();
+      if (this.state === 'leaving') {
+        this.fadeOutAfter(0);
+      }
+    }
+  }
+
+  private fadeOutAfter(seconds: number): void {
+    const {nodes, wiring} = this;
+    this.cancelLeaving();
+    if (seconds > 0) {
+      this.cancelLeaving = nodes.agenda.after(seconds, () => this.fadeOutAfter(0));
+    } else if (wiring) {
+      nodes.glide(wiring.back.gain, 0, {eased: this.dry !== null});
+      this.cancelLeaving = nodes.agenda.after(nodes.settleSec, () => {
+        wiring.back.disconnect();
+        this.state = 'asleep';
+        this.options.onSleep?.();
+      });
     }
   }
 

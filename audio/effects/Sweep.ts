@@ -1,24 +1,22 @@
 import type {AudioBuffer, AudioBufferSourceNode, AudioNode, GainNode} from 'react-native-audio-api';
-import {LEAD_SEC, type Nodes, SETTLE_SEC} from './Nodes';
+import type {Nodes} from './Nodes';
 
 const CYCLE_FRAMES = 2048;
 /** Moving a delay time bends pitch, so it is moved slowly. */
 export const DELAY_GLIDE = {overSec: 0.15};
-const REPHASE = {overSec: 0.06};
-const REPHASE_SEC = 10 * REPHASE.overSec;
-/** In cycles. A smaller error is not worth a new source. */
-const PHASE_TOLERANCE = 0.002;
-
-/** The sweep has made `cycles` cycles at `atSec`. */
-export interface Phase {
-  cycles: number;
-  atSec: number;
-}
+const JUMP = {overSec: 0.02, eased: true};
+/** A jump is half done after this long. */
+export const HALF_JUMP_SEC = 2 * JUMP.overSec;
+const JUMP_SEC = 12 * JUMP.overSec;
 
 interface Run {
   nodes: Nodes;
   source: AudioBufferSourceNode;
   level: GainNode;
+  hz: number;
+  /** It has made this many cycles at `atSec`. NaN once it has gone unrendered. */
+  cycles: number;
+  atSec: number;
 }
 
 /**
@@ -29,11 +27,7 @@ export class Sweep {
   readonly output: AudioNode;
   private readonly cycle: AudioBuffer;
   private run: Run | null = null;
-  private hz = 0;
-  private wanted: Phase | null = null;
-  /** Null once the rate has changed or rendering has paused. */
-  private known: Phase | null = null;
-  private isFading = false;
+  private isJumping = false;
 
   constructor(private readonly nodes: Nodes) {
     this.output = nodes.mono();
@@ -44,74 +38,62 @@ export class Sweep {
     }
   }
 
-  /** How much longer it must be rendered to free the fading source, and one that may follow it. */
+  /** How much longer it must be rendered to free the source that it has jumped from. */
   get busySec(): number {
-    return this.isFading ? 2 * (REPHASE_SEC + SETTLE_SEC) : 0;
+    return this.isJumping ? JUMP_SEC + this.nodes.settleSec : 0;
   }
 
-  /** With no phase it runs free. */
-  set(hz: number, phase: Phase | null = null): void {
-    if (hz !== this.hz) {
-      this.hz = hz;
-      this.known = null;
-      this.run?.nodes.set(this.run.source.playbackRate, hz * this.cycle.duration);
-    }
-    this.wanted = phase;
-    // Before the first render a phase waits for `finish`, so that sources cannot pile up.
-    if (!this.run || !this.nodes.isUnheard) {
-      this.rephase();
-    }
+  /** NaN if that is not known. */
+  cyclesAt(timeSec: number): number {
+    const {run} = this;
+    return run ? run.cycles + (timeSec - run.atSec) * run.hz : NaN;
   }
 
   forgetPhase(): void {
-    this.known = null;
+    if (this.run) {
+      this.run.cycles = NaN;
+    }
   }
 
-  /** Starts a source at the wanted phase, if the running one is not there, and crossfades to it. */
-  rephase(): void {
-    if (this.isFading || (this.run && this.isInPhase())) {
+  setRate(hz: number): void {
+    const {run} = this;
+    if (!run) {
+      this.jump(0, hz);
+    } else if (hz !== run.hz) {
+      const atSec = Math.max(run.atSec, this.nodes.context.currentTime);
+      this.run = {...run, hz, cycles: this.cyclesAt(atSec), atSec};
+      run.nodes.set(run.source.playbackRate, hz * this.cycle.duration);
+    }
+  }
+
+  /** Crossfades to a source that is at `cycles` at `soonSec`. During a jump, it only sets the rate. */
+  jump(cycles: number, hz: number): void {
+    if (this.isJumping) {
+      this.setRate(hz);
       return;
     }
     const nodes = this.nodes.group();
-    const atSec = nodes.isUnheard ? 0 : nodes.context.currentTime + LEAD_SEC;
-    const cycles = this.wanted ? this.cyclesAt(this.wanted, atSec) : 0;
+    const atSec = nodes.soonSec;
     const [source, level] = [nodes.loop(this.cycle), nodes.mono()];
-    nodes.set(source.playbackRate, this.hz * this.cycle.duration);
+    nodes.set(source.playbackRate, hz * this.cycle.duration);
+    nodes.set(level.gain, this.run ? 0 : 1);
     if (this.run) {
-      nodes.set(level.gain, 0);
-      nodes.glide(level.gain, 1, REPHASE);
+      nodes.glide(level.gain, 1, JUMP);
       this.retire(this.run);
-    } else {
-      nodes.set(level.gain, 1);
     }
     nodes.wire(source, level, this.output);
     source.start(atSec, (cycles - Math.floor(cycles)) * this.cycle.duration);
-    this.run = {nodes, source, level};
-    this.known = {cycles, atSec};
+    this.run = {nodes, source, level, hz, cycles, atSec};
   }
 
   private retire({nodes, source, level}: Run): void {
-    nodes.glide(level.gain, 0, REPHASE);
-    source.stop(nodes.context.currentTime + REPHASE_SEC);
-    this.isFading = true;
+    nodes.glide(level.gain, 0, JUMP);
+    source.stop(nodes.soonSec + JUMP_SEC);
+    this.isJumping = true;
     // The phone frees a source only if it was rendered after its stop.
-    nodes.agenda.after(REPHASE_SEC + 2 * LEAD_SEC, () => {
+    nodes.agenda.after(JUMP_SEC + 2 * nodes.leadSec, () => {
       nodes.release();
-      this.isFading = false;
-      this.rephase();
+      this.isJumping = false;
     });
-  }
-
-  private cyclesAt(phase: Phase, atSec: number): number {
-    return phase.cycles + (atSec - phase.atSec) * this.hz;
-  }
-
-  private isInPhase(): boolean {
-    const {wanted, known} = this;
-    if (!wanted || !known) {
-      return !wanted;
-    }
-    const error = wanted.cycles - this.cyclesAt(known, wanted.atSec);
-    return Math.abs(error - Math.round(error)) < PHASE_TOLERANCE;
   }
 }

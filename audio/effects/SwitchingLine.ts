@@ -1,5 +1,5 @@
 import type {AudioNode, DelayNode, GainNode} from 'react-native-audio-api';
-import {LEAD_SEC, type Nodes, SETTLE_SEC} from './Nodes';
+import type {Nodes} from './Nodes';
 
 interface Tap {
   line: DelayNode;
@@ -46,21 +46,25 @@ export class SwitchingLine {
     if (this.nodes.isUnheard) {
       return;
     }
-    this.cleanFromSec = this.nodes.context.currentTime + SETTLE_SEC;
+    this.cleanFromSec = this.nodes.context.currentTime + this.nodes.settleSec;
     this.heardSec = null;
     this.nodes.glide(this.taps[0].level.gain, 0);
     this.waitForFade();
   }
 
-  /** After a time unrendered: the tail has ended, but a longer time would reach what came before. */
+  /** After a time unrendered, what it holds is stale. `setTime` must follow. */
   wake(): void {
-    this.cleanFromSec = this.nodes.context.currentTime;
+    this.cancelWait();
+    this.isFading = false;
+    this.heardSec = null;
+    this.cleanFromSec = this.nodes.soonSec;
+    this.taps.forEach(({level}) => this.nodes.set(level.gain, 0));
   }
 
   private waitForFade(): void {
     this.cancelWait();
     this.isFading = true;
-    this.cancelWait = this.nodes.agenda.after(SETTLE_SEC, () => {
+    this.cancelWait = this.nodes.agenda.after(this.nodes.settleSec, () => {
       this.isFading = false;
       this.switchTaps();
     });
@@ -72,7 +76,7 @@ export class SwitchingLine {
       return;
     }
     const [leaving, coming] = this.taps;
-    const cleanInSec = this.cleanFromSec + wantedSec - nodes.context.currentTime - LEAD_SEC;
+    const cleanInSec = this.cleanFromSec + wantedSec - nodes.soonSec;
     nodes.set(coming.line.delayTime, wantedSec);
     nodes.glide(coming.level.gain, 1, {afterSec: Math.max(0, cleanInSec)});
     nodes.glide(leaving.level.gain, 0);

@@ -23,7 +23,7 @@ export function buildChorus(nodes: Nodes, input: AudioNode): Effect<ParamsOf<'ch
   return {
     output,
     update(params) {
-      sweep.set(params.rateHz);
+      sweep.setRate(params.rateHz);
       nodes.glide(lowCut.frequency, params.lowCutHz);
       for (const {side, depth, line, panner} of voices) {
         nodes.glide(line.delayTime, params.delayMs / 1000, DELAY_GLIDE);

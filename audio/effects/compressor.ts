@@ -75,7 +75,7 @@ function amplitude(nodes: Nodes, input: AudioNode): GainNode {
 /** A feed-forward peak compressor. The louder channel sets the gain of both. */
 export function buildCompressor(nodes: Nodes, input: AudioNode): Compressor {
   const level = louderSide(nodes, amplitude(nodes, input));
-  const intoKnee = decibelsOver(nodes, level, 2);
+  const intoKnee = decibelsOver(nodes, level, 1);
 
   // With v the way through a knee of width w, the excess over the threshold is w (v − bow(v)).
   const [perWidth, lessWidth, excess] = [nodes.mono(), nodes.mono(), nodes.mono()];
@@ -98,9 +98,9 @@ export function buildCompressor(nodes: Nodes, input: AudioNode): Compressor {
       follower.forget();
       isWaking = true;
     },
-    update(params): void {
+    update(params, {levelDb}): void {
       const kneeDb = Math.max(HARD_KNEE_DB, params.kneeDb);
-      const kneeStart = fromDb(params.thresholdDb - kneeDb / 2);
+      const kneeStart = fromDb(params.thresholdDb + params.followsSong * levelDb - kneeDb / 2);
       const pace = isWaking ? {} : CURVE_GLIDE;
       nodes.glide(level.gain, HEADROOM / (PHASE_SUM * TABLE_SPAN * kneeStart), pace);
       nodes.glide(perWidth.gain, FULL_DB / kneeDb);

@@ -1,6 +1,7 @@
 import type {AudioNode} from 'react-native-audio-api';
 import type {ParamsOf} from '../../records/effectTable';
 import {BLOCK_FRAMES} from '../block';
+import {ECHOES_END_SEC, EchoFade} from './EchoFade';
 import type {Effect} from './effect';
 import type {Nodes} from './Nodes';
 import {SwitchingLine} from './SwitchingLine';
@@ -16,22 +17,27 @@ export function buildDelay(nodes: Nodes, input: AudioNode): Effect<ParamsOf<'del
   nodes.wire(echo, feedback, sum);
 
   // The line is a block short, which the first echo has to make up outside the cycle.
-  const firstPass = nodes.line(2 * cycleSec);
-  nodes.set(firstPass.delayTime, cycleSec);
+  const fade = new EchoFade(nodes, echo, line);
+  const output = nodes.wire(fade.output, nodes.fixedLine(BLOCK_FRAMES));
   let tailSec = 0;
 
   return {
-    output: nodes.wire(echo, nodes.bus(), firstPass),
-    update(params, pulse) {
-      const seconds = delayTimeMs(params, pulse?.bpm ?? null) / 1000;
+    output,
+    update(params, {clock, isPaused}) {
+      const seconds = delayTimeMs(params, clock?.bpm ?? null) / 1000;
+      fade.setFed(!isPaused);
       line.setTime(seconds - cycleSec);
       nodes.glide(feedback.gain, params.feedbackPct / 100);
       nodes.glide(lowCut.frequency, params.lowCutHz);
       nodes.glide(tone.frequency, params.toneHz);
-      tailSec = seconds * passesToFade(params.feedbackPct);
+      tailSec = Math.min(ECHOES_END_SEC, seconds * passesToFade(params.feedbackPct));
     },
+    leave: () => fade.setFed(false),
     tailSec: () => tailSec,
-    wake: () => line.wake(),
+    wake() {
+      fade.setFed(true);
+      line.wake();
+    },
     clearTail: () => line.clear(),
   };
 }

@@ -4,14 +4,14 @@
 import type {AudioNode, GainNode} from 'react-native-audio-api';
 import {BLOCK_FRAMES} from '../block';
 import {fromDb, toDb} from './curves';
-import {LEAD_SEC, type Nodes} from './Nodes';
+import type {Nodes} from './Nodes';
 
 /** One table of logarithms is good to 0.05 dB over this ratio of levels. */
 export const TABLE_SPAN = 256;
 /** Decibels travel as fractions of this, because a curve takes nothing outside ±1. */
 export const FULL_DB = 2 * toDb(TABLE_SPAN);
 
-export const TABLE_POINTS = 2049;
+const TABLE_POINTS = 2049;
 const SMOOTHING_MS = 0.65;
 
 /** Applies `curve` from −1 to 1 and holds its ends beyond. It overwrites the phone's input. */
@@ -25,7 +25,7 @@ export function shaper(nodes: Nodes, curve: (x: number) => number, points = 3): 
   return node;
 }
 
-const positivePart = (x: number): number => Math.max(0, x);
+export const positivePart = (x: number): number => Math.max(0, x);
 
 /** The larger of a stereo bus's channels: left + max(0, right − left). */
 export function louderSide(nodes: Nodes, stereo: AudioNode): GainNode {
@@ -36,14 +36,22 @@ export function louderSide(nodes: Nodes, stereo: AudioNode): GainNode {
   return louder;
 }
 
-/** How many decibels a mono bus is above 1 / TABLE_SPAN. Each table adds 48 dB of range. */
-export function decibelsOver(nodes: Nodes, level: AudioNode, tables: 1 | 2): GainNode {
-  const curve = (x: number): number => (x * TABLE_SPAN > 1 ? toDb(x * TABLE_SPAN) / FULL_DB : 0);
-  const sum = nodes.mono();
-  for (let i = 0; i < tables; i++) {
-    nodes.wire(level, nodes.mono(TABLE_SPAN ** -i), shaper(nodes, curve, TABLE_POINTS), sum);
+/** How many decibels each channel of a bus is above 1 / TABLE_SPAN, up to FULL_DB. */
+export function decibelsOver(nodes: Nodes, level: AudioNode, channels: 1 | 2): GainNode {
+  const curve = (x: number): number => toDb(Math.max(1, Math.abs(x) * TABLE_SPAN)) / FULL_DB;
+  const sum = nodes.bus(1, channels);
+  for (const gain of [1, 1 / TABLE_SPAN]) {
+    nodes.wire(level, nodes.bus(gain, channels), shaper(nodes, curve, TABLE_POINTS), sum);
   }
   return sum;
+}
+
+/** Drops the value that froze in a cycle when rendering stopped. `link` is a bus in it. */
+export function forgetCycle(nodes: Nodes, link: GainNode, gain: number): void {
+  if (!nodes.isUnheard) {
+    nodes.set(link.gain, 0);
+    link.gain.setValueAtTime(gain, nodes.soonSec);
+  }
 }
 
 /** Follows a mono bus up at the attack time and down at the release time. */
@@ -54,12 +62,10 @@ export class Follower {
   private readonly upwards: GainNode;
 
   // A cycle in the graph is one block long. Each pass closes a share of the gap between the target
-  // and the output of a block ago, and a short smoother joins the steps. `rise` shapes the steps
-  // upwards, and must be 0 below 0.
+  // and the output of a block ago, and a short smoother joins the steps.
   constructor(
     private readonly nodes: Nodes,
     target: AudioNode,
-    rise = shaper(nodes, positivePart),
   ) {
     this.output = nodes.mono();
     this.earlier = nodes.mono();
@@ -72,7 +78,7 @@ export class Follower {
     nodes.wire(next, smoother, this.output, this.earlier, next);
     nodes.wire(this.earlier, nodes.mono(-1), gap);
     nodes.wire(target, gap, this.eitherWay, next);
-    nodes.wire(gap, this.upwards, rise, next);
+    nodes.wire(gap, this.upwards, shaper(nodes, positivePart), next);
   }
 
   /** Each is the time to make 63 % of a change. The attack must be the shorter. */
@@ -82,13 +88,8 @@ export class Follower {
     this.nodes.glide(this.upwards.gain, this.shareFor(attackMs) - falling);
   }
 
-  /** Drops the value that froze in the cycle when rendering stopped. */
   forget(): void {
-    const {nodes, earlier} = this;
-    if (!nodes.isUnheard) {
-      nodes.set(earlier.gain, 0);
-      earlier.gain.setValueAtTime(1, nodes.context.currentTime + LEAD_SEC);
-    }
+    forgetCycle(this.nodes, this.earlier, 1);
   }
 
   private shareFor(ms: number): number {

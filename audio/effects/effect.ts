@@ -1,12 +1,19 @@
 import type {AudioNode} from 'react-native-audio-api';
+import type {BeatClock} from '../beatClock';
 import type {Nodes} from './Nodes';
 
-/** The tempo being heard, and a moment at which the song was at `beat`. */
-export interface Pulse {
-  bpm: number;
-  beat: number;
-  atSec: number;
+/** What the effects know of the song that goes into them. */
+export interface Music {
+  /** Null with no tempo known, and for a slot whose sync is off. */
+  clock: BeatClock | null;
+  /** When the clock last changed or jumped, which may be yet to come. */
+  clockFromSec: number;
+  isPaused: boolean;
+  /** How far its peaks are above those of a typical song. */
+  levelDb: number;
 }
+
+export const UNKNOWN_MUSIC: Music = {clock: null, clockFromSec: 0, isPaused: false, levelDb: 0};
 
 /**
  * One effect's graph. It is built when first switched on and kept; while off it is disconnected,
@@ -16,13 +23,14 @@ export interface Effect<Params> {
   /** Has one outlet, which the stage connects. */
   readonly output: AudioNode;
   /**
-   * Called after building and then at up to 60 Hz, also while the clock stands still. The phone
-   * blocks once about 1,000 creations and connections wait for a render, so nodes may be replaced
-   * only at the pace of the agenda. `pulse` is null with sync off or no tempo known.
+   * Called after building and then at up to 60 Hz, also while the clock stands still. Nodes are
+   * freed only by rendering, so they may be replaced only at the pace of the agenda.
    */
-  update(params: Params, pulse: Pulse | null): void;
+  update(params: Params, music: Music): void;
   /** How long it runs unheard before it is faded in. */
   readonly warmUpSec?: number;
+  /** It has been switched off, and is about to ring out. */
+  leave?(): void;
   /** How long it rings after its input stops. */
   tailSec?(): number;
   /** It is about to be rendered again after a time off. `update` follows. */

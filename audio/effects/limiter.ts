@@ -1,12 +1,11 @@
-import type {AudioNode} from 'react-native-audio-api';
-import {softRamp} from './curves';
+import type {AudioNode, GainNode} from 'react-native-audio-api';
+import {BLOCK_FRAMES} from '../block';
 import {
   decibelsOver,
-  Follower,
-  FULL_DB,
+  forgetCycle,
   louderSide,
+  positivePart,
   shaper,
-  TABLE_POINTS,
   TABLE_SPAN,
   turnDown,
 } from './dynamics';
@@ -15,65 +14,62 @@ import type {Nodes} from './Nodes';
 
 /** Just over full scale, so that rounding in the side chain cannot set it off. */
 const THRESHOLD = 1.0002;
-const ATTACK_MS = 0.1;
-/** While crests are rounded. A gain that falls any faster would itself click on a pure tone. */
-const GENTLE_ATTACK_MS = 11;
+const LOOK_AHEAD_FRAMES = 144;
+/** A two-pole Butterworth low-pass first reaches a step's full height after this much of a cycle. */
+const RISE_CYCLES = 0.55;
 /** Long enough to hold the gain still between the crests of a low B. */
-const RELEASE_MS = 600;
-/** Once at work it aims this far under full scale, so that the next crests are not clipped. */
-const MARGIN_DB = 1;
-/** The peaks in music are over too soon to pull the gain down, unless it aims this far past them. */
-const HURRY_DB = 2.5;
+const RELEASE_SEC = 0.6;
 
-/** A rounded crest bends from this level, and flattens out at full scale. */
-const ROUND_FROM = 0.8;
-const ROUNDING_HEADROOM = 4;
-/** Any control has finished gliding by then. */
-const ROUNDING_SEC = 0.4;
+/** How late the limiter makes the song. */
+export function lookAheadSec(sampleRate: number): number {
+  return LOOK_AHEAD_FRAMES / sampleRate;
+}
 
-const overdone = (amount: number, byAtMost: number): number =>
-  amount + Math.min(3 * amount, byAtMost);
+/** Covers what the table of logarithms and the release take off a peak. */
+const withMargin = (db: number): number => 1.007 * db + Math.min(db / 2, 0.2);
 
-/** What to add to a sample to round off its approach to ±1. */
-function rounding(sample: number): number {
-  return -Math.sign(sample) * softRamp(Math.abs(sample) - ROUND_FROM, 2 * (1 - ROUND_FROM));
+/** a + max(0, b − a). `a` is a mono bus, and `b` has no other outlet. */
+function larger(nodes: Nodes, a: AudioNode, b: AudioNode): GainNode {
+  const [excess, sum] = [shaper(nodes, positivePart), nodes.mono()];
+  nodes.wire(a, nodes.mono(-1), excess, sum);
+  nodes.wire(b, excess);
+  nodes.wire(a, sum);
+  return sum;
+}
+
+/** The largest of a mono bus's last block of samples. Each step doubles the span. */
+function largestInBlock(nodes: Nodes, input: AudioNode): AudioNode {
+  let largest = input;
+  for (let frames = 1; frames < BLOCK_FRAMES; frames *= 2) {
+    largest = larger(nodes, largest, nodes.wire(largest, nodes.mono(), nodes.fixedLine(frames)));
+  }
+  return largest;
 }
 
 /**
- * Keeps the output within ±1, and leaves alone whatever already is. It does not look ahead, which
- * would delay the song, so the first crest to pass full scale is clipped while the gain comes down.
- * That corner would be a click when a control causes it, so crests are rounded just after an update.
+ * Keeps the output within ±1, and leaves alone whatever already is. The song is held back while the
+ * gain comes down smoothly, because a crest that is clipped instead is a click.
  */
 export function buildLimiter(nodes: Nodes, input: AudioNode): Effect<unknown> {
-  const scaled = nodes.bus(1 / (THRESHOLD * TABLE_SPAN));
-  const rectified = nodes.wire(input, scaled, shaper(nodes, Math.abs), nodes.bus());
-  const over = decibelsOver(nodes, louderSide(nodes, rectified), 1);
-  const hurry = (gap: number): number => overdone(Math.max(0, gap), HURRY_DB / FULL_DB);
-  const follower = new Follower(nodes, over, shaper(nodes, hurry, TABLE_POINTS));
-  follower.setTimes(ATTACK_MS, RELEASE_MS);
-  const limited = turnDown(nodes, input, follower.output, db => overdone(db, MARGIN_DB));
+  const {sampleRate} = nodes.context;
+  const scaled = nodes.wire(input, nodes.bus(1 / (THRESHOLD * TABLE_SPAN)));
+  const over = louderSide(nodes, decibelsOver(nodes, scaled, 2));
 
-  const [rounded, sum] = [nodes.bus(), nodes.bus()];
-  const rounder = shaper(nodes, x => rounding(x * ROUNDING_HEADROOM), TABLE_POINTS);
-  nodes.set(rounded.gain, 0);
-  nodes.wire(limited, nodes.bus(1 / ROUNDING_HEADROOM), rounder, rounded, sum);
+  // A cycle is one block long, so it carries on the hold where `largestInBlock` leaves off.
+  const keptShare = Math.exp(-BLOCK_FRAMES / (RELEASE_SEC * sampleRate));
+  const kept = nodes.mono(keptShare);
+  const held = larger(nodes, largestInBlock(nodes, over), kept);
+  nodes.wire(held, kept);
+
+  const attack = nodes.butterworth('lowpass');
+  nodes.set(attack.frequency, RISE_CYCLES / lookAheadSec(sampleRate));
+  const late = nodes.wire(input, nodes.bus(), nodes.fixedLine(LOOK_AHEAD_FRAMES));
+  const limited = turnDown(nodes, late, nodes.wire(held, nodes.mono(), attack), withMargin);
   const clipper = shaper(nodes, x => x);
-  let cancelUnrounding = (): void => {};
 
   return {
-    output: nodes.wire(limited, sum, clipper),
-    wake: () => follower.forget(),
-    update(): void {
-      if (nodes.isUnheard) {
-        return;
-      }
-      cancelUnrounding();
-      nodes.glide(rounded.gain, 1, {overSec: 0.001});
-      follower.setTimes(GENTLE_ATTACK_MS, RELEASE_MS);
-      cancelUnrounding = nodes.agenda.after(ROUNDING_SEC, () => {
-        nodes.glide(rounded.gain, 0);
-        follower.setTimes(ATTACK_MS, RELEASE_MS);
-      });
-    },
+    output: nodes.wire(limited, clipper),
+    wake: () => forgetCycle(nodes, kept, keptShare),
+    update(): void {},
   };
 }

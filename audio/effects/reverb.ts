@@ -1,7 +1,7 @@
 import type {AudioBuffer, AudioNode, ConvolverNode, GainNode} from 'react-native-audio-api';
 import {EFFECTS, type ParamsOf} from '../../records/effectTable';
 import type {Effect} from './effect';
-import {type Nodes, SETTLE_SEC} from './Nodes';
+import type {Nodes} from './Nodes';
 import {type Room, writeResponse} from './reverbResponse';
 import {SwitchingLine} from './SwitchingLine';
 
@@ -51,7 +51,7 @@ class Chamber {
     }
   }
 
-  /** Done within `SETTLE_SEC`. */
+  /** Done within `settleSec`. */
   silence(): void {
     if (!this.isSounding) {
       return;
@@ -59,7 +59,7 @@ class Chamber {
     this.cancelClosing();
     this.nodes.glide(this.send.gain, 0);
     this.nodes.glide(this.back.gain, 0);
-    this.cancelClosing = this.nodes.agenda.after(SETTLE_SEC, () => {
+    this.cancelClosing = this.nodes.agenda.after(this.nodes.settleSec, () => {
       this.back.disconnect();
       this.isSounding = false;
     });
@@ -105,6 +105,10 @@ class Reverb implements Effect<Params> {
 
   tailSec(): number {
     return this.preDelaySec + Math.max(this.wanted.decaySec, this.made?.room.decaySec ?? 0);
+  }
+
+  wake(): void {
+    this.preDelay.wake();
   }
 
   clearTail(): void {
@@ -170,7 +174,7 @@ class Reverb implements Effect<Params> {
       }
       // After a clear, the old song is still fading out of the pre-delay.
       while (spare.isSounding || (this.isCleared && heard.isSounding)) {
-        yield SETTLE_SEC / 4;
+        yield this.nodes.settleSec / 4;
       }
       if (isStale()) {
         continue;

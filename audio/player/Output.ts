@@ -3,7 +3,9 @@ import type {EffectSlot} from '../../records/effectSlot';
 import type {EffectKind} from '../../records/effectTable';
 import type {Agenda} from '../Agenda';
 import type {BeatClock} from '../beatClock';
+import {type Music, UNKNOWN_MUSIC} from '../effects/effect';
 import {EffectChain} from '../effects/EffectChain';
+import {songLevelDb} from '../effects/songLevel';
 
 /**
  * The effects, kept away from a context that sleeps. On the phone a source that starts would take
@@ -13,7 +15,7 @@ export class Output {
   private chain: EffectChain | null = null;
   private isAwake = false;
   private slots: readonly EffectSlot[] = [];
-  private clock: BeatClock | null = null;
+  private music = UNKNOWN_MUSIC;
 
   constructor(
     private readonly context: AudioContext,
@@ -28,19 +30,19 @@ export class Output {
 
   /** How much later the song leaves the effects than it enters them. */
   get delaySec(): number {
-    return 0;
+    return this.running?.delaySec ?? 0;
   }
 
   /** For sound that no effect touches, and that is as late as the song. */
   get dryInput(): AudioNode {
-    return this.context.destination;
+    return this.wake().afterEffects;
   }
 
   wake(): EffectChain {
     this.chain ??= new EffectChain(this.context, this.agenda, this.context.destination);
     if (!this.isAwake) {
       this.isAwake = true;
-      this.chain.setTempo(this.clock?.bpm ?? null);
+      this.chain.setMusic(this.music);
       this.chain.setSlots(this.slots);
     }
     this.onWake();
@@ -57,7 +59,9 @@ export class Output {
   }
 
   /** Once the song has stopped, tails fade within four seconds. */
-  setPlaying(_isPlaying: boolean): void {}
+  setPlaying(isPlaying: boolean): void {
+    this.tell({isPaused: !isPlaying});
+  }
 
   /** Silences the tail of one effect at once, or of all. */
   clearTails(kind?: EffectKind): void {
@@ -65,12 +69,17 @@ export class Output {
   }
 
   /** The loaded song's channels that are heard, for a compressor that follows its level. */
-  setSong(_channels: readonly Float32Array[]): void {}
+  setSong(channels: readonly Float32Array[]): void {
+    this.tell({levelDb: songLevelDb(channels)});
+  }
 
   /** Called whenever the clock has changed or jumped, which it does at `fromSec`. */
   follow(clock: BeatClock | null, fromSec: number): void {
-    this.clock = clock;
-    this.running?.setTempo(clock?.bpm ?? null);
-    this.running?.align(clock?.beatAt(fromSec) ?? NaN, fromSec);
+    this.tell({clock, clockFromSec: fromSec});
+  }
+
+  private tell(news: Partial<Music>): void {
+    this.music = {...this.music, ...news};
+    this.running?.setMusic(this.music);
   }
 }

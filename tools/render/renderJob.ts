@@ -4,6 +4,7 @@ import {join, resolve} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import type {Track} from '../../audio/contract';
 import {createDeck} from '../../audio/createDeck';
+import {lookAheadSec} from '../../audio/effects/limiter';
 import {LOOPS} from '../../loops/catalogue';
 import {cutOf, stemFile} from '../../loops/loop';
 import type {Beats} from '../../records/beats';
@@ -58,10 +59,12 @@ export async function renderJob(job: Job, folders: string[]): Promise<Stereo> {
     deck.setRange(range);
     deck.seek(job.startMs);
     deck.play();
-    await rig.advance(job.seconds);
+    // The limiter's look-ahead is cut off, so that a render with effects lines up with one without.
+    const lateSec = job.effects.some(slot => slot.enabled) ? lookAheadSec(SAMPLE_RATE) : 0;
+    await rig.advance(lateSec + job.seconds);
     const [left, right] = rig.output();
-    const frames = Math.round(job.seconds * SAMPLE_RATE);
-    return [left.subarray(0, frames), right.subarray(0, frames)];
+    const [start, frames] = [lateSec, job.seconds].map(sec => Math.round(sec * SAMPLE_RATE));
+    return [left.subarray(start, start + frames), right.subarray(start, start + frames)];
   } finally {
     await rig.close();
   }

@@ -1,4 +1,5 @@
 import {AudioNode, AudioParam} from 'react-native-audio-api';
+import {UNKNOWN_MUSIC} from '../../../audio/effects/effect';
 import {EffectChain} from '../../../audio/effects/EffectChain';
 import {inputSamples, type Script} from './script';
 import {sourceOf} from '../support/signals';
@@ -31,32 +32,49 @@ function watchGraph() {
   };
 }
 
-export async function playsScript(rig, {inputs, steps, seconds}: Script) {
+export async function playsScript(rig, {inputs, steps, seconds, pullFrames}: Script) {
   const graph = watchGraph();
   const chain = rig.keep(new EffectChain(rig.context, rig.agenda, rig.context.destination));
   const nodesAtStart = graph.countFeeding(rig.context.destination);
   const events = [...inputs.map(input => ({atSec: input.atSec, input})), ...steps];
+  let music = UNKNOWN_MUSIC;
   let nowSec = 0;
+
+  function act({input, slots, bpm, beat, paused, clear}) {
+    const clockFromSec = rig.context.currentTime;
+    if (input) {
+      sourceOf(rig, inputSamples(input)).connect(chain.input);
+    }
+    if (slots) {
+      chain.setSlots(slots);
+    }
+    if ([bpm, beat, paused].some(each => each !== undefined)) {
+      const tempo = bpm === undefined ? music.clock?.bpm : bpm;
+      const from = beat ?? music.clock?.beatAt(clockFromSec) ?? 0;
+      const beatAt = sec => from + ((sec - clockFromSec) * tempo) / 60;
+      const clock = tempo ? {bpm: tempo, beatAt} : null;
+      music = {...music, clock, clockFromSec, isPaused: paused ?? music.isPaused};
+      chain.setMusic(music);
+    }
+    if (clear) {
+      chain.clearTails();
+    }
+  }
+
+  if (pullFrames) {
+    rig.setSpeaker({pullFrames});
+  }
   for (const {atSec = 0, ...event} of events.sort((a, b) => (a.atSec ?? 0) - (b.atSec ?? 0))) {
     await rig.advance(atSec - nowSec);
     nowSec = atSec;
     if (event.context && rig.engine === 'phone') {
       await rig.context[event.context]();
     }
-    if (event.input) {
-      sourceOf(rig, inputSamples(event.input)).connect(chain.input);
-    }
-    if (event.slots) {
-      chain.setSlots(event.slots);
-    }
-    if (event.bpm !== undefined) {
-      chain.setTempo(event.bpm);
-    }
-    if (event.beat !== undefined) {
-      chain.align(event.beat, rig.context.currentTime);
-    }
-    if (event.clear) {
-      chain.clearTails();
+    if (event.overtaken) {
+      await rig.overtake(() => act(event));
+      nowSec += pullFrames / rig.context.sampleRate;
+    } else {
+      act(event);
     }
   }
   await rig.advance(seconds - nowSec);
@@ -64,6 +82,7 @@ export async function playsScript(rig, {inputs, steps, seconds}: Script) {
   return {
     extraNodes: graph.countFeeding(rig.context.destination) - nodesAtStart - inputs.length,
     graphCalls: graph.calls(),
+    delaySec: chain.delaySec,
     tailSec: chain.tailSec(),
   };
 }

@@ -4,7 +4,7 @@ import {it} from 'node:test';
 import {EFFECT_KINDS} from '../../../records/effectTable';
 import {between, differenceDb, peak} from '../support/measure';
 import {seededRandom} from '../support/signals';
-import {assertAbove, assertBelow, playChain} from './playChain';
+import {assertAbove, assertBelow, assertNoClicks, playChain} from './playChain';
 import {off, on, paramsAt} from './script';
 
 const allAt = (position: () => number) =>
@@ -29,6 +29,39 @@ describeOnEngines('the chain', engine => {
   it('has the limiter in place before a first effect is heard', async () => {
     const steps = [{atSec: 0.2, slots: [on('eq', {outputDb: 12, gain800Db: 15})]}];
     assertBelow(peak((await playChain(engine, loud, {}, {steps})).left), 1 + 1e-6);
+  });
+
+  it('is not poisoned by samples that are not finite', async () => {
+    const slots = EFFECT_KINDS.map(kind => on(kind, {depthMs: 0, decaySec: 0.4, timeMs: 50}));
+    const later = {sound: 'noise', seconds: 0.5, atSec: 3.5} as const;
+    // Chromium's curves let NaN through, so there it is for decoding alone to stop.
+    const broken = engine === 'phone' ? 'nan' : 'infinite';
+    const options = {steps: [{atSec: 0.5, clear: true}], seconds: 4};
+    const clean = await playChain(engine, later, {slots}, options);
+    const {left} = await playChain(
+      engine,
+      [{sound: broken, seconds: 0.1}, later],
+      {slots},
+      options,
+    );
+    assertBelow(differenceDb(between(left, 3.5), between(clean.left, 3.5)), -40);
+  });
+
+  it('is 3 ms late while an effect runs, and crosses over without a click or a gap', async () => {
+    const steps = [
+      {atSec: 0.2, slots: [on('eq')]},
+      {atSec: 0.5, slots: []},
+      {atSec: 0.9, slots: [on('eq')]},
+    ];
+    // The two timings cancel at this pitch.
+    const played = await playChain(engine, {sound: 1000 / 6, seconds: 1.2}, {}, {steps});
+    assertNoClicks(played);
+    assert.equal(played.result.delaySec, 0.003);
+    assertBelow(peak(between(played.wetLeft, 1)), 1e-5);
+    const cycles = Array.from({length: 180}, (_, n) =>
+      between(played.left, 0.05 + 0.006 * n, 0.056 + 0.006 * n),
+    );
+    assertBelow(cycles.filter(cycle => peak(cycle) < 0.125).length, 7, 'cycles 6 dB down');
   });
 
   it('bypasses even the limiter while all are off', async () => {
@@ -65,6 +98,24 @@ describeOnEngines('the chain', engine => {
       assertBelow(differenceDb(between(left, 3), between(direct.left, 3)), -40);
     }
   });
+});
+
+it('makes no click when the speaker pulls 4,096 frames just ahead of each change (phone)', async () => {
+  const random = seededRandom(4);
+  const steps = Array.from({length: 40}, (_, i) => ({
+    atSec: 0.2 + i / 3,
+    slots: allAt(random).map(slot => ({
+      ...slot,
+      enabled: i % 8 < 5 && random() < 0.7,
+      bpmSync: true,
+    })),
+    beat: 8 * random(),
+    clear: i % 8 === 5,
+    overtaken: true,
+  }));
+  assertNoClicks(
+    await playChain('phone', {sound: 220, seconds: 14}, {bpm: 120}, {steps, pullFrames: 4096}),
+  );
 });
 
 it('sounds the same on both engines with the sweeps still', async () => {

@@ -2,10 +2,12 @@
 import {describeOnEngines} from '../support/engines';
 import assert from 'node:assert/strict';
 import {describe, it} from 'node:test';
+import {lookAheadSec} from '../../../audio/effects/limiter';
 import {EFFECT_PRESETS, withPreset} from '../../../records/effectPresets';
 import {defaultSlot} from '../../../records/effectSlot';
 import {EFFECT_KINDS, type EffectKind, paramsOf} from '../../../records/effectTable';
 import {between, differenceDb} from '../support/measure';
+import {SAMPLE_RATE} from '../support/signals';
 import {assertAbove, assertBelow, assertNoClicks, playChain} from './playChain';
 import {off, on, paramsAt, type Step, valueAt} from './script';
 
@@ -35,7 +37,8 @@ describeOnEngines('every effect', engine => {
         const {left, dry, result} = await playChain(engine, input, {slots: [off(slot)]}, {steps});
         const change = (from, to) => differenceDb(between(left, from, to), between(dry, from, to));
         assert.equal(change(0, 0.2), -Infinity);
-        assertAbove(change(0.7, 1), -30, 'on');
+        const late = between(left, 0.7 + lookAheadSec(SAMPLE_RATE), 1);
+        assertAbove(differenceDb(late, between(dry, 0.7).subarray(0, late.length)), -30, 'on');
         assert.equal(change(2.2, 2.5), -Infinity);
         assertBelow(result.extraNodes, 2, 'nodes still rendered, the one silent source aside');
       });

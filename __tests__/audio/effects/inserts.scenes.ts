@@ -1,7 +1,10 @@
-// One insert effect at a time in its stage, so that nothing after it hides what it does.
+// One effect at a time, with no dry signal, so that nothing after it hides what it does.
 import {buildCompressor} from '../../../audio/effects/compressor';
+import {buildDelay} from '../../../audio/effects/delay';
+import {UNKNOWN_MUSIC} from '../../../audio/effects/effect';
 import {buildEq} from '../../../audio/effects/eq';
 import {buildFilter} from '../../../audio/effects/filter';
+import {buildFlanger} from '../../../audio/effects/flanger';
 import {buildLimiter} from '../../../audio/effects/limiter';
 import {Nodes} from '../../../audio/effects/Nodes';
 import {Stage} from '../../../audio/effects/Stage';
@@ -12,6 +15,8 @@ const BUILDERS = {
   eq: buildEq,
   filter: buildFilter,
   compressor: buildCompressor,
+  flanger: buildFlanger,
+  delay: buildDelay,
   limiter: buildLimiter,
 };
 
@@ -41,7 +46,7 @@ export async function insert(rig, {kind, sound, seconds, changes, trim}) {
     await rig.advance(atSec - nowSec);
     nowSec = atSec;
     if (params) {
-      stage.turnOn(kind === 'limiter' ? params : cleanParams(kind, params), null);
+      stage.turnOn(kind === 'limiter' ? null : cleanParams(kind, params), UNKNOWN_MUSIC);
     } else {
       stage.turnOff();
     }

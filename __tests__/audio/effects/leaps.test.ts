@@ -3,7 +3,7 @@ import {describeOnEngines} from '../support/engines';
 import {it} from 'node:test';
 import {seededRandom} from '../support/signals';
 import {assertNoClicks, playChain} from './playChain';
-import {off, on, paramsAt} from './script';
+import {off, on, paramsAt, seedsOr} from './script';
 
 const INSERTS = ['filter', 'eq', 'compressor'] as const;
 const LEAPS = 8;
@@ -19,10 +19,8 @@ function randomSlots(random: () => number) {
 }
 
 describeOnEngines('filter, equalizer and compressor leaping together', engine => {
-  // Each of these once clicked. docs/effects.md says how often other seeds still do.
-  for (const seed of [14, 18, 19, 21, 23, 25]) {
-    const todo = engine === 'chromium' && seed === 25 && 'falls short: see docs/effects.md';
-    it(`make no click between random settings and Reset, seed ${seed}`, {todo}, async () => {
+  for (const seed of seedsOr([14, 18, 19, 21, 23, 25])) {
+    it(`make no click between random settings and Reset, seed ${seed}`, async () => {
       const random = seededRandom(seed);
       const steps = Array.from({length: LEAPS}, (_, n) => ({
         atSec: 0.3 + n * EVERY_SEC,

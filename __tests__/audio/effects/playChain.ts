@@ -1,19 +1,31 @@
 import {playScene} from '../support/engines';
 import assert from 'node:assert/strict';
 import type {Engine} from '../../../tools/engine/rig';
-import {clickTimes} from '../support/measure';
+import {between, clickTimes} from '../support/measure';
+import {framesIn} from '../support/signals';
 import {type Input, inputSamples, type Step} from './script';
 
-/** Plays `input` through the chain, set up by `start` as a deck sets it up before it plays. */
+/** More than the limiter's look-ahead. */
+const SPARE_SEC = 0.005;
+
+/**
+ * Plays `input` through the chain, set up by `start` as a deck sets it up before it plays. The delay
+ * that the chain reports at the end is cut from the start of the output.
+ */
 export async function playChain(
   engine: Engine,
   input: Input | Input[],
   start: Step,
-  {steps = [] as Step[], seconds = [input].flat()[0].seconds} = {},
+  {steps = [] as Step[], seconds = [input].flat()[0].seconds, pullFrames = 0} = {},
 ) {
-  const script = {inputs: [input].flat(), steps: [{beat: 0, ...start}, ...steps], seconds};
+  const inputs = [input].flat();
+  const script = {inputs, steps: [{beat: 0, ...start}, ...steps], seconds, pullFrames};
   const file = `${__dirname}/chain.scenes.ts`;
-  const played = await playScene<any>(engine, file, 'playsScript', script, seconds);
+  const raw = await playScene<any>(engine, file, 'playsScript', script, seconds + SPARE_SEC);
+  const [left, right] = [raw.left, raw.right].map(side =>
+    between(side, raw.result.delaySec).subarray(0, framesIn(seconds)),
+  );
+  const played = {left, right, result: raw.result};
   const dry = new Float32Array(played.left.length);
   dry.set(inputSamples(script.inputs[0]).subarray(0, dry.length));
   const [wetLeft, wetRight] = [played.left, played.right].map(side =>

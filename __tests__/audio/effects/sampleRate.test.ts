@@ -47,7 +47,7 @@ describe('insert effects at 44.1 kHz (phone)', () => {
     const fourToOne = {thresholdDb: -18, ratio: 4, kneeDb: 0};
     for (const hz of [41, 1000]) {
       assertNear(await settledDb('compressor', fourToOne, hz, -6), -15, 0.5, 'compressor');
-      assertNear(await settledDb('limiter', {}, hz, 11), -0.75, 0.5, 'limiter');
+      assertNear(await settledDb('limiter', {}, hz, 11), -0.5, 0.5, 'limiter');
     }
   });
 });

@@ -5,7 +5,7 @@ import {impulse, noise, signal} from '../support/signals';
 
 export interface Input {
   /** A number is a tone's frequency. */
-  sound: 'impulse' | 'noise' | number;
+  sound: 'impulse' | 'noise' | 'infinite' | 'nan' | number;
   seconds: number;
   level?: number;
   atSec?: number;
@@ -15,8 +15,12 @@ export interface Step {
   atSec?: number;
   slots?: EffectSlot[];
   bpm?: number | null;
+  /** The song jumps to this beat. */
   beat?: number;
   clear?: boolean;
+  paused?: boolean;
+  /** On the phone: its commands land just after a pull that they did not see. */
+  overtaken?: boolean;
   /** On the phone, which queues differently while suspended. */
   context?: 'suspend' | 'resume';
 }
@@ -25,12 +29,19 @@ export interface Script {
   inputs: Input[];
   steps: Step[];
   seconds: number;
+  /** On the phone. */
+  pullFrames?: number;
 }
 
 const EDGE_SEC = 0.03;
 
 /** A tone fades in and out, so that any click is the chain's. */
 export function inputSamples({sound, seconds, level = 0.25}: Input) {
+  if (sound === 'infinite' || sound === 'nan') {
+    const samples = noise(seconds, level);
+    samples.set([Infinity, -Infinity, 3e38, sound === 'nan' ? NaN : 0], 1000);
+    return samples;
+  }
   if (typeof sound === 'string') {
     return sound === 'noise' ? noise(seconds, level) : impulse(seconds, 0, level);
   }
@@ -59,4 +70,15 @@ export function paramsAt(kind: EffectKind, position: () => number) {
   return Object.fromEntries(
     paramsOf(kind).map(([name, param]) => [name, valueAt(param, position())]),
   );
+}
+
+/** SEEDS=20 runs seeds 1 to 20 in place of the usual few, and SEEDS=7,9 or SEEDS=7, those named. */
+export function seedsOr(usual: number[]) {
+  const asked = process.env.SEEDS;
+  if (!asked) {
+    return usual;
+  }
+  return asked.includes(',')
+    ? asked.split(',').filter(Boolean).map(Number)
+    : Array.from({length: Number(asked)}, (_, i) => i + 1);
 }
