@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import {readFileSync} from 'node:fs';
-import {placeEntry} from '../../flows/storage/layout';
+import {check, unwrap} from '../../flows/storage/layout';
 import {PEDAL_ACTION_NAMES} from '../../labels/pedals';
-import {rootReducer} from '../../slices/root';
 import {
   download,
   drag,
@@ -172,9 +171,11 @@ appTest(
     }
     assert.equal(loudest, 0);
 
-    const draft = {...rootReducer(undefined, {type: 'start'}), songs: {}, playlists: []};
     for (const [key, stored] of Object.entries(await storedData(page))) {
-      placeEntry(draft, key, JSON.parse(stored).value);
+      // An empty text is a removed record.
+      if (stored !== '') {
+        check(unwrap(key, stored), {});
+      }
     }
     await reopen(page);
     assert.equal(await page.getByRole('alert').count(), 0);
