@@ -21,6 +21,7 @@ function Guesses({label, texts, chosen, onChoose}: GuessesProps): ReactElement |
       <Detail aria-hidden>{label}</Detail>
       <Segments
         label={label}
+        columns={texts.length}
         segments={texts.map((text, value) => ({value, label: text, spoken: spoken(text)}))}
         value={chosen}
         onChange={onChoose}
