@@ -114,6 +114,13 @@ describe('the beats go on', () => {
     assertBeats([...beats.slice(0, 48), ...beats.slice(-48)], paused);
   });
 
+  it('after more talk than music', () => {
+    const late = beatTimes(112, 48, {first: 100});
+    const samples = band(late);
+    samples.set(syllables(99, 1));
+    assertBeats(tracked(samples, 112)?.slice(-48), late);
+  });
+
   it('past broken samples', () => {
     const samples = band(times).map((sample, n) =>
       n % 300000 === 0 ? [NaN, Infinity][(n / 300000) % 2] : sample,
