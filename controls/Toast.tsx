@@ -8,6 +8,9 @@ import {useVanishingGuard} from './TapGuard';
 /** Time to put the bass down and reach the screen. */
 const UNDO_MS = 8000;
 
+/** Each screen draws the toast anew, and a change of screen must not start its time again. */
+const msSeen = new WeakMap<object, number>();
+
 const Card = styled(Row)<{$isError?: boolean}>`
   background-color: ${({theme}) => theme.panel};
   border: 2px solid ${({theme, $isError}) => ($isError ? theme.danger : theme.attention)};
@@ -35,9 +38,16 @@ export function Toast({toast, onDismiss, onUndo}: ToastProps): ReactElement {
   const showMs = 2000 + 45 * (text.length + detail.length) + (onUndo ? UNDO_MS : 0);
   const notePress = useVanishingGuard();
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${text}. ${detail}`);
-    const timer = setTimeout(onDismiss, showMs);
-    return () => clearTimeout(timer);
+    const seen = msSeen.get(toast);
+    if (seen === undefined) {
+      AccessibilityInfo.announceForAccessibility(`${text}. ${detail}`);
+    }
+    const fromMs = Date.now() - (seen ?? 0);
+    const timer = setTimeout(onDismiss, showMs - (seen ?? 0));
+    return () => {
+      clearTimeout(timer);
+      msSeen.set(toast, Date.now() - fromMs);
+    };
   }, [toast, text, detail, showMs, onDismiss]);
   return (
     <Card role="alert" $isError={isError}>

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {find, openLibrary, pickFiles, tap} from '../../tools/browser/user';
+import {find, importSongs, pickFiles, tap} from '../../tools/browser/user';
 import {appTest} from './support';
 
 /** The buttons in view whose middle is under the toast. */
@@ -27,8 +27,10 @@ for (const viewport of [
       await find(page, 'radio', /^4/).scrollIntoViewIfNeeded();
       assert.deepEqual(await coveredButtons(page), []);
       await tap(page, 'Back');
+      // The play pedal, with no song.
+      await page.keyboard.press('ArrowDown');
       assert.deepEqual(await coveredButtons(page), []);
-      await openLibrary(page, 'My Songs');
+      await importSongs(page, [{...notes, name: 'notes.mp3'}]);
       assert.deepEqual(await coveredButtons(page), []);
     },
     {viewport},

@@ -14,6 +14,7 @@ import {AppStack} from '../../../screens/AppStack';
 import {ReadoutsContext} from '../../../screens/hooks';
 import {navigation} from '../../../screens/routes';
 import {preferencesChanged} from '../../../slices/preferences';
+import {toastShown} from '../../../slices/toast';
 import {launch, settle} from '../support/fakeEdge';
 
 jest.mock('../../../device/keepAwake', () => ({keepAwake: jest.fn()}));
@@ -122,6 +123,17 @@ test('the status bar follows the theme', async () => {
   expect(style()).toBe('light');
   await act(() => app.store.dispatch(preferencesChanged({theme: 'light'})));
   expect(style()).toBe('dark');
+});
+
+test("a toast's time runs on across screens, but not under the sheet", async () => {
+  await act(() => app.store.dispatch(toastShown({text: 'Saved'})));
+  await act(() => settle(1500));
+  await go('Analysis');
+  await act(() => settle(5000));
+  await go('Settings');
+  expect(screen.getByText('Saved')).toBeTruthy();
+  await act(() => settle(1000));
+  expect(app.state().toast).toBeNull();
 });
 
 test('a screen reader hides a note', async () => {
