@@ -28,6 +28,8 @@ export interface Range {
 export interface Samples {
   sampleRate: number;
   channels: Float32Array[];
+  /** Set once the memory has been given back, after which the channels read as silence. */
+  isFreed?: boolean;
 }
 
 export type Refusal = {ok: false; reason: 'undecodable' | 'tooLong'};

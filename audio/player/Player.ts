@@ -42,7 +42,7 @@ export class Player implements Deck {
         listener.onEnded();
       },
     });
-    this.loader = new SongLoader(context, {
+    this.loader = new SongLoader(context, agenda, {
       prepare: song => this.sources.prepare(song),
       replace: song => this.replaceSong(song),
       setAside: () => {

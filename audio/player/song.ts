@@ -1,16 +1,13 @@
-import {
-  type AudioBuffer,
-  type AudioContext,
-  decodeAudioData,
-  getAudioDuration,
-} from 'react-native-audio-api';
+import type {AudioBuffer, AudioContext} from 'react-native-audio-api';
 import {MAX_SONG_MS} from '../../records/songLimits';
-import type {Measured, Refusal, Samples, Track} from '../contract';
-import {joinStems, playableInStereo} from './channels';
+import type {Refusal, Samples, Track} from '../contract';
+import {channelsOf, joinStems} from '../decoding/channels';
+import {decoder} from '../decoding/decoder';
+import type {Sound, SoundFile} from '../decoding/decoderContract';
 
 /** A decoded track. Nothing writes to its buffer, which sources and `samples` share. */
 export interface Song {
-  /** With a stem: band left and right, then bass left and right. */
+  /** Mono or stereo. With a stem: band left and right, then bass left and right. */
   buffer: AudioBuffer;
   hasStem: boolean;
   repeats: boolean;
@@ -26,65 +23,69 @@ export interface Span {
 }
 
 export type Decoded = {ok: true; song: Song; durationMs: number} | Refusal;
+/** A track whose length is known, and which takes no memory yet. */
+export type Opened = {ok: true; durationMs: number; decode(): Promise<Decoded>} | Refusal;
 
 const UNDECODABLE: Refusal = {ok: false, reason: 'undecodable'};
 /** Encoders pad a file, which must not put a song of exactly the limit over it. */
-const PADDING_MS = 100;
+const LIMIT_SEC = MAX_SONG_MS / 1000 + 0.5;
 
-function checkLength(seconds: number): Measured {
-  return seconds * 1000 > MAX_SONG_MS + PADDING_MS
-    ? {ok: false, reason: 'tooLong'}
-    : {ok: true, durationMs: Math.min(MAX_SONG_MS, Math.round(seconds * 1000))};
-}
+const msOf = (seconds: number): number => Math.min(MAX_SONG_MS, Math.round(seconds * 1000));
 
-/** The length that the file states, or 0. A good file may state none, so decoding has the last word. */
-function probe(url: string): Promise<Measured> {
-  return getAudioDuration(url).then(checkLength, () => checkLength(0));
-}
-
-function songOf(buffer: AudioBuffer, {bassUrl, cut}: Track): Song {
+function songOf({buffer, frames}: Sound, {bassUrl, cut}: Track): Decoded {
   const {sampleRate} = buffer;
   const start = cut ? Math.round(cut.startSec * sampleRate) : 0;
-  const end = cut ? start + Math.round(cut.lengthSec * sampleRate) : buffer.length;
-  const channels = Array.from({length: buffer.numberOfChannels}, (_, n) =>
-    buffer.getChannelData(n).subarray(start, end),
-  );
-  return {
+  const end = cut ? start + Math.round(cut.lengthSec * sampleRate) : frames;
+  if (end <= start || end > frames) {
+    return UNDECODABLE;
+  }
+  const song = {
     buffer,
     hasStem: bassUrl !== undefined,
     repeats: cut !== undefined,
     span: {start, end},
-    samples: {sampleRate, channels},
+    samples: {sampleRate, channels: channelsOf(buffer).map(each => each.subarray(start, end))},
   };
+  return {ok: true, song, durationMs: msOf((end - start) / sampleRate)};
+}
+
+async function decodeTogether(files: SoundFile[]): Promise<Sound> {
+  const stems = await Promise.all(files.map(file => file.decode()));
+  if (stems.length === 1) {
+    return stems[0];
+  }
+  const joined = joinStems(stems);
+  await Promise.all(stems.map(stem => decoder.free(stem.buffer, 0)));
+  return joined;
+}
+
+export async function openSong({sampleRate}: AudioContext, track: Track): Promise<Opened> {
+  const urls = track.bassUrl === undefined ? [track.url] : [track.url, track.bassUrl];
+  const files = await Promise.all(urls.map(url => decoder.open(url, sampleRate, LIMIT_SEC))).catch(
+    () => null,
+  );
+  if (!files?.every(file => file.seconds > 0)) {
+    return UNDECODABLE;
+  }
+  const seconds = Math.max(...files.map(file => file.seconds));
+  if (seconds > LIMIT_SEC) {
+    return {ok: false, reason: 'tooLong'};
+  }
+  const decode = (): Promise<Decoded> =>
+    decodeTogether(files).then(
+      sound => songOf(sound, track),
+      () => UNDECODABLE,
+    );
+  return {ok: true, durationMs: msOf(seconds), decode};
 }
 
 export async function decodeSong(context: AudioContext, track: Track): Promise<Decoded> {
-  const stated = await probe(track.url);
-  if (!stated.ok) {
-    return stated;
-  }
-  const urls = track.bassUrl === undefined ? [track.url] : [track.url, track.bassUrl];
-  const stems = await Promise.all(urls.map(url => decodeAudioData(url, context.sampleRate))).catch(
-    () => null,
-  );
-  if (!stems) {
-    return UNDECODABLE;
-  }
-  const buffer = stems.length > 1 ? joinStems(context, stems) : playableInStereo(context, stems[0]);
-  const song = songOf(buffer, track);
-  const {start, end} = song.span;
-  if (end <= start || end > song.buffer.length) {
-    return UNDECODABLE;
-  }
-  const real = checkLength((end - start) / context.sampleRate);
-  return real.ok ? {...real, song} : real;
+  const opened = await openSong(context, track);
+  return opened.ok ? opened.decode() : opened;
 }
 
-export async function measureFile(context: AudioContext, url: string): Promise<Measured> {
-  const stated = await probe(url);
-  if (!stated.ok || stated.durationMs > 0) {
-    return stated;
-  }
-  const decoded = await decodeSong(context, {url});
-  return decoded.ok ? {ok: true, durationMs: decoded.durationMs} : decoded;
+/** Gives the memory back without waiting for the garbage collector. */
+export function freeSong(song: Song, afterMs = 0): Promise<void> {
+  song.samples.isFreed = true;
+  return decoder.free(song.buffer, afterMs);
 }

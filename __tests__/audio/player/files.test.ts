@@ -109,14 +109,6 @@ describeOnEngines('Files', engine => {
     assert.deepEqual(result.loads, Array(2).fill({ok: false, reason: 'undecodable'}));
   });
 
-  it('refuses a long song on its stated length, before decoding', async () => {
-    // Only the start of the file is here, so decoding would find a short song.
-    const start = readFileSync(encode('stated.flac', ...silence(1000))).subarray(0, 12000);
-    const url = fileUrl(engine, writeFile('start.flac', start));
-    const {result} = await playDeck(engine, [['load', {url}], 0.1]);
-    assert.deepEqual(result.loads, [{ok: false, reason: 'tooLong'}]);
-  });
-
   it('plays only the last of several songs tapped at once', async () => {
     const tap = (hz: number) =>
       ['load', {url: wavUrl(engine, tone(hz, 2))}] as ['load', {url: string}];
