@@ -28,3 +28,17 @@ for (const [name, delayAt] of Object.entries(delayTimes)) {
     });
   });
 }
+
+it('holds a steady time, whole or not, through many turns of its ring', async () => {
+  for (const frames of [0, 1, 100.5, 128, 959.25, 960]) {
+    const seconds = frames / 48000;
+    const [left] = await renderOnPhone(0.3, rig => {
+      const delay = rig.keep(rig.context.createDelay(MAX_SEC));
+      delay.delayTime.value = seconds;
+      wire(sourceOf(rig, tone(310, 0.3)), delay, rig.context.destination);
+    });
+    const ideal = signal(0.3, time => 0.25 * Math.sin(2 * Math.PI * 310 * (time - seconds)));
+    const error = differenceDb(between(left, 0.05, 0.25), between(ideal, 0.05, 0.25));
+    assert.ok(error < -70, `${error} dB from the ideal at ${frames} frames`);
+  }
+});
