@@ -18,12 +18,12 @@ export const EFFECT_PRESETS: {[Kind in EffectKind]: Preset<Partial<ParamsOf<Kind
   ],
   delay: [
     {name: 'Slapback', params: {timeMs: 100, feedbackPct: 5, mixPct: 40}, bpmSync: false},
-    // With no tempo, the synced presets sound as they would at 120 BPM.
+    // With no tempo, the synced presets sound as they would at 120 BPM, and Dub at 75.
     {name: 'Quarter', params: {timeMs: 500}, bpmSync: true},
     {name: 'Dotted', params: {beats: 3 / 4, feedbackPct: 40, mixPct: 35}, bpmSync: true},
     {
       name: 'Dub',
-      params: {beats: 3 / 4, feedbackPct: 72, toneHz: 1800, lowCutHz: 250, mixPct: 55},
+      params: {timeMs: 600, beats: 3 / 4, feedbackPct: 72, toneHz: 1800, lowCutHz: 250, mixPct: 55},
       bpmSync: true,
     },
   ],

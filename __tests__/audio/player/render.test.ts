@@ -77,6 +77,23 @@ it('plays a loop by its id, with its bass and its own tempo', async () => {
   assert.ok(levelDb(muted) < levelDb(own) - 1);
 });
 
+it('takes beats, with their mean as the tempo, and lines effects up with the song', async () => {
+  const song = noise(3, 0.2);
+  writeFile('noise.wav', floatWav([song], SAMPLE_RATE));
+  const left = async (kind, more) =>
+    (await render({song: 'noise.wav', seconds: 3, effects: [{kind, bpmSync: true}], ...more}))[0];
+  assert.ok(differenceDb(await left('eq', {}), song) < -100);
+  for (const kind of ['delay', 'flanger']) {
+    const byTempo = await left(kind, {bpm: 120});
+    assert.ok(differenceDb(await left(kind, {beatsMs: [0, 500, 1000]}), byTempo) < -60, kind);
+  }
+  const [early, late] = [
+    await left('flanger', {bpm: 120}),
+    await left('flanger', {beatsMs: [700, 1200]}),
+  ];
+  assert.ok(differenceDb(early, late) > -10);
+});
+
 it('names what is wrong with a job', async () => {
   writeFile('short.wav', floatWav([tone(110, 1)], SAMPLE_RATE));
   const faults: [object, RegExp][] = [
@@ -87,6 +104,8 @@ it('names what is wrong with a job', async () => {
     [{abLoop: {aMs: 100, bMs: 600}}, /Loop too short/],
     [{effects: [{kind: 'wah'}]}, /effects.0.kind: .*"reverb"/],
     [{effects: [{kind: 'delay', params: {time: 1}}]}, /no parameter "time"/],
+    [{beatsMs: [700]}, /beatsMs: At least two/],
+    [{beatsMs: [700, 1200, 1200]}, /beatsMs: Each beat must come after/],
     [{song: 'gone.wav'}, /"gone.wav" is neither/],
     [{startMs: 5000}, /within the song's 1000 ms/],
   ];
