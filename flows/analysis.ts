@@ -68,7 +68,7 @@ export const analyseSong =
       }
       const result = await inTurns(analyse(samples, findLoop(song.id)), {
         yieldToScreen,
-        isWanted: isLatest,
+        isWanted: () => isLatest() && !samples.isFreed,
         onProgress: fraction => {
           const percent = 5 * Math.floor(fraction * 20);
           if (percent !== getState().analysis.run?.percent) {
@@ -82,8 +82,9 @@ export const analyseSong =
     } catch {
       change({analysisState: hasVerdict ? 'done' : 'failed'});
     } finally {
+      // Also leaves a song pending if another took its memory before there was a result.
       if (isLatest()) {
-        dispatch(runChanged(null));
+        dispatch(cancelAnalysis());
       }
     }
   };

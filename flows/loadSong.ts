@@ -5,9 +5,11 @@ import type {Queue} from '../records/queue';
 import type {Song} from '../records/song';
 import {MAX_SONG_MINUTES} from '../records/songLimits';
 import {abLoopStored} from '../slices/abLoops';
+import {selectSong} from '../slices/selectors';
 import {songChanged} from '../slices/songs';
 import {errorShown} from '../slices/toast';
-import {loadRequested, loadSettled, songLoaded} from '../slices/transport';
+import {loadRequested, loadSettled, songLoaded, songLost} from '../slices/transport';
+import {analyseSong} from './analysis';
 import type {Flow, Services} from './flow';
 import {recallKey} from './songKey';
 import {play} from './transport';
@@ -82,6 +84,18 @@ const refuse =
     );
   };
 
+/** A long song makes room for another and comes back if that fails, unless it now fails too. */
+const carryOn =
+  (): Flow =>
+  (dispatch, getState, {deck}) => {
+    const song = selectSong(getState());
+    if (song && !deck.samples()) {
+      dispatch(songLost());
+    } else if (song?.analysisState === 'pending') {
+      void dispatch(analyseSong());
+    }
+  };
+
 /** Of several loads under way the latest wins. A failure leaves the song before as it was. */
 export const loadSong =
   (id: string, options: LoadOptions): Flow<Promise<LoadResult>> =>
@@ -94,8 +108,10 @@ export const loadSong =
     const {latestLoad} = getState().transport;
     const isLatest = (): boolean => getState().transport.latestLoad === latestLoad;
     const isWanted = (): boolean => isLatest() && id in getState().songs;
+    let isTaken = false;
     try {
       const outcome = await decode(song, services, isWanted);
+      isTaken = outcome.ok;
       if (outcome.ok) {
         // Even if a later load has begun: the deck holds this song now, and that load may fail.
         dispatch(takeOver(id, outcome.durationMs, options));
@@ -115,6 +131,9 @@ export const loadSong =
     } finally {
       if (isLatest()) {
         dispatch(loadSettled());
+        if (!isTaken) {
+          dispatch(carryOn());
+        }
       }
     }
   };

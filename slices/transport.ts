@@ -46,6 +46,9 @@ export const transportSlice = createSlice({
     songLoaded(state, {payload: {id, queue}}: PayloadAction<{id: string; queue: Queue | null}>) {
       Object.assign(state, holding(id), {queue});
     },
+    songLost(state) {
+      Object.assign(state, holding(null));
+    },
     playingChanged(state, {payload}: PayloadAction<boolean>) {
       state.playing = payload;
       state.placeChosen = false;
@@ -69,5 +72,12 @@ export const transportSlice = createSlice({
       }),
 });
 
-export const {loadRequested, loadSettled, songLoaded, playingChanged, playheadMoved, queueChanged} =
-  transportSlice.actions;
+export const {
+  loadRequested,
+  loadSettled,
+  songLoaded,
+  songLost,
+  playingChanged,
+  playheadMoved,
+  queueChanged,
+} = transportSlice.actions;

@@ -118,3 +118,34 @@ test('if the user has moved on, the key is applied without the sheet, which wait
   await choose('tune');
   expect(app.system.sheets).toBe(1);
 });
+
+describe('a long song that gives up its memory for one that then fails', () => {
+  const giveWay =
+    comesBackAs =>
+    (dispatch, _, {deck}) => {
+      Object.assign(handed, {
+        isFreed: true,
+        channels: [new Float32Array(samples.channels[0].length)],
+      });
+      deck.samples = () => comesBackAs;
+      return dispatch(loadSong(app.song('silence').id, {autoplay: true}));
+    };
+  let handed;
+
+  beforeEach(() => {
+    handed = {...samples};
+    app.deck.samples = () => handed;
+    app.disk['silence.mp3'] = {reason: 'undecodable'};
+  });
+
+  test('is analysed from its sound once it is back, never from the freed memory', async () => {
+    await interrupt('tune', giveWay(samples));
+    expect(app.song('tune')).toMatchObject({analysisState: 'done', detectedKeyRoot: 9});
+  });
+
+  test('leaves the player empty if it cannot come back', async () => {
+    await interrupt('tune', giveWay(null));
+    expect(app.state().transport).toMatchObject({songId: null, playing: false});
+    expect(app.song('tune').analysisState).toBe('pending');
+  });
+});
