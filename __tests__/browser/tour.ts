@@ -19,7 +19,7 @@ const LONG = 'The Longest Title That Anyone Ever Gave to a Song (Live at the Hal
 
 /** Visits every screen at its fullest (five strings, long names, every badge), calling `look` on each. */
 export async function tour(page, theme, look) {
-  const dismissToast = () => page.getByRole('alert').getByRole('button').click();
+  const dismissToast = () => page.getByRole('alert').getByRole('button').first().click();
   await look('first-launch');
   await tap(page, 'Settings');
   await tap(page, theme, 'radio');
@@ -34,8 +34,9 @@ export async function tour(page, theme, look) {
   await importSongs(page, [
     wavUpload(`A Band - ${LONG}.wav`, tone(220, 2)),
     wavUpload('Empty.wav', []),
+    {name: 'Letter.m4a', mimeType: 'audio/mp4', buffer: Buffer.from('Dear bassist')},
   ]);
-  await text(page, '1 file could not be used').waitFor();
+  await text(page, /1 file could not be used/).waitFor();
   await look('toast');
   await dismissToast();
   await tap(page, `Actions for ${LONG}`);
@@ -51,6 +52,10 @@ export async function tour(page, theme, look) {
   await songRow(page, 'Night Shift Funk').click();
   await text(page, /^Key:/).waitFor();
   await look('analysis');
+  for (const part of ['key', 'tempo']) {
+    await tap(page, `Wrong ${part}?`);
+    await look(`wrong-${part}`);
+  }
   await tap(page, 'Apply');
 
   await openLibrary(page, 'Playlists');
@@ -79,6 +84,9 @@ export async function tour(page, theme, look) {
   await tap(page, 'Snap to beat', 'switch');
   await tap(page, 'Count-in', 'switch');
   await look('player-aids');
+  await tap(page, 'Clear A and B');
+  await look('undo');
+  await tap(page, 'Undo');
   await tap(page, 'Effects');
   await look('effects');
   for (const name of Object.values(EFFECT_NAMES)) {
