@@ -16,6 +16,8 @@ export interface Note {
   dead?: boolean;
   /** How long after the stroke's first string this one sounds. */
   lagSec?: number;
+  /** The coming beat, if this note has its chord. */
+  pushedFrom?: number;
 }
 
 export interface Part {
@@ -105,6 +107,7 @@ function compingNotes(comping: Comping, chords: Chord[], read: Reader): Note[] {
     return stringsOf(hit.symbol, voicings[index]).map((key, string) => ({
       ...noteOf({...hit, length}, key),
       dead: hit.symbol === 'm',
+      pushedFrom: beat > hit.start ? beat : undefined,
       lagSec: (string * (comping.strumMs ?? 0)) / 1000,
     }));
   });

@@ -10,16 +10,9 @@ import {arrange, type Arrangement} from './arrange';
 import type {Chord} from './chords';
 import {scoreOf} from './score';
 
-const has = ({root, intervals}: Chord, key: number): boolean =>
-  intervals.some(interval => pitchClass(root + interval - key) === 0);
-
-/** A chord is pushed when a note that is new with it comes in the beat before, and is held over. */
-function firstHeard(chord: Chord, before: Chord, {band, bass}: Arrangement): number {
-  const pushes = [...band, bass]
-    .flatMap(part => part.notes)
-    .filter(({key, dead}) => !dead && has(chord, key) && !has(before, key))
-    .filter(({start, length}) => start > chord.start - 1 && start + length > chord.start + 1e-6);
-  return Math.min(chord.start, ...pushes.map(note => note.start));
+function firstHeard({start}: Chord, {band}: Arrangement): number {
+  const pushes = band.flatMap(part => part.notes).filter(note => note.pushedFrom === start);
+  return Math.min(start, ...pushes.map(note => note.start));
 }
 
 /** The chords that the app shows, in terms of the loop's key. */
@@ -29,8 +22,8 @@ export function chartOf(loop: Loop, arrangement: Arrangement): Change[] {
   const chords = [...arrangement.chords, {...arrangement.chords[0], start: beats}];
   const keyStep = Note.get(rootName(loop)[0]).step;
   return chords
-    .map((chord, i) => ({
-      beat: i === 0 ? 0 : Number(firstHeard(chord, chords[i - 1], arrangement).toFixed(3)),
+    .map(chord => ({
+      beat: Number(firstHeard(chord, arrangement).toFixed(3)),
       degree: ((Note.get(chord.tonic).step - keyStep + 7) % 7) + 1,
       semitones: pitchClass(chord.root - loop.keyRoot),
       quality: chord.quality.replace(/b(?=\d)/g, '♭').replace(/#/g, '♯'),
