@@ -82,5 +82,106 @@ appTest('"Use song key" with "Follow pitch" shifts the shown key once', async pa
   await tap(page, 'Use song key');
   await tap(page, 'Done');
   await find(page, 'button', /^G minor, pattern 1/).waitFor();
-  await text(page, '−2 st').waitFor();
+  await text(page, 'A minor → G minor').waitFor();
 });
+
+appTest('hidden notes survive a slip in the picker, but not a new scale', async page => {
+  const pick = async (...types) => {
+    await tap(page, /Choose a scale/);
+    for (const type of types) {
+      await tap(page, type, 'radio');
+    }
+    await tap(page, 'Done');
+    await find(page, 'tab', 'Fretboard').waitFor();
+    return find(page, 'button', /, hidden$/).count();
+  };
+  await tap(page, 'Fretboard', 'tab');
+  await tap(page, 'C, E string, fret 8');
+  assert.equal(await pick('Minor', 'Major blues', 'Major'), 1);
+  assert.equal(await pick('Major pentatonic'), 0);
+  assert.equal(await pick('Major'), 0);
+});
+
+appTest('Octave up raises this pattern and those after it, and survives a restart', async page => {
+  await tap(page, 'Pattern 4', 'radio');
+  await tap(page, 'Octave up');
+  await reopen(page);
+  await text(page, 'Pattern 4 · frets 14–17 · 4 strings').waitFor();
+  await tap(page, 'Pattern 1', 'radio');
+  await text(page, 'Pattern 1 · frets 7–10 · 4 strings').waitFor();
+  await tap(page, 'Pattern 5', 'radio');
+  await text(page, 'Pattern 5 · frets 16–20 · 4 strings').waitFor();
+  await tap(page, 'Octave up');
+  await text(page, 'Pattern 5 · frets 4–8 · 4 strings').waitFor();
+});
+
+appTest('Left-handed mirrors every view, and a tap hides the note under it', async page => {
+  await tap(page, 'Settings');
+  await tap(page, 'Left-handed', 'switch');
+  await tap(page, 'Back');
+  for (const view of ['Single', 'Summary', 'Zoom', 'Fretboard']) {
+    await tap(page, view, 'tab');
+    const [b, c] = await Promise.all(
+      ['B, E string, fret 7', 'C, E string, fret 8'].map(name =>
+        find(page, view === 'Fretboard' ? 'button' : 'img', name)
+          .first()
+          .boundingBox(),
+      ),
+    );
+    assert.ok(c.x > 0 && c.x < b.x && b.x < 390, view);
+  }
+  await tap(page, 'C, E string, fret 8');
+  await find(page, 'button', 'C, E string, fret 8, hidden').waitFor();
+});
+
+appTest('the keyboard never reaches a covered view', async page => {
+  await tap(page, 'Fretboard', 'tab');
+  await tap(page, 'C, E string, fret 8');
+  await tap(page, 'Zoom', 'tab');
+  await tap(page, 'Pattern 2', 'radio');
+  for (let presses = 0; presses < 25; presses++) {
+    await page.keyboard.press('Tab');
+    assert.equal(await page.locator('[aria-hidden=true] :focus').count(), 0);
+  }
+});
+
+for (const [width, height] of [
+  [320, 568],
+  [568, 320],
+]) {
+  appTest(
+    `at ${width}x${height} with chords, five-string Summary is legible and Fretboard slices no note`,
+    async page => {
+      await playLoop(page);
+      await tap(page, /Choose a scale/);
+      await tap(page, '5 strings', 'radio');
+      await tap(page, 'Pattern 4', 'radio');
+      await tap(page, 'Done');
+      await tap(page, 'Summary', 'tab');
+      const sizes = await find(page, 'img', /string, fret/).evaluateAll(notes =>
+        notes.map(note => parseFloat(getComputedStyle(note.firstChild).fontSize)),
+      );
+      assert.ok(sizes.length > 50 && Math.min(...sizes) >= 12, `${Math.min(...sizes)} px`);
+
+      await tap(page, 'Fretboard', 'tab');
+      await tap(page, 'Open the fretboard full screen');
+      await find(page, 'button', 'Back').waitFor();
+      await tap(page, 'Pause');
+      const sliced = await find(page, 'button', /string, fret/).evaluateAll(notes => {
+        let scroller = notes[0];
+        while (getComputedStyle(scroller).overflowX !== 'auto') {
+          scroller = scroller.parentElement;
+        }
+        const {left, right} = scroller.getBoundingClientRect();
+        return notes
+          .filter(note => {
+            const box = note.getBoundingClientRect();
+            return [left, right].some(edge => box.left < edge && edge < box.right);
+          })
+          .map(note => note.ariaLabel);
+      });
+      assert.deepEqual(sliced, []);
+    },
+    {viewport: {width, height}},
+  );
+}
