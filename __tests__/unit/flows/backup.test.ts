@@ -209,6 +209,19 @@ test('no backup is made that lacks unread data, or is too large to restore', asy
   }
 });
 
+test('what a backup lacks, from before a field was added, takes its default', async () => {
+  const app = await launch();
+  const {effects, preferences} = app.state();
+  await restore(
+    app,
+    edited(({settings}) => {
+      settings.effects.forEach(slot => (slot.params = {}));
+      delete settings.preferences.leftHanded;
+    })(),
+  );
+  expect(app.state()).toMatchObject({effects, preferences, toast: {text: 'Backup restored'}});
+});
+
 test('a reference in a backup is never opened', async () => {
   const app = await launch({disk: {...DISK}});
   await restore(

@@ -1,6 +1,7 @@
 // What a released version stored must open whole in every later one. Add fixtures; never edit them.
 import {readFileSync} from 'node:fs';
 import {pickBackup, restoreBackup} from '../../../flows/backup/restore';
+import {FORMAT_VERSION} from '../../../records/migration';
 import {launch} from '../support/fakeEdge';
 import {fakeStorage} from '../support/fakeStorage';
 
@@ -8,7 +9,7 @@ jest.useFakeTimers();
 
 const fixture = name => readFileSync(`__tests__/fixtures/${name}.json`, 'utf8');
 
-function expectAllOfIt(app) {
+function expectVersion1(app) {
   const state = app.state();
   const song = app.song('Übung');
   expect(song).toMatchObject({
@@ -50,24 +51,58 @@ function expectAllOfIt(app) {
   expect(state.pedals.mappings).toContainEqual({action: 'nextView', keyCode: 'Space'});
 }
 
-test('app data of version 1 opens whole', async () => {
-  const app = await launch({
-    storage: fakeStorage(JSON.parse(fixture('storage-v1'))),
-    disk: {'A Band - Übung.mp3': {}},
+function expectVersion2(app) {
+  expect(app.song('Slow')).toMatchObject({
+    speedPct: 75,
+    pitchSemitones: 3,
+    tuneCents: 40,
+    correctedKey: {keyRoot: 0, mode: 'major'},
+    correctedBpm: 148,
+    detectedCents: -40,
+    keyGuesses: [
+      {keyRoot: 5, mode: 'major'},
+      {keyRoot: 0, mode: 'major'},
+    ],
+    bpmGuesses: [99, 148],
   });
-  expectAllOfIt(app);
-  expect(app.deck.url).toBe('A Band - Übung.mp3');
-  expect(app.state().notices.cloudCopyQueued).toBe(true);
-  expect(Object.keys(app.storage.data).join()).not.toContain('set-aside');
-});
+  const {preferences, scale, effects, pedals} = app.state();
+  expect(preferences).toMatchObject({snapToBeat: true, countIn: true, leftHanded: true});
+  expect(scale.octaveUpFrom).toBe(2);
+  expect(effects.find(slot => slot.kind === 'flanger').params.bars).toBe(4);
+  expect(effects.find(slot => slot.kind === 'compressor').params.followsSong).toBe(1);
+  expect(pedals.mappings.slice(-2).map(({action}) => action)).toEqual(['restart', 'nextSong']);
+}
 
-test('a backup of version 1 restores whole, and its loops keep their ids', async () => {
-  const app = await launch();
-  app.backupFiles.nextPick = fixture('backup-v1');
-  await app.run(restoreBackup(await app.run(pickBackup())));
-  expectAllOfIt(app);
-  const missing = Object.values(app.state().songs).filter(
-    song => song.availability !== 'available',
-  );
-  expect(missing.map(song => song.title)).toEqual(['Übung']);
+describe.each([
+  [1, [expectVersion1], null, ['Übung']],
+  [2, [expectVersion1, expectVersion2], {slot: 3, index: 0}, ['Übung', 'Slow']],
+])('version %i', (version, checks, queue, imports) => {
+  test('app data opens whole, and again once it has been rewritten', async () => {
+    const first = await launch({
+      storage: fakeStorage(JSON.parse(fixture(`storage-v${version}`))),
+      disk: {'A Band - Übung.mp3': {}},
+    });
+    for (const app of [first, await first.relaunch()]) {
+      checks.forEach(check => check(app));
+      expect(app.deck.url).toBe('A Band - Übung.mp3');
+      expect(app.state()).toMatchObject({notices: {cloudCopyQueued: true}, transport: {queue}});
+    }
+    for (const [key, text] of Object.entries(first.storage.data)) {
+      expect([key, JSON.parse(text).version]).toEqual([
+        expect.not.stringContaining('set-aside'),
+        FORMAT_VERSION,
+      ]);
+    }
+  });
+
+  test('a backup restores whole, and its loops keep their ids', async () => {
+    const app = await launch();
+    app.backupFiles.nextPick = fixture(`backup-v${version}`);
+    await app.run(restoreBackup(await app.run(pickBackup())));
+    checks.forEach(check => check(app));
+    const missing = Object.values(app.state().songs).filter(
+      song => song.availability !== 'available',
+    );
+    expect(missing.map(song => song.title)).toEqual(imports);
+  });
 });
