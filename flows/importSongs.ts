@@ -22,6 +22,10 @@ async function check(picked: PickedSong, {deck, songFiles}: Services): Promise<C
     throw new Error('The file could not be opened.');
   }
   try {
+    // A provider that reports no size gives 0 too.
+    if (picked.fileSize === 0 && (await file.head()) === '') {
+      throw new Error('It is empty.');
+    }
     const length = await deck.measure(file.url);
     if (length.ok) {
       return {...picked, durationMs: Math.round(length.durationMs), availability: 'available'};
@@ -29,9 +33,8 @@ async function check(picked: PickedSong, {deck, songFiles}: Services): Promise<C
     if (length.reason === 'tooLong') {
       throw new Error(REFUSALS.tooLong);
     }
-    const head = await file.head();
-    if (!beginsLikeAudio(head)) {
-      throw new Error(head === '' ? 'It is empty.' : 'It is not audio.');
+    if (!beginsLikeAudio(await file.head())) {
+      throw new Error('It is not audio.');
     }
     return {...picked, durationMs: 0, availability: 'unplayable'};
   } finally {

@@ -3,8 +3,10 @@ import {Animated, type FlatListProps} from 'react-native';
 import type {FlatList} from 'react-native-gesture-handler';
 
 const FRAME_MS = 16;
+const LONGEST_STEP_MS = 100;
 /** Rows a second, with the held row over the list's edge. */
 const TOP_SPEED = 20;
+const EDGE_ROWS = 1.5;
 const SCREENS_MOUNTED = 5;
 
 export interface Drag {
@@ -71,16 +73,19 @@ export function useRowDrag(count: number): RowDrag {
 
   const isDragging = drag !== null;
   useEffect(() => {
+    let lastMs = Date.now();
     function scrollAtEdge(): void {
+      const elapsedMs = Math.min(LONGEST_STEP_MS, Date.now() - lastMs);
+      lastMs = Date.now();
       if (!held.current) {
         return;
       }
       const {from, dy, scrolledAtStart} = held.current;
       const middle = size.header + (from + 0.5) * size.row - scrolledAtStart + dy;
       const fromEdge = dy < 0 ? middle : size.window - middle;
-      const depth = Math.min(1, 1 - fromEdge / size.row);
+      const depth = Math.min(1, 1 - fromEdge / (EDGE_ROWS * size.row));
       if (depth > 0) {
-        const step = (Math.sign(dy) * depth * TOP_SPEED * size.row * FRAME_MS) / 1000;
+        const step = (Math.sign(dy) * depth * TOP_SPEED * size.row * elapsedMs) / 1000;
         const end = size.header + count * size.row - size.window;
         const offset = Math.max(0, Math.min(end, size.scrolled + step));
         ref.current?.scrollToOffset({offset, animated: false});

@@ -271,6 +271,6 @@ test('nothing that was reported saved is lost, and every backup restores to the 
         }
       },
     ),
-    {seed: Number(process.env.SEED ?? 1), numRuns: Number(process.env.RUNS ?? 60)},
+    {seed: Number(process.env.SEED ?? 1), numRuns: Number(process.env.RUNS ?? 150)},
   );
 }, 600_000);
