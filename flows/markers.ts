@@ -16,11 +16,12 @@ import {MIN_RANGE_MS} from '../records/songLimits';
 import {abLoopCleared, abLoopStored} from '../slices/abLoops';
 import type {State} from '../slices/root';
 import {selectAbLoop, selectBeats, selectSong} from '../slices/selectors';
-import {errorShown, toastShown} from '../slices/toast';
+import {errorShown, toastDismissed, toastShown} from '../slices/toast';
 import type {Flow} from './flow';
 import {readPosition, seek} from './transport';
 
 const NUDGE_MS = 50;
+const MESSAGES = {tooShort: 'Loop too short', cleared: 'Markers cleared'};
 const TOO_SHORT = `B must be more than ${MIN_RANGE_MS} ms after A.`;
 
 export const selectRuler = createSelector(
@@ -41,10 +42,14 @@ const edit =
     }
     const next = change(loop);
     if (isTooShort(next)) {
-      dispatch(errorShown('Loop too short', refusal));
+      dispatch(errorShown(MESSAGES.tooShort, refusal));
       return false;
     }
     dispatch(abLoopStored(next));
+    // Neither holds any longer, and a player with both hands busy cannot tap it away.
+    if (Object.values(MESSAGES).includes(getState().toast?.text ?? '')) {
+      dispatch(toastDismissed());
+    }
     return true;
   };
 
@@ -113,7 +118,7 @@ export const clearMarkers = (): Flow => (dispatch, getState) => {
   const loop = selectAbLoop(getState());
   if (loop && (loop.aMs ?? loop.bMs) !== undefined) {
     dispatch(abLoopCleared(loop.songId));
-    dispatch(toastShown({text: 'Markers cleared', undo: [abLoopStored(loop)]}));
+    dispatch(toastShown({text: MESSAGES.cleared, undo: [abLoopStored(loop)]}));
   }
 };
 

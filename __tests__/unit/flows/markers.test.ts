@@ -135,6 +135,11 @@ test('clearing can be undone, loop and all', () => {
   expect(app.deck.range).toEqual({aMs: 10000, bMs: 12000});
 });
 
+test('new markers take away the offer to undo, which would replace them', () => {
+  pedalAt(10000, 12000, 11000, 15000);
+  expect(app.state().toast).toBeNull();
+});
+
 test('back 5 s stops at the start, and at A while looping', () => {
   const backFrom = ms => {
     app.deck.position = ms;
