@@ -109,7 +109,7 @@ appTest('with no range, the zoomed waveform keeps to the playhead', async page =
       Math.round(Number(time.slice(2))),
     );
   assert.deepEqual(await edges(), [12, 24]);
-  await tap(page, 'Back 5 seconds');
+  await tap(page, 'Back 5 s');
   assert.deepEqual(await edges(), [7, 19]);
   await tapWaveform(page, 0.9);
   await tap(page, 'Play');

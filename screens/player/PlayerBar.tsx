@@ -42,7 +42,7 @@ export function PlayerBar(): ReactElement {
   ) : (
     <Panel style={styles.upright}>
       {heading}
-      <Row style={styles.sliderRow}>
+      <Row>
         <View style={styles.slider}>{slider}</View>
         {queued && <SkipButtons />}
       </Row>
@@ -54,6 +54,5 @@ export function PlayerBar(): ReactElement {
 const styles = StyleSheet.create({
   heading: {flex: 1.5},
   slider: {flex: 1},
-  upright: {gap: 0, paddingTop: 2},
-  sliderRow: {marginBottom: 2},
+  upright: {gap: 2, paddingTop: 2},
 });

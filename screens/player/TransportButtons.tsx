@@ -20,9 +20,7 @@ export function TransportButtons({withSkipBack}: {withSkipBack?: boolean}): Reac
   return (
     <Row>
       <Button label="Restart" icon="restart" onPress={() => dispatch(restart())} />
-      {withSkipBack && (
-        <Button label="Back 5 seconds" text="−5 s" onPress={() => dispatch(skipBack())} />
-      )}
+      {withSkipBack && <Button label="Back 5 s" text="−5 s" onPress={() => dispatch(skipBack())} />}
       <Button
         grow
         primary
