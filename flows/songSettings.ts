@@ -1,6 +1,7 @@
+import {isAnyOf} from '@reduxjs/toolkit';
 import {isSameKey, keyOf} from '../records/song';
 import {playbackChanged} from '../slices/playback';
-import {type State, savedReplaced} from '../slices/root';
+import {savedReplaced} from '../slices/root';
 import {keyApplied} from '../slices/scale';
 import {selectScaleKey, selectSong} from '../slices/selectors';
 import {songChanged} from '../slices/songs';
@@ -9,42 +10,35 @@ import {after, type FlowStore} from './flow';
 import {setSpeedAndPitch} from './pitch';
 import {recallKey, rememberKey} from './songKey';
 
+const isLoadOrRestore = isAnyOf(songLoaded, savedReplaced);
+
 /** The user's changes go to the loaded song. After a load or a restore, the song's own are heard. */
 function keepSpeedAndPitch(store: FlowStore): void {
-  function differs(state: State): boolean {
-    const [song, {speedPct, pitchSemitones}] = [selectSong(state), state.playback];
-    return !!song && (song.speedPct !== speedPct || song.pitchSemitones !== pitchSemitones);
-  }
-
-  after(
-    store,
-    () => differs(store.getState()),
-    action => {
-      const song = selectSong(store.getState());
-      if (song && playbackChanged.match(action)) {
-        const {speedPct, pitchSemitones} = store.getState().playback;
-        store.dispatch(songChanged({id: song.id, speedPct, pitchSemitones}));
-      } else if (song) {
-        store.dispatch(setSpeedAndPitch(song.speedPct, song.pitchSemitones));
-      }
-    },
-  );
+  after(store, playbackChanged.match, () => {
+    const {transport, playback} = store.getState();
+    const {speedPct, pitchSemitones} = playback;
+    if (transport.songId !== null) {
+      store.dispatch(songChanged({id: transport.songId, speedPct, pitchSemitones}));
+    }
+  });
+  after(store, isLoadOrRestore, () => {
+    const song = selectSong(store.getState());
+    if (song) {
+      store.dispatch(setSpeedAndPitch(song.speedPct, song.pitchSemitones));
+    }
+  });
 }
 
 /** A song remembers the key under which it played, unless the song before merely left that. */
 function keepKey(store: FlowStore): void {
   let isOwn = false;
-  after(
-    store,
-    action => songLoaded.match(action) || savedReplaced.match(action),
-    action => {
-      const song = selectSong(store.getState());
-      isOwn = !!song && (!!song.scaleKey || (song.keepScale === false && !!keyOf(song)));
-      if (savedReplaced.match(action)) {
-        store.dispatch(recallKey());
-      }
-    },
-  );
+  after(store, isLoadOrRestore, action => {
+    const song = selectSong(store.getState());
+    isOwn = !!song && (!!song.scaleKey || (song.keepScale === false && !!keyOf(song)));
+    if (savedReplaced.match(action)) {
+      store.dispatch(recallKey());
+    }
+  });
   after(
     store,
     (action, now, before) =>

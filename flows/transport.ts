@@ -57,7 +57,7 @@ export const restart =
 
 /** A song that has just loaded starts `unasked`, and an import has no beats by then. */
 export const play =
-  ({unasked = false} = {}): Flow =>
+  ({unasked = false}: {unasked?: boolean} = {}): Flow =>
   (dispatch, getState, {deck}) => {
     const {songId, playing, placeChosen} = getState().transport;
     if (songId === null || playing) {

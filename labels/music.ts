@@ -23,6 +23,5 @@ export function spoken(text: string): string {
   return text
     .replace(/♭(?=\d)/g, 'flat ')
     .replace(/♭/g, ' flat')
-    .replace(/♯/g, ' sharp')
-    .replace(/→/g, 'heard as');
+    .replace(/♯/g, ' sharp');
 }

@@ -19,7 +19,10 @@ function joined(parts: (string | false | undefined)[]): string {
 }
 
 /** "A minor → G minor", or "A → G minor". Where the key is not known, `unknown` and the shift. */
-export function heardKeyLabel(song: Song, {unknown = '', short = false}): string {
+export function heardKeyLabel(
+  song: Song,
+  {unknown = '', short = false}: {unknown?: string; short?: boolean},
+): string {
   const [key, shift] = [keyOf(song) ?? findLoop(song.id), song.pitchSemitones];
   if (!key) {
     return joined([unknown, shift !== 0 && `${signedLabel(shift)} st`]);
