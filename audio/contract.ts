@@ -1,5 +1,6 @@
 import type {Beats} from '../records/beats';
 import type {EffectSlot} from '../records/effectSlot';
+import type {EffectKind} from '../records/effectTable';
 
 export interface Track {
   url: string;
@@ -73,6 +74,8 @@ export interface Deck {
   /** Playback jumps to A on reaching B, and at once if it is past B. */
   setRange(range: Range | null): void;
   setEffects(slots: readonly EffectSlot[]): void;
+  /** Silences the tail of one effect at once, or of all. */
+  clearTails(kind?: EffectKind): void;
   /** The song's own tempo, before speed, and its beats if they can be trusted. */
   setTempo(bpm: number | null, beats?: Beats | null): void;
   openMeters(): Meters;

@@ -6,5 +6,6 @@ import {Player} from './player/Player';
 
 /** A deck on a context that the caller keeps running, with an agenda that the caller drives. */
 export function createDeck(context: AudioContext, agenda: Agenda, listener: DeckListener): Deck {
-  return new Player(context, agenda, new Output(context, agenda, () => {}), listener);
+  const output = new Output(context, agenda, () => {});
+  return new Player({context, agenda, output, isLive: false}, listener);
 }

@@ -25,7 +25,7 @@ export function openLiveDeck(
   const agenda = new Agenda(context);
   const output = new Output(context, agenda, wake);
   const startTicker = createTicker(context, tick);
-  const player = new Player(context, agenda, output, {onEnded});
+  const player = new Player({context, agenda, output, isLive: true}, {onEnded});
   let busyAtSec = 0;
   let nextSongBySec = 0;
   // The phone resumes and suspends on a pool of threads, where calls could overtake each other.

@@ -11,7 +11,7 @@ export default defineConfig(({command}) => ({
   root: path('.'),
   base: './',
   publicDir: path('../assets'),
-  plugins: [audioPlugin()],
+  plugins: [audioPlugin(path('..'))],
   define: {__DEV__: JSON.stringify(command === 'serve'), global: 'globalThis'},
   resolve: {alias: {'react-native': 'react-native-web'}, extensions},
   // The audio library's browser half imports names that only its phone half has.

@@ -1,58 +1,55 @@
-import type {AudioContext} from 'react-native-audio-api';
 import {beatAt, type Beats} from '../../records/beats';
 import type {EffectSlot} from '../../records/effectSlot';
+import type {EffectKind} from '../../records/effectTable';
 import {DEFAULT_PLAYBACK} from '../../records/playback';
-import type {Agenda} from '../Agenda';
 import type {Deck, DeckListener, Loaded, Measured} from '../contract';
 import type {Meters, Playback, Range, Samples, Track} from '../contract';
-import {paceOf} from './course';
-import type {Output} from './Output';
+import {countBefore} from './CountIn';
+import {isSamePace, paceOf} from './course';
 import type {Song, Span} from './song';
 import {SongLoader} from './SongLoader';
-import type {Sources} from './sourceContract';
-import {createSources} from './sources';
-import {type Cue, Transport} from './Transport';
+import {openStretcher} from './stretcher';
+import {type Cue, type Surroundings, Transport} from './Transport';
+
+const NO_SONG = {span: {start: 0, end: 0}, repeats: false};
 
 export class Player implements Deck {
-  private readonly sources: Sources;
-  private readonly transport: Transport;
   private readonly loader: SongLoader;
+  /** Made with the first song. */
+  private transport: Transport | undefined;
+  /** Null with no song, and while it is set aside to make room for the next. */
   private song: Song | null = null;
+  private shape: Pick<Song, 'span' | 'repeats'> = NO_SONG;
   private range: Span | null = null;
   private pausedFrame = 0;
-  private playback: Playback = DEFAULT_PLAYBACK;
-  private bpm: number | null = null;
-  private beats: Beats | null = null;
-  private isAside = false;
   /** Whether to play once a song that is set aside is back. */
   private resumes = false;
+  private isCounting = false;
+  private playback: Playback = DEFAULT_PLAYBACK;
+  private tempo: {bpm: number; beats: Beats | null} | null = null;
 
   constructor(
-    private readonly context: AudioContext,
-    agenda: Agenda,
-    private readonly output: Output,
-    listener: DeckListener,
+    private readonly around: Surroundings,
+    private readonly listener: DeckListener,
   ) {
-    this.sources = createSources(context);
-    this.transport = new Transport(context, agenda, this.sources, output, {
-      onPass: (_, atSec) => this.sendClock(atSec),
-      onEnd: () => {
-        this.transport.stop();
-        this.pausedFrame = this.frameOf(0);
-        listener.onEnded();
-      },
-    });
-    this.loader = new SongLoader(context, agenda, {
-      prepare: song => this.sources.prepare(song),
-      replace: song => this.replaceSong(song),
-      setAside: () => {
-        const {isPlaying} = this.transport;
+    this.loader = new SongLoader(around.context, around.agenda, {
+      prepare: () => this.openTransport(),
+      replace: song => {
         this.pause();
-        this.sources.release();
-        [this.isAside, this.resumes] = [true, isPlaying];
+        around.output.clearTails();
+        this.shape = song ? {span: song.span, repeats: song.repeats} : NO_SONG;
+        this.range = null;
+        this.pausedFrame = this.frameOf(0);
+        this.hold(song);
+      },
+      setAside: () => {
+        const wasPlaying = this.isPlaying;
+        this.pause();
+        this.hold(null);
+        this.resumes = wasPlaying;
       },
       bringBack: song => {
-        [this.song, this.isAside] = [song, false];
+        this.hold(song);
         if (this.resumes) {
           this.play();
         }
@@ -76,23 +73,23 @@ export class Player implements Deck {
     this.loader.unload();
   }
 
-  play(): void {
+  play(countIn = false): void {
     this.resumes = true;
-    if (!this.transport.isPlaying) {
-      this.playFrom(this.pausedFrame);
+    if (!this.isPlaying || (countIn && this.tempo?.beats)) {
+      this.playFrom(this.frameHeard(), countIn);
     }
   }
 
   pause(): void {
     this.resumes = false;
     this.pausedFrame = this.frameHeard();
-    this.transport.stop();
+    this.transport?.stop();
   }
 
   seek(ms: number): void {
     this.pausedFrame = this.frameOf(ms);
-    if (this.transport.isPlaying) {
-      this.playFrom(this.pausedFrame);
+    if (this.isPlaying) {
+      this.playFrom(this.pausedFrame, false);
     }
   }
 
@@ -101,19 +98,16 @@ export class Player implements Deck {
   }
 
   samples(): Samples | null {
-    return this.isAside ? null : (this.song?.samples ?? null);
+    return this.song?.samples ?? null;
   }
 
-  setPlayback(settings: Playback): void {
+  setPlayback(playback: Playback): void {
     const before = this.playback;
-    this.playback = settings;
-    if (settings.bassMuted !== before.bassMuted) {
-      this.transport.setBassMuted(settings.bassMuted);
+    this.playback = playback;
+    if (playback.bassMuted !== before.bassMuted) {
+      this.sendMix();
     }
-    if (
-      settings.speedPct !== before.speedPct ||
-      settings.pitchSemitones !== before.pitchSemitones
-    ) {
+    if (!isSamePace(paceOf(playback), paceOf(before))) {
       this.sendClock();
       this.carryOn();
     }
@@ -122,84 +116,104 @@ export class Player implements Deck {
   setRange(range: Range | null): void {
     const span = range && {start: this.frameOf(range.aMs), end: this.frameOf(range.bMs)};
     const next = span && span.end > span.start ? span : null;
-    if (next?.start === this.range?.start && next?.end === this.range?.end) {
-      return;
-    }
-    this.range = next;
-    if (next && this.transport.isPlaying && this.frameHeard() >= next.end) {
-      this.playFrom(next.start);
-    } else {
+    if (next?.start !== this.range?.start || next?.end !== this.range?.end) {
+      this.range = next;
       this.carryOn();
     }
   }
 
   setEffects(slots: readonly EffectSlot[]): void {
-    this.output.setSlots(slots);
+    this.around.output.setSlots(slots);
+  }
+
+  clearTails(kind?: EffectKind): void {
+    this.around.output.clearTails(kind);
   }
 
   setTempo(bpm: number | null, beats: Beats | null = null): void {
-    this.bpm = bpm;
-    this.beats = beats;
+    this.tempo = bpm ? {bpm, beats} : null;
     this.sendClock();
   }
 
   openMeters(): Meters {
-    return this.output.wake().openMeters();
+    return this.around.output.wake().openMeters();
   }
 
-  private replaceSong(song: Song | null): void {
-    this.transport.stop();
-    this.output.running?.clearTails();
-    this.sources.release();
+  private get isPlaying(): boolean {
+    return this.transport?.isPlaying ?? false;
+  }
+
+  private async openTransport(): Promise<void> {
+    this.transport ??= new Transport(this.around, await openStretcher(this.around.context), {
+      onPass: atSec => this.sendClock(atSec),
+      onEnd: () => {
+        this.pause();
+        this.pausedFrame = this.frameOf(0);
+        this.listener.onEnded();
+      },
+    });
+  }
+
+  private hold(song: Song | null): void {
     this.song = song;
-    this.isAside = false;
-    this.range = null;
-    this.pausedFrame = this.frameOf(0);
+    this.transport?.stretcher.hold(song?.buffer ?? null);
+    this.sendMix();
   }
 
-  private cue(song: Song): Cue {
-    const loop = this.range ?? (song.repeats ? song.span : null);
-    return {...paceOf(this.playback), bassMuted: this.playback.bassMuted, song, loop};
+  private cue(): Cue {
+    const {span, repeats} = this.shape;
+    return {...paceOf(this.playback), loop: this.range ?? (repeats ? span : null), end: span.end};
   }
 
-  private playFrom(frame: number): void {
-    if (this.song && !this.isAside) {
-      const cue = this.cue(this.song);
-      this.transport.jump(cue, cue.loop && frame >= cue.loop.end ? cue.loop.start : frame);
+  private playFrom(frame: number, countIn: boolean): void {
+    if (this.song) {
+      const cue = this.cue();
+      const from = cue.loop && frame >= cue.loop.end ? cue.loop.start : frame;
+      const beats = countIn && this.tempo?.beats;
+      this.isCounting = countIn;
+      this.transport?.jump(cue, from, beats ? countBefore(beats, this.msOf(from), cue.rate) : null);
     }
   }
 
   private carryOn(): void {
-    if (this.song) {
-      this.transport.carryOn(this.cue(this.song));
+    if (this.transport?.isStarting) {
+      this.playFrom(this.frameHeard(), this.isCounting);
+    } else if (this.transport?.isPlaying) {
+      this.transport.carryOn(this.cue());
     }
   }
 
-  private sendClock(fromSec = this.context.currentTime): void {
-    const {bpm} = this;
-    if (!bpm) {
-      this.output.follow(null, fromSec);
-      return;
-    }
-    const beats = this.beats ?? [0, 60_000 / bpm];
-    const beatAtSec = (contextSec: number): number | null => {
-      const frame = this.transport.frameHeard(contextSec + 1e-9);
-      return frame === null ? null : beatAt(beats, this.msOf(frame));
+  private sendMix(): void {
+    const {bassMuted} = this.playback;
+    const channels = this.song?.samples.channels ?? [];
+    this.transport?.stretcher.muteBass(bassMuted);
+    this.around.output.setSong(bassMuted ? channels.slice(0, 2) : channels);
+  }
+
+  private sendClock(fromSec = this.around.context.currentTime): void {
+    const {tempo} = this;
+    const clock = tempo && {
+      bpm: tempo.bpm * paceOf(this.playback).rate,
+      beatAt: (contextSec: number) => {
+        const frame = this.transport?.framePlayed(contextSec) ?? null;
+        const beats = tempo.beats ?? [0, 60_000 / tempo.bpm];
+        return frame === null ? null : beatAt(beats, this.msOf(frame));
+      },
     };
-    this.output.follow({bpm: bpm * paceOf(this.playback).rate, beatAt: beatAtSec}, fromSec);
+    this.around.output.follow(clock, fromSec);
   }
 
   private frameHeard(): number {
-    return Math.min(this.transport.frameHeard() ?? this.pausedFrame, this.song?.span.end ?? 0);
+    return Math.min(this.transport?.frameHeard() ?? this.pausedFrame, this.shape.span.end);
   }
 
   private frameOf(ms: number): number {
-    const {start, end} = this.song?.span ?? {start: 0, end: 0};
-    const frames = Math.round((ms / 1000) * this.context.sampleRate);
+    const {start, end} = this.shape.span;
+    const frames = Math.round((ms / 1000) * this.around.context.sampleRate);
     return frames > 0 ? Math.min(end, start + frames) : start;
   }
 
   private msOf(frame: number): number {
-    return ((frame - (this.song?.span.start ?? 0)) * 1000) / this.context.sampleRate;
+    return ((frame - this.shape.span.start) * 1000) / this.around.context.sampleRate;
   }
 }

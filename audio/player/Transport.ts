@@ -1,138 +1,166 @@
 import type {AudioContext} from 'react-native-audio-api';
 import type {Agenda} from '../Agenda';
-import {type Course, frameAt, isPlain, type Pace, timeAt, wrap} from './course';
+import {type Count, CountIn} from './CountIn';
+import {type Course, cueFields, frameAt, type Pace, timeAt} from './course';
 import type {Output} from './Output';
-import type {Song, Span} from './song';
-import type {Sources} from './sourceContract';
-import {FADE_SEC, START_SEC, Voice} from './Voice';
+import type {Span} from './song';
+import {bufferSec, outputDelaySec} from './speaker';
+import type {Stretcher} from './stretcherContract';
 
-/** The audio thread renders ahead of the clock that JavaScript reads, by up to a buffer. */
-const LEAD_SEC = 0.03;
-/** A stretcher may place the song's last sound this much late. */
-const END_SLACK_SEC = 0.1;
+/** From a call to its sound. A stretched song gets ready meanwhile, a little in each block. */
+const READY_SEC = {plain: 0.025, stretched: 0.056};
+/** A course that takes over fades in for this long before its start: `FADE` in stretcher/Voice.h. */
+const HANDOVER_SEC = 0.02;
+/** A stretched song's last note rings a little past its end. */
+const RING_OUT_SEC = 0.05;
+/** No speaker is this late, so an older course cannot still be heard. */
+const MEMORY_SEC = 5;
 
 export interface Cue extends Pace {
-  song: Song;
   loop: Span | null;
-  bassMuted: boolean;
+  /** The song's last frame. */
+  end: number;
 }
 
-interface TransportListener {
-  /** The song is at `frame` at that time: a course begins, or its loop comes round. */
-  onPass(frame: number, atSec: number): void;
+export interface TransportListener {
+  /** A course begins at that time, or its loop comes round. */
+  onPass(atSec: number): void;
   onEnd(): void;
 }
 
-/** Starts, hands over and ends voices, so that one is heard at a time. */
+export interface Surroundings {
+  context: AudioContext;
+  agenda: Agenda;
+  output: Output;
+  /** False for a render, whose clock waits for its caller. */
+  isLive: boolean;
+}
+
+/** Tells the stretcher what to play and when, and so knows where the song is at any time. */
 export class Transport {
-  private voice: Voice | null = null;
-  /** Heard until `voice` takes over. */
-  private outgoing: Voice | null = null;
+  /** Oldest first, each until the next one starts. Empty while stopped. */
+  private courses: Course[] = [];
+  private readonly countIn: CountIn;
+  private isConnected = false;
   private cancelWatch = (): void => {};
 
   constructor(
-    private readonly context: AudioContext,
-    private readonly agenda: Agenda,
-    private readonly sources: Sources,
-    private readonly output: Output,
+    private readonly around: Surroundings,
+    readonly stretcher: Stretcher,
     private readonly listener: TransportListener,
-  ) {}
+  ) {
+    this.countIn = new CountIn(around.context, around.agenda);
+  }
 
   get isPlaying(): boolean {
-    return this.voice !== null;
+    return this.courses.length > 0;
   }
 
-  /** Null while stopped. */
-  frameHeard(timeSec = this.context.currentTime): number | null {
-    const voice = this.voiceHeard(timeSec);
-    return voice && frameAt(voice.course, timeSec);
+  /** True from a jump until its first sound is on its way. */
+  get isStarting(): boolean {
+    return this.courses[0]?.startSec >= this.soonSec();
   }
 
-  /** Silences what is playing, and plays from `from` as soon as it can. */
-  jump(cue: Cue, from: number): void {
-    this.stop();
-    // A file's first sample needs no fade, and must come out as it is.
-    const fadeSec = from === 0 && isPlain(cue) ? 0 : START_SEC;
-    this.begin(cue, from, this.earliestSec(cue), fadeSec);
+  /** The frame that leaves the stretcher at that time. Null while stopped. */
+  framePlayed(timeSec: number): number | null {
+    const {courses} = this;
+    const course = courses.filter(({startSec}) => startSec <= timeSec).pop() ?? courses[0];
+    return course ? frameAt(course, timeSec) : null;
   }
 
-  /** Changes pace or loop without a gap: the old voice plays on until the new one can be heard. */
+  /** The frame that reaches the player's ears now. */
+  frameHeard(): number | null {
+    return this.framePlayed(this.around.context.currentTime - this.delaySec());
+  }
+
+  /** Silences what is playing, and plays from `from` as soon as it can, or after the count. */
+  jump(cue: Cue, from: number, count: Count | null): void {
+    const {output} = this.around;
+    const {input} = output.wake();
+    if (!this.isConnected) {
+      this.isConnected = true;
+      this.stretcher.connect(input);
+    }
+    output.setPlaying(true);
+    const readySec = this.readySec(cue);
+    this.countIn.stop();
+    if (count) {
+      this.countIn.play(count, readySec, output.dryInput);
+    }
+    this.courses = [];
+    this.begin(cue, from, readySec + (count?.lengthSec ?? 0), false);
+  }
+
+  /** Changes pace or loop without a gap: the song plays on as it was until the change is ready. */
   carryOn(cue: Cue): void {
+    const {currentTime} = this.around.context;
     const soonSec = this.soonSec();
-    const heard = this.voiceHeard(soonSec);
-    if (!heard) {
-      return;
+    // The stretcher drops a course that has not begun to fade in.
+    this.courses = this.courses.filter(
+      ({startSec}, n, all) =>
+        (n === 0 || startSec - HANDOVER_SEC < soonSec) &&
+        !(all[n + 1]?.startSec < currentTime - MEMORY_SEC),
+    );
+    const startSec = this.readySec(cue) + HANDOVER_SEC;
+    const from = this.framePlayed(startSec) ?? 0;
+    if (cue.loop && Math.max(from, this.frameHeard() ?? 0) >= cue.loop.end) {
+      // Joining the next pass part of the way in would cost its first note.
+      this.jump(cue, cue.loop.start, null);
+    } else {
+      this.begin(cue, Math.min(from, cue.end), startSec, true);
     }
-    if (heard.course.heardAtSec >= soonSec) {
-      this.jump(cue, heard.course.from);
-      return;
-    }
-    if (heard !== this.voice) {
-      this.voice?.end(soonSec);
-    }
-    const handoverSec = this.earliestSec(cue);
-    heard.end(handoverSec);
-    this.outgoing = heard;
-    this.begin(cue, frameAt(heard.course, handoverSec), handoverSec, FADE_SEC);
   }
 
   stop(): void {
-    const soonSec = this.soonSec();
     this.cancelWatch();
-    this.voicesAt(soonSec).forEach(voice => voice.end(soonSec));
-    this.voice = this.outgoing = null;
+    this.countIn.stop();
+    this.stretcher.stop();
+    this.around.output.setPlaying(false);
+    this.courses = [];
   }
 
-  setBassMuted(muted: boolean): void {
-    const soonSec = this.soonSec();
-    this.voicesAt(soonSec).forEach(voice => voice.setBassMuted(muted, soonSec));
+  private delaySec(): number {
+    return outputDelaySec(this.around.context) + this.around.output.delaySec;
   }
 
-  private voicesAt(timeSec: number): Voice[] {
-    return [this.outgoing, this.voice].flatMap(voice => (voice?.lastsUntil(timeSec) ? voice : []));
-  }
-
-  private voiceHeard(timeSec: number): Voice | null {
-    return this.voicesAt(timeSec)[0] ?? null;
-  }
-
-  /** A context that has never run cannot be late. */
+  /** The latest that a call made now can reach the audio thread: it may be in the middle of a pull. */
   private soonSec(): number {
-    const now = this.context.currentTime;
-    return now > 0 ? now + LEAD_SEC : 0;
+    const {context} = this.around;
+    return context.currentTime + bufferSec(context);
   }
 
-  private earliestSec(pace: Pace): number {
-    const {sampleRate} = this.context;
-    return Math.ceil((this.soonSec() + this.sources.latencySec(pace)) * sampleRate) / sampleRate;
+  private readySec({rate, cents}: Pace): number {
+    const {context, isLive} = this.around;
+    const waitSec = rate === 1 && cents === 0 ? READY_SEC.plain : READY_SEC.stretched;
+    return isLive || context.currentTime > 0 ? this.soonSec() + waitSec : 0;
   }
 
-  private begin(cue: Cue, frame: number, heardAtSec: number, fadeSec: number): void {
-    const {context, agenda, sources} = this;
-    const {song, loop, rate, semitones, bassMuted} = cue;
-    const from = Math.min(wrap(Math.round(frame), loop), song.span.end);
-    const course = {rate, semitones, loop, from, heardAtSec, sampleRate: context.sampleRate};
-    const around = {context, agenda, sources, output: this.output.wake().input};
-    this.voice = new Voice(around, song, course, bassMuted, fadeSec);
-    this.listener.onPass(from, heardAtSec);
+  private begin(cue: Cue, from: number, dueSec: number, takesOver: boolean): void {
+    const {sampleRate} = this.around.context;
+    const {loop, rate, cents} = cue;
+    const startSec = Math.round(dueSec * sampleRate) / sampleRate;
+    const course = {rate, cents, loop, from, startSec, sampleRate};
+    this.courses.push(course);
+    this.stretcher.play(cueFields(course, takesOver));
+    this.listener.onPass(startSec);
     this.cancelWatch();
     if (loop) {
       this.watchLoop(course, loop, loop.end);
     } else {
-      const slackSec = isPlain(course) ? 0 : END_SLACK_SEC;
-      this.watch(timeAt(course, song.span.end) + slackSec, this.listener.onEnd);
+      this.watch(timeAt(course, cue.end) + RING_OUT_SEC + this.delaySec(), this.listener.onEnd);
     }
   }
 
   private watchLoop(course: Course, loop: Span, unrolledFrame: number): void {
     const atSec = timeAt(course, unrolledFrame);
     this.watch(atSec, () => {
-      this.listener.onPass(loop.start, atSec);
+      this.listener.onPass(atSec);
       this.watchLoop(course, loop, unrolledFrame + loop.end - loop.start);
     });
   }
 
   private watch(atSec: number, run: () => void): void {
-    this.cancelWatch = this.agenda.after(atSec - this.context.currentTime, run);
+    const {agenda, context} = this.around;
+    this.cancelWatch = agenda.after(atSec - context.currentTime, run);
   }
 }

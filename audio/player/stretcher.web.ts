@@ -1,41 +1,45 @@
-// The audio library's Signalsmith worklet, used directly: the library's wrapper makes a worklet
-// and a copy of the song for every source, and offers neither four channels nor a block length.
+import type {AudioContext} from 'react-native-audio-api';
+import type {Message} from '../../stretcher/browser/worklet';
+import type {Stretcher} from './stretcherContract';
 
-/** Times are in seconds. From `output` on, the worklet plays its buffer from `input`. */
-interface Segment {
-  output: number;
-  active: boolean;
-  input?: number;
-  rate?: number;
-  semitones?: number;
-  loopStart?: number;
-  loopEnd?: number;
-}
+/** Beside the page: see web/workletFiles.ts. */
+const urlOf = (name: string): string => new URL(`stretcher/${name}`, document.baseURI).href;
 
-export interface Stretcher extends AudioWorkletNode {
-  configure(config: {blockMs: number; intervalMs: number}): Promise<unknown>;
-  addBuffers(channels: Float32Array[]): Promise<unknown>;
-  dropBuffers(): Promise<unknown>;
-  schedule(segment: Segment): Promise<unknown>;
-}
+export async function openStretcher(library: AudioContext): Promise<Stretcher> {
+  const context = (library as unknown as {context: BaseAudioContext}).context;
+  if (!isSecureContext) {
+    throw new Error('A browser plays songs only from localhost or over HTTPS.');
+  }
+  const [code] = await Promise.all([
+    fetch(urlOf('stretcher.wasm')).then(response => response.arrayBuffer()),
+    context.audioWorklet.addModule(urlOf('worklet.js')),
+  ]);
+  const node = new AudioWorkletNode(context, 'stretcher', {
+    numberOfInputs: 0,
+    outputChannelCount: [2],
+    processorOptions: {code},
+  });
+  await new Promise((resolve, reject) => {
+    node.port.onmessage = resolve;
+    node.onprocessorerror = () => reject(new Error('This browser cannot run the player.'));
+  });
+  const send = (message: Message, moved: Transferable[] = []): void =>
+    node.port.postMessage(message, moved);
 
-type Factory = (context: BaseAudioContext, options: AudioWorkletNodeOptions) => Promise<Stretcher>;
-
-/** Shorter blocks, or longer steps between them, make bass notes sharp. */
-export const BLOCK_SEC = 0.32;
-const STEP_MS = 25;
-
-// Not bundled, since it builds the worklet from its own text. web/audioPlugin.mts serves it.
-const MODULE_URL = new URL('react-native-audio-api/signalsmithStretch.mjs', document.baseURI).href;
-
-export async function openStretcher(
-  context: BaseAudioContext,
-  channels: number,
-): Promise<Stretcher> {
-  const factory: Factory = (await import(/* @vite-ignore */ MODULE_URL)).default;
-  const stretcher = await factory(context, {outputChannelCount: [channels]});
-  await stretcher.configure({blockMs: BLOCK_SEC * 1000, intervalMs: STEP_MS});
-  // The worklet ends for good if it ever runs unconnected.
-  stretcher.connect(new GainNode(context, {gain: 0})).connect(context.destination);
-  return stretcher;
+  return {
+    connect: output => void node.connect((output as unknown as {node: AudioNode}).node),
+    hold(buffer) {
+      // A worklet shares no memory with the page, so it is given a copy.
+      const channels = Array.from({length: buffer?.numberOfChannels ?? 0}, (_, n) =>
+        buffer!.getChannelData(n).slice(),
+      );
+      send(
+        {kind: 'hold', channels},
+        channels.map(channel => channel.buffer),
+      );
+    },
+    play: fields => send({kind: 'play', fields}),
+    stop: () => send({kind: 'stop'}),
+    muteBass: muted => send({kind: 'muteBass', muted}),
+  };
 }

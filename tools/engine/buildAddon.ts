@@ -73,7 +73,9 @@ export function buildAddon(): string {
   const library = resolve(process.env.AUDIO_API_DIR ?? INSTALLED_LIBRARY);
   const sources = readSources({
     '.': join(__dirname, 'addon'),
-    'library/audioapi': join(library, 'common/cpp/audioapi'),
+    // Laid out as in the project, since the library finds the stretcher by a relative path.
+    'node_modules/react-native-audio-api/common/cpp/audioapi': join(library, 'common/cpp/audioapi'),
+    stretcher: join(ROOT, 'stretcher'),
     'react/jsi': join(REACT_COMMON, 'jsi/jsi'),
     'react/ReactCommon': join(REACT_COMMON, 'callinvoker/ReactCommon'),
   });

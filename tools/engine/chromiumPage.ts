@@ -26,15 +26,40 @@ function tapOutput(native: OfflineAudioContext): {
   return {input, latest: frames => [left(frames), right(frames)]};
 }
 
+/** An offline context renders faster than a message reaches its worklet, which answers each. */
+function watchWorklets(): () => Promise<void> {
+  const {postMessage} = MessagePort.prototype;
+  const unanswered = new Map<MessagePort, number>();
+  let onAnswered = (): void => {};
+  const isIdle = (): boolean => [...unanswered.values()].every(count => count === 0);
+  MessagePort.prototype.postMessage = function (this: MessagePort, ...args: unknown[]) {
+    if (!unanswered.has(this)) {
+      this.addEventListener('message', () => {
+        unanswered.set(this, (unanswered.get(this) ?? 0) - 1);
+        onAnswered();
+      });
+    }
+    unanswered.set(this, (unanswered.get(this) ?? 0) + 1);
+    Reflect.apply(postMessage, this, args);
+  };
+  return () =>
+    new Promise(resolve => {
+      onAnswered = () => void (isIdle() && resolve());
+      onAnswered();
+    });
+}
+
 function openChromiumRig(seconds: number): Rig {
   const length = Math.ceil((seconds + SPARE_SEC) * SAMPLE_RATE);
   const context = new library.OfflineAudioContext(2, length, SAMPLE_RATE);
   const native = (context as unknown as {context: OfflineAudioContext}).context;
   const tap = tapOutput(native);
   Object.assign(context.destination, {node: tap.input});
+  const workletsReady = watchWorklets();
   let renderedFrames = 0;
 
   async function render(frames: number): Promise<void> {
+    await workletsReady();
     const isFirst = renderedFrames === 0;
     renderedFrames += frames;
     if (renderedFrames >= length) {

@@ -1,20 +1,14 @@
 import {once} from 'node:events';
-import {readFileSync} from 'node:fs';
 import {createServer, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
-import {join} from 'node:path';
 import {buffer} from 'node:stream/consumers';
-import {INSTALLED_LIBRARY} from './paths';
-
-const STRETCHER = join(
-  INSTALLED_LIBRARY,
-  'lib/module/web-core/custom/wasm-audio-bufffer-source-node-stretcher/signalsmithStretch/SignalsmithStretch.mjs',
-);
+import {workletFiles} from '../../web/workletFiles';
+import {ROOT} from './paths';
 
 /** What the loopback server answers with, by URL path. A POST adds to it. */
 export const served = new Map<string, () => string | Uint8Array>([
   ['/', () => '<!doctype html><title>Scene</title>'],
-  ['/react-native-audio-api/signalsmithStretch.mjs', () => readFileSync(STRETCHER)],
+  ...Object.entries(workletFiles(ROOT)).map(([name, {read}]) => [`/${name}`, read] as const),
 ]);
 
 export async function startSceneServer(): Promise<{server: Server; origin: string}> {
@@ -29,7 +23,7 @@ export async function startSceneServer(): Promise<{server: Server; origin: strin
     const read = served.get(path);
     response.writeHead(
       read ? 200 : 404,
-      path.endsWith('.mjs') ? {'content-type': 'text/javascript'} : {},
+      path.endsWith('.js') ? {'content-type': 'text/javascript'} : {},
     );
     response.end(read?.());
   });

@@ -52,10 +52,6 @@ export async function playSteps(rig: Rig, steps: Step[]) {
     } else {
       const results = await Promise.all(('together' in step ? step.together : [step]).map(call));
       log.loads.push(...results.filter(Boolean));
-      if (rig.engine === 'chromium') {
-        // An offline context renders faster than a message reaches its worklet.
-        await new Promise(resolve => setTimeout(resolve, 15));
-      }
     }
   }
   return log;

@@ -21,6 +21,7 @@ const CORNERS: Setting[] = [
   [150, -6],
   [150, 6],
   [60, -2],
+  [60, -5],
 ];
 
 describeOnEngines('Speed and pitch', engine => {
@@ -34,14 +35,13 @@ describeOnEngines('Speed and pitch', engine => {
   });
 
   // On the phone every setting is tried with one of the tones. The benchmark tries all with all.
-  const tones = onPhone ? [31, 41.2, 55, 110, 440] : [41.2, 440];
-  const limit = onPhone ? 5 : 10;
+  const tones = onPhone ? [31, 41.2, 55, 110, 440] : [31, 41.2, 440];
   tones.forEach((hz, turn) => {
-    it(`keeps ${hz} Hz within ${limit} cents`, async () => {
+    it(`keeps ${hz} Hz within 5 cents`, async () => {
       const share = EVERY_SETTING.filter((_, n) => onPhone && n % tones.length === turn);
       const settings = [...CORNERS, ...share];
       (await centsOff(engine, hz, settings)).forEach((cents, n) =>
-        assert.ok(Math.abs(cents) <= limit, `${cents} cents at ${settings[n]}`),
+        assert.ok(Math.abs(cents) <= 5, `${cents} cents at ${settings[n]}`),
       );
     });
   });
@@ -61,9 +61,21 @@ describeOnEngines('Speed and pitch', engine => {
         20,
       ]);
       const tempo = 100 / spacingSec(markerTimes(right).slice(0, -1)) / speedPct;
-      assert.ok(Math.abs(tempo - 1) <= 0.007, `tempo is off by a factor of ${tempo}`);
+      assert.ok(Math.abs(tempo - 1) <= 0.0005, `tempo is off by a factor of ${tempo}`);
       const cents = centsBetween(frequencyHz(between(left, 1)), 110) - 100 * semitones;
-      assert.ok(Math.abs(cents) <= limit, `${cents} cents`);
+      assert.ok(Math.abs(cents) <= 5, `${cents} cents`);
+    });
+  }
+
+  for (const speedPct of [50, 100, 150]) {
+    it(`brings a song that is 40 cents flat into tune at ${speedPct} %`, async () => {
+      const {left} = await playDeck(engine, [
+        load(engine, tone(110 * 2 ** (-40 / 1200), 3)),
+        ['setPlayback', {speedPct, pitchSemitones: 0, tuneCents: 40, bassMuted: false}],
+        ['play'],
+        1.5,
+      ]);
+      assert.ok(Math.abs(centsBetween(frequencyHz(between(left, 0.3)), 110)) <= 1);
     });
   }
 
@@ -81,11 +93,11 @@ describeOnEngines('Speed and pitch', engine => {
         [10, 100, 0],
       ];
   for (const [seconds, speedPct, semitones] of playheadRuns) {
-    it(`keeps the playhead within 50 ms for ${seconds} s at ${speedPct} % and ${semitones}`, async () => {
+    it(`keeps the playhead within 10 ms for ${seconds} s at ${speedPct} % and ${semitones}`, async () => {
       const errors = await playheadErrorsMs(engine, seconds, speedPct, semitones);
       assert.ok(errors.length >= (seconds * speedPct) / 100 - 3);
       assert.ok(
-        errors.every(ms => Math.abs(ms) <= 50),
+        errors.every(ms => Math.abs(ms) <= 10),
         errors.map(Math.round).join(' '),
       );
     });
