@@ -3,6 +3,7 @@ import {ALL_FORMATS, BlobSource, EncodedPacketSink, Input} from 'mediabunny';
 import {AudioBuffer, decodeAudioData} from 'react-native-audio-api';
 import {channelsOf, mixOf} from './channels';
 import type {Decoder, Sound} from './decoderContract';
+import {mendMp4} from './mendMp4.web';
 import {mendWav} from './mendWav.web';
 import {resample} from './resample.web';
 
@@ -87,7 +88,7 @@ async function decode(file: Blob, sampleRate: number, fileRate = sampleRate): Pr
 
 export const decoder: Decoder = {
   async open(url, sampleRate, limitSec) {
-    const file = await mendWav(await (await fetch(url)).blob());
+    const file = await (await fetch(url)).blob().then(mendWav).then(mendMp4);
     const found = await survey(file, limitSec);
     if (found?.seconds) {
       return {seconds: found.seconds, decode: () => decode(file, sampleRate, found.fileRate)};

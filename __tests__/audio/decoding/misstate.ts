@@ -28,7 +28,7 @@ const mp3: Misstate = (file, factor) => {
 };
 
 const m4a: Misstate = (file, factor) => {
-  for (const [box, offset] of Object.entries({mvhd: 20, tkhd: 24, mdhd: 20})) {
+  for (const [box, offset] of Object.entries({mvhd: 20, tkhd: 24, mdhd: 20, elst: 12})) {
     scaleBigEndian(file, file.lastIndexOf(box) + offset, factor);
   }
 };
