@@ -28,10 +28,12 @@ interface Held {
 const SUPERSEDED: Loaded = {ok: false, reason: 'superseded'};
 /** A voice that is told to stop has faded by then. */
 const FADE_MS = 250;
+/** All songs in memory, together. A loop can play on while the longest song is decoded. */
+const ROOM_MS = MAX_SONG_MS + 60_000;
 
 /**
- * Decodes songs for the player. Loads wait in line, so that quick taps never decode several at once,
- * and the songs in memory never add up to more than the longest that is allowed.
+ * Decodes songs for the player. Loads wait in line, so that quick taps never decode several at once.
+ * A song that leaves no room for the next is set aside, and decoded again if the next one fails.
  */
 export class SongLoader {
   private loadsUnderWay = 0;
@@ -129,7 +131,7 @@ export class SongLoader {
 
   private async makeRoom(neededMs: number): Promise<void> {
     const isCrowded = (...songs: (Song | null | undefined)[]): boolean =>
-      songs.reduce((ms, song) => ms + 1000 * (song?.buffer.duration ?? 0), neededMs) > MAX_SONG_MS;
+      songs.reduce((ms, song) => ms + 1000 * (song?.buffer.duration ?? 0), neededMs) > ROOM_MS;
     const {held} = this;
     if (held?.song && isCrowded(held.song)) {
       this.holder.setAside();

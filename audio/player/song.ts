@@ -32,11 +32,12 @@ const LIMIT_SEC = MAX_SONG_MS / 1000 + 0.5;
 
 const msOf = (seconds: number): number => Math.min(MAX_SONG_MS, Math.round(seconds * 1000));
 
-function songOf({buffer, frames}: Sound, {bassUrl, cut}: Track): Decoded {
+async function songOf({buffer, frames}: Sound, {bassUrl, cut}: Track): Promise<Decoded> {
   const {sampleRate} = buffer;
   const start = cut ? Math.round(cut.startSec * sampleRate) : 0;
   const end = cut ? start + Math.round(cut.lengthSec * sampleRate) : frames;
   if (end <= start || end > frames) {
+    await decoder.free(buffer, 0);
     return UNDECODABLE;
   }
   const song = {

@@ -81,11 +81,11 @@ export interface Change {
 /** Plays `first` from 10 s, starts `loads` together, and plays on. */
 export async function changeSong(
   rig: Rig,
-  {urls, first, loads}: Change & {urls: Record<string, string>; first: string},
+  {tracks, first, loads}: Change & {tracks: Record<string, Track>; first: string},
 ) {
   const deck = deckOn(rig);
   const closed: string[] = [];
-  const trackOf = (name: string): Track => ({url: urls[name], close: () => closed.push(name)});
+  const trackOf = (name: string): Track => ({...tracks[name], close: () => closed.push(name)});
   await deck.load(trackOf(first));
   const before = deck.samples() as Samples;
   deck.seek(10_000);

@@ -2,6 +2,7 @@ import {describeOnEngines, fileUrl, playScene} from '../support/engines';
 import assert from 'node:assert/strict';
 import {join} from 'node:path';
 import {before, it} from 'node:test';
+import type {Track} from '../../../audio/contract';
 import {encode} from '../player/encode';
 import {writeFile} from '../player/playDeck';
 import {between, clickTimes, peak, toneLevelDb} from '../support/measure';
@@ -14,19 +15,16 @@ const song = (hz: number, seconds: number) =>
   encode(`${hz}.wav`, '-f', 'lavfi', '-i', `sine=${hz}:r=48000:d=${seconds}`);
 
 describeOnEngines('A change of song', engine => {
-  let urls: Record<string, string>;
+  let tracks: Record<string, Track>;
   before(() => {
-    const paths = {
-      short: song(100, 12),
-      long: song(200, 455),
-      junk: writeFile('junk.mp3', 'Not sound.'.repeat(99)),
+    const long = {url: fileUrl(engine, song(200, 481))};
+    tracks = {
+      short: {url: fileUrl(engine, song(100, 12))},
+      long,
+      other: long,
+      miscut: {...long, cut: {startSec: 0, lengthSec: 500}},
+      junk: {url: fileUrl(engine, writeFile('junk.mp3', 'Not sound.'.repeat(99)))},
     };
-    urls = Object.fromEntries(
-      Object.entries({...paths, other: paths.long}).map(([name, path]) => [
-        name,
-        fileUrl(engine, path),
-      ]),
-    );
   });
 
   const change = (first: string, ...loads: Change['loads']) =>
@@ -34,7 +32,7 @@ describeOnEngines('A change of song', engine => {
       engine,
       join(__dirname, 'decoding.scenes.ts'),
       'changeSong',
-      {urls, first, loads},
+      {tracks, first, loads},
       1,
     );
 
@@ -63,14 +61,18 @@ describeOnEngines('A change of song', engine => {
     assert.deepEqual(clickTimes(between(left, 0.1)), []);
   });
 
-  const setbacks: Record<string, Change['loads']> = {
-    'is dropped': [['other', UNTIL_DECODED]],
-    'is dropped for a file that fails': [['other', UNTIL_DECODED], ['junk']],
-  };
-  for (const [name, loads] of Object.entries(setbacks)) {
+  const setbacks: [string, Change['loads'], outcomes: string[]][] = [
+    ['fails once it is decoded', [['miscut']], ['undecodable']],
+    [
+      'is dropped for a file that fails',
+      [['other', UNTIL_DECODED], ['junk']],
+      ['superseded', 'undecodable'],
+    ],
+  ];
+  for (const [name, loads, outcomes] of setbacks) {
     it(`brings a long song back, playing in its place, if the next ${name}`, async () => {
       const {left, result} = await change('long', ...loads);
-      assert.deepEqual(result.outcomes, ['superseded', 'undecodable'].slice(0, loads.length));
+      assert.deepEqual(result.outcomes, outcomes);
       assert.deepEqual(
         result.closed,
         loads.map(([each]) => each),
