@@ -58,7 +58,7 @@ export function Player(): ReactElement {
             </Sized>
           </View>
           <View style={layout.controls}>
-            <Form ref={form} style={styles.form}>
+            <Form ref={form} style={layout.form}>
               <MarkerControls />
               <SpeedAndPitch />
               <Aids onOpened={() => form.current?.scrollToEnd({animated: false})} />
@@ -74,7 +74,6 @@ export function Player(): ReactElement {
 const styles = StyleSheet.create({
   neck: {flex: 5, marginHorizontal: GAP},
   waveform: {flex: 3, maxHeight: 220, minHeight: 80},
-  form: {flexBasis: 'auto'},
 });
 
 // The drawings take the room that the controls leave. Where that is too little, the controls scroll.
@@ -82,10 +81,12 @@ const upright = StyleSheet.create({
   page: {flex: 1},
   drawings: {flex: 1, gap: 2, minHeight: 270, paddingTop: 2},
   controls: {flexShrink: 1},
+  form: {flex: 0, flexBasis: 'auto', flexGrow: 0, flexShrink: 1},
 });
 
 const sideways = StyleSheet.create({
   page: {flex: 1, flexDirection: 'row'},
   drawings: {flex: 1, gap: 2, paddingTop: 2},
   controls: {maxWidth: 400, minWidth: 300, width: '44%'},
+  form: {},
 });

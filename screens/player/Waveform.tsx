@@ -1,18 +1,15 @@
 import {memo, type ReactElement, useEffect, useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {GestureDetector, useTapGesture} from 'react-native-gesture-handler';
 import Svg, {Path} from 'react-native-svg';
 import styled, {useTheme} from 'styled-components/native';
 import {waveformBars} from '../../analysis/waveform';
 import type {Size} from '../../controls/Sized';
 import {seek} from '../../flows/transport';
-import {rangeLengthLabel} from '../../labels/range';
-import {timeLabel} from '../../labels/time';
 import {rangeOf} from '../../records/abLoop';
-import {selectAbLoop, selectBeats, selectSong} from '../../slices/selectors';
+import {selectAbLoop, selectSong} from '../../slices/selectors';
 import {useAppDispatch, useAppSelector, useReadouts} from '../hooks';
 import {BeatLines} from './BeatLines';
-import {Figure} from './Figure';
 import {useMarkerDrag, useShownMarkers} from './MarkerDrag';
 import {MarkerHandle} from './MarkerHandle';
 import {
@@ -24,16 +21,9 @@ import {
   timelineOf,
 } from './timeline';
 import {usePlayhead} from './usePlayhead';
+import {TIMES_HEIGHT, WaveformTimes} from './WaveformTimes';
 
 const BAR_PITCH = 4;
-const TIMES_HEIGHT = 20;
-const REDRAW_MS = 40;
-
-const Caption = styled(Figure).attrs({allowFontScaling: false})``;
-
-const Length = styled(Caption)`
-  color: ${({theme}) => theme.attention};
-`;
 
 const Shade = styled.View<{$looping: boolean}>`
   background-color: ${({theme}) => theme.attention};
@@ -76,13 +66,6 @@ function RangeShade({timeline: {xOf}}: {timeline: Timeline}): ReactElement | nul
   );
 }
 
-function RangeLength(): ReactElement | null {
-  const loop = useShownMarkers();
-  const beats = useAppSelector(selectBeats);
-  const range = loop && rangeOf(loop);
-  return range && <Length>{rangeLengthLabel(range, beats)}</Length>;
-}
-
 function Progress({
   timeline,
   children,
@@ -90,12 +73,8 @@ function Progress({
   timeline: Timeline;
   children: ReactElement;
 }): ReactElement {
-  const ms = Math.max(timeline.fromMs, Math.min(timeline.toMs, usePlayhead(REDRAW_MS)));
+  const ms = Math.max(timeline.fromMs, Math.min(timeline.toMs, usePlayhead(40)));
   return <Played style={{width: timeline.xOf(ms) + 1}}>{children}</Played>;
-}
-
-function PlayheadTime(): ReactElement {
-  return <Caption testID="playhead">{timeLabel(usePlayhead(REDRAW_MS), 1)}</Caption>;
 }
 
 interface PagerProps {
@@ -171,21 +150,8 @@ export function Waveform({
         <MarkerHandle marker="A" timeline={timeline} />
         <MarkerHandle marker="B" timeline={timeline} />
       </View>
-      <View style={styles.times}>
-        <Caption $faint testID="waveform-from">
-          {timeLabel(fromMs, zoomed ? 1 : 0)}
-        </Caption>
-        <PlayheadTime />
-        <RangeLength />
-        <Caption $faint testID="waveform-to">
-          {timeLabel(toMs, zoomed ? 1 : 0)}
-        </Caption>
-      </View>
+      <WaveformTimes {...{fromMs, toMs, zoomed}} />
       {zoomed && !range && <Pager page={timeline} durationMs={durationMs} onTurn={setPageMs} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  times: {flexDirection: 'row', justifyContent: 'space-between', paddingHorizontal: MARGIN / 2},
-});
