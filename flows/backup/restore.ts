@@ -34,7 +34,7 @@ export const restoreBackup =
     // Worked out again after the write, since an import may have added songs meanwhile.
     const result = (): Saved => restored(savedOf(getState()), backup);
     try {
-      await archive.write(result, () => dispatch(savedReplaced(result())));
+      await archive.writeWhole(result, () => dispatch(savedReplaced(result())));
       dispatch(toastShown({text: 'Backup restored'}));
     } catch (error) {
       dispatch(errorShown('Could not restore. Your data is unchanged.', error));

@@ -3,7 +3,8 @@ import type {Saved} from '../../records/saved';
 import {changedNames, type Texts, textsBetween} from './layout';
 import type {Found} from './reading';
 
-const BATCH = 500;
+/** Before Android 12, one call can name at most this many keys. */
+const BATCH = 999;
 
 export const NOT_READ = 'Your saved data has not been read yet.';
 
@@ -13,11 +14,21 @@ type Chores = Pick<Found, 'moves' | 'outdated'>;
 
 const NO_CHORES: Chores = {moves: {}, outdated: []};
 
-/** Before Android 12, one query can name at most 999 keys. */
-function batches(keys: string[]): string[][] {
-  return Array.from({length: Math.ceil(keys.length / BATCH)}, (_, i) =>
-    keys.slice(i * BATCH, (i + 1) * BATCH),
+function batches<Item>(items: Item[]): Item[][] {
+  return Array.from({length: Math.ceil(items.length / BATCH)}, (_, i) =>
+    items.slice(i * BATCH, (i + 1) * BATCH),
   );
+}
+
+/**
+ * In an order that may be cut short anywhere: a copy is set aside before its key is used again,
+ * songs precede the settings that name or migrate them, and removals come last.
+ */
+function inParts(texts: Texts): Texts[] {
+  const rank = ([key, text]: [string, string]): number =>
+    text === '' ? 3 : key.startsWith('set-aside/') ? 0 : key.startsWith('song/') ? 1 : 2;
+  const ordered = Object.entries(texts).sort((a, b) => rank(a) - rank(b));
+  return batches(ordered).map(part => Object.fromEntries(part));
 }
 
 /** Keeps a key-value store in step with `Saved`. It writes nothing until all has been read. */
@@ -54,23 +65,32 @@ export class Archive {
   }
 
   /**
-   * Makes the store hold what `saved` gives when this write's turn comes, in one transaction.
-   * `onWritten` runs before any later write begins.
+   * Makes the store hold what `saved` gives when this write's turn comes. That is one transaction,
+   * unless more than `BATCH` records have changed.
    */
-  write(saved: () => Saved, onWritten?: () => void): Promise<void> {
-    const done = this.queue.then(() => this.writeNow(saved())).then(onWritten);
+  write(saved: () => Saved): Promise<void> {
+    return this.inTurn(() => this.writeNow(saved(), inParts));
+  }
+
+  /** As `write`, but all or nothing at any size. `onWritten` runs before any later write begins. */
+  writeWhole(saved: () => Saved, onWritten: () => void): Promise<void> {
+    return this.inTurn(() => this.writeNow(saved(), texts => [texts]).then(onWritten));
+  }
+
+  private inTurn(work: () => Promise<void>): Promise<void> {
+    const done = this.queue.then(work);
     this.queue = done.catch(() => {});
     return done;
   }
 
-  private async writeNow(saved: Saved): Promise<void> {
+  private async writeNow(saved: Saved, split: (texts: Texts) => Texts[]): Promise<void> {
     if (!this.stored) {
       throw new Error(NOT_READ);
     }
     const {moves, outdated} = this.chores;
     const texts = {...moves, ...textsBetween(this.stored, saved, outdated)};
-    if (Object.keys(texts).length > 0) {
-      await this.store.setMany(texts);
+    for (const part of split(texts)) {
+      await this.store.setMany(part);
     }
     this.stored = saved;
     this.chores = NO_CHORES;

@@ -82,6 +82,7 @@ describe.each(['android', 'ios'] as const)('on %s', os => {
     expect(song.url).toMatch(/^file:\/\/\/data\/My%20Cache\/working-copies\/[a-z0-9.-]+$/);
     expect(song.url.endsWith(extension)).toBe(true);
     expect(disk.at(song.url)).toBe(content);
+    expect(await song.head()).toBe(content.slice(0, 8));
 
     song.close();
     song.close();

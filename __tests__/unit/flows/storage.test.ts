@@ -186,6 +186,24 @@ test('a failed write is shown and tried again', async () => {
   expect((await app.relaunch()).state().scale.pattern).toBe(4);
 });
 
+test('a large library of version 1 is migrated whole, though its rewriting is cut short', async () => {
+  const old = JSON.parse(readFileSync('__tests__/fixtures/storage-v1.json', 'utf8'));
+  const [key, text] = Object.entries(old)[0];
+  const others = Array.from({length: 1200}, () => randomUUID()).map(id => [
+    `song/${id}`,
+    stored({...JSON.parse(text).value, id, title: 'Other'}),
+  ]);
+  delete old[key];
+  const storage = fakeStorage({...old, ...Object.fromEntries(others), [key]: text});
+  storage.fails = name => name === 'setMany' && storage.writes.length === 1;
+  const app = await (await launch({storage})).relaunch();
+  const speeds = Object.values(app.state().songs).map(song => song.speedPct);
+  expect([speeds.length, speeds.filter(pct => pct !== 100)]).toEqual([LOOPS.length + 1201, [60]]);
+  expect(Object.values(app.storage.data).filter(each => JSON.parse(each).version === 1)).toEqual(
+    [],
+  );
+});
+
 test('a library with more songs than one query can name opens whole', async () => {
   const app = await launch();
   const ids = Array.from({length: 1200}, () => randomUUID());

@@ -21,7 +21,7 @@ export function fakeStorage(initial = {}) {
     if (storage.fails(name)) {
       throw new Error('The disk is full.');
     }
-    if (arg?.length > 999) {
+    if (Object.keys(arg ?? {}).length > 999) {
       throw new Error('too many SQL variables');
     }
     const result = body(arg);
