@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {activatable} from '../../controls/assistive';
 import {spoken} from '../../labels/music';
-import {type FrettedNote, OPEN_MIDI, positionId} from '../../theory/neck';
+import {type FrettedNote, positionId} from '../../theory/neck';
 import {roleOf} from '../../theory/scales';
 import {degreeName, noteName} from '../../theory/spelling';
 import type {Geometry} from './geometry';
@@ -36,9 +36,8 @@ export const Notes = memo(function NotesView(
         const said = spoken(degree ? `${name}, degree ${degree}` : name);
         return (
           <View
-            // The next pattern has most of the same pitches, so their views only move.
-            // The whole neck repeats pitches.
-            key={onNote ? i : OPEN_MIDI[string] + fret}
+            // Moving a view costs less than making one.
+            key={i}
             accessible
             role="img"
             aria-label={`${said}, ${string} string, fret ${fret}${isHidden ? ', hidden' : ''}`}

@@ -28,6 +28,25 @@ export interface ViewProps extends Size {
   shown: ShownPattern;
 }
 
+export function patternOf(
+  settings: NeckSettings,
+  pattern: number,
+  octaveUpFrom: number | null,
+): ShownPattern {
+  const {scale, strings} = settings;
+  const notes = patternNotes(scale, pattern, strings, octaveUpFrom);
+  return {
+    settings,
+    scale,
+    pattern,
+    octaveUpFrom,
+    notes,
+    span: spanOf(notes),
+    raised: isOctaveUp(scale, pattern, octaveUpFrom),
+    canRaise: fitsOctaveUp(scale, pattern),
+  };
+}
+
 const selectSettings = createSelector(
   [
     selectShownScale,
@@ -44,20 +63,7 @@ export const selectPattern = createSelector(
     (state: State) => state.scale.pattern,
     (state: State) => state.scale.octaveUpFrom,
   ],
-  (settings, pattern, octaveUpFrom): ShownPattern => {
-    const {scale, strings} = settings;
-    const notes = patternNotes(scale, pattern, strings, octaveUpFrom);
-    return {
-      settings,
-      scale,
-      pattern,
-      octaveUpFrom,
-      notes,
-      span: spanOf(notes),
-      raised: isOctaveUp(scale, pattern, octaveUpFrom),
-      canRaise: fitsOctaveUp(scale, pattern),
-    };
-  },
+  patternOf,
 );
 
 export function usePattern(): ShownPattern {

@@ -1,39 +1,46 @@
-import {
-  memo,
-  type ReactElement,
-  startTransition,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
-import {Platform, StyleSheet, View} from 'react-native';
+import {type ComponentType, type ReactElement, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../controls/Button';
 import {Sized} from '../../controls/Sized';
 import {GAP} from '../../Primitives';
 import {type ScaleSelection, VIEW_MODES} from '../../records/scaleSelection';
-import {ChordRootContext} from '../chords/ChordFollower';
+import {PATTERNS} from '../../theory/patterns';
 import {useAppSelector, useIsLandscape, useRoutes} from '../hooks';
 import {FretboardControls} from '../neck/FretboardControls';
 import {FretboardView} from '../neck/FretboardView';
 import {SingleView} from '../neck/SingleView';
 import {SummaryView} from '../neck/SummaryView';
-import {type ShownPattern, usePattern} from '../neck/usePattern';
+import {patternOf, type ShownPattern, usePattern, type ViewProps} from '../neck/usePattern';
 import {ZoomView} from '../neck/ZoomView';
+import {Layers} from './Layers';
 import {PatternColumn, PatternRow} from './PatternControls';
 import {useIsTight} from './useIsTight';
 
-// Long enough for the view on top to be painted first.
-const LAG_MS = 100;
-
 const VIEWS = {single: SingleView, summary: SummaryView, zoom: ZoomView, fretboard: FretboardView};
 
-const Pane = memo(function PaneView({
-  mode,
-  shown,
+type PatternsProps = ViewProps & {Drawing: ComponentType<ViewProps>};
+type PatternData = Omit<PatternsProps, 'shown'> & Pick<ShownPattern, 'settings' | 'octaveUpFrom'>;
+
+function OnePattern({id, data}: {id: number; data: PatternData}): ReactElement {
+  const {Drawing, settings, octaveUpFrom, ...size} = data;
+  return <Drawing {...size} shown={patternOf(settings, id, octaveUpFrom)} />;
+}
+
+function Patterns({Drawing, width, height, shown}: PatternsProps): ReactElement {
+  const {settings, octaveUpFrom, pattern} = shown;
+  const data = useMemo(
+    () => ({Drawing, width, height, settings, octaveUpFrom}),
+    [Drawing, width, height, settings, octaveUpFrom],
+  );
+  return <Layers ids={PATTERNS} top={pattern} data={data} Content={OnePattern} />;
+}
+
+function Pane({
+  id: mode,
+  data: shown,
 }: {
-  mode: ScaleSelection['viewMode'];
-  shown: ShownPattern;
+  id: ScaleSelection['viewMode'];
+  data: ShownPattern;
 }): ReactElement {
   const routes = useRoutes();
   const landscape = useIsLandscape();
@@ -42,7 +49,15 @@ const Pane = memo(function PaneView({
   const onePattern = mode === 'single' || mode === 'zoom';
   return (
     <View style={[styles.pane, onePattern && landscape && styles.beside]}>
-      <Sized style={styles.fill}>{size => <Drawing {...size} shown={shown} />}</Sized>
+      <Sized style={styles.fill}>
+        {size =>
+          onePattern ? (
+            <Patterns {...size} {...{Drawing, shown}} />
+          ) : (
+            <Drawing {...size} shown={shown} />
+          )
+        }
+      </Sized>
       {onePattern &&
         (landscape ? (
           <PatternColumn pattern={shown.pattern} tight={tight} />
@@ -60,44 +75,13 @@ const Pane = memo(function PaneView({
       )}
     </View>
   );
-});
+}
 
-/** Keeps a browser's focus out of a covered view. That restyles all of it, so it waits for the lag. */
-const focusLock = (inert: boolean): object => (Platform.OS === 'web' ? {inert} : {});
-
-/** All four views stay drawn, so that a tab or a pedal only uncovers one. The covered ones lag. */
 export function ScaleArea(): ReactElement {
   const view = useAppSelector(state => state.scale.viewMode);
-  const shown = usePattern();
-  const root = useContext(ChordRootContext);
-  const now = useMemo(() => ({view, shown, root}), [view, shown, root]);
-  const [lagging, setLagging] = useState<typeof now | null>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => startTransition(() => setLagging(now)), LAG_MS);
-    return () => clearTimeout(timer);
-  }, [now]);
   return (
     <View style={styles.fill}>
-      {VIEW_MODES.map(mode => {
-        const covered = mode !== view;
-        const drawn = covered ? lagging : now;
-        return (
-          <View
-            key={mode}
-            aria-hidden={covered}
-            collapsable={false}
-            style={[StyleSheet.absoluteFill, styles.layer, covered && styles.covered]}
-          >
-            {drawn && (
-              <View {...focusLock(mode !== (lagging ?? now).view)} style={styles.fill}>
-                <ChordRootContext value={drawn.root}>
-                  <Pane mode={mode} shown={drawn.shown} />
-                </ChordRootContext>
-              </View>
-            )}
-          </View>
-        );
-      })}
+      <Layers withControls ids={VIEW_MODES} top={view} data={usePattern()} Content={Pane} />
     </View>
   );
 }
@@ -106,9 +90,4 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   pane: {flex: 1, gap: GAP, padding: GAP},
   beside: {flexDirection: 'row'},
-  layer: Platform.select<object>({web: {willChange: 'opacity'}, default: {}}),
-  covered: Platform.select<object>({
-    web: {opacity: 0, zIndex: -1},
-    default: {opacity: 0, pointerEvents: 'none'},
-  }),
 });
