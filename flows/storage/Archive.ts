@@ -1,6 +1,6 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
 import type {Saved} from '../../records/saved';
-import {changedNames, type Texts, textsBetween} from './layout';
+import {changedNames, SET_ASIDE, type Texts, textsBetween} from './layout';
 import type {Found} from './reading';
 
 /** Before Android 12, one call can name at most this many keys. */
@@ -26,7 +26,7 @@ function batches<Item>(items: Item[]): Item[][] {
  */
 function inParts(texts: Texts): Texts[] {
   const rank = ([key, text]: [string, string]): number =>
-    text === '' ? 3 : key.startsWith('set-aside/') ? 0 : key.startsWith('song/') ? 1 : 2;
+    text === '' ? 3 : key.startsWith(SET_ASIDE) ? 0 : key.startsWith('song/') ? 1 : 2;
   const ordered = Object.entries(texts).sort((a, b) => rank(a) - rank(b));
   return batches(ordered).map(part => Object.fromEntries(part));
 }

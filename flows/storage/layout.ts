@@ -17,6 +17,9 @@ const FOLDERS = new Map([
   ['effect', 'effects'],
 ]);
 
+/** Followed by the time and the key that the record had. */
+export const SET_ASIDE = 'set-aside/';
+
 const envelopeSchema = v.object({version: versionSchema, value: v.unknown()});
 
 const someSavedSchema = v.partial(

@@ -1,9 +1,9 @@
 import {FORMAT_VERSION} from '../../records/migration';
 import type {Fields} from '../../records/migrationStep';
 import type {SomeSaved} from '../../records/saved';
-import {check, type Texts, type Unchecked, unwrap} from './layout';
+import {check, SET_ASIDE, type Texts, type Unchecked, unwrap} from './layout';
 
-const SET_ASIDE = /^set-aside\/\d+\//;
+const FOLDER = new RegExp(`^${SET_ASIDE}\\d+/`);
 
 interface Reading {
   records: SomeSaved;
@@ -24,11 +24,11 @@ function orNull<Value>(attempt: () => Value): Value | null {
 function readTogether(texts: [key: string, text: string][]): Reading {
   const found = texts.map(([key, text]): [string, Unchecked | null] => [
     key,
-    orNull(() => unwrap(key.replace(SET_ASIDE, ''), text)),
+    orNull(() => unwrap(key.replace(FOLDER, ''), text)),
   ]);
   const settings: Record<number, Fields> = {};
   for (const [key, record] of found) {
-    if (record && !key.replace(SET_ASIDE, '').includes('/')) {
+    if (record && !key.replace(FOLDER, '').includes('/')) {
       settings[record.version] = {...settings[record.version], ...record.fields};
     }
   }
@@ -72,7 +72,7 @@ export function sortOut(texts: Texts): Found {
   const folders = new Map<string, [string, string][]>([['', []]]);
   const moves: Texts = {};
   for (const [key, text] of Object.entries(texts)) {
-    const folder = SET_ASIDE.exec(key)?.[0] ?? '';
+    const folder = FOLDER.exec(key)?.[0] ?? '';
     if (text === '') {
       moves[key] = '';
     } else if (folders.has(folder)) {
@@ -84,7 +84,7 @@ export function sortOut(texts: Texts): Found {
   const [current, ...setAside] = [...folders]
     .sort(([a], [b]) => (a < b ? -1 : 1))
     .map(([, entries]) => readTogether(entries));
-  const folder = `set-aside/${Date.now()}/`;
+  const folder = `${SET_ASIDE}${Date.now()}/`;
   for (const key of current.unreadable) {
     Object.assign(moves, {[key]: '', [folder + key]: texts[key]});
   }
