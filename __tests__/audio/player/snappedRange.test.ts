@@ -1,0 +1,91 @@
+import {fileUrl} from '../support/engines';
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+import {LOOPS} from '../../../loops/catalogue';
+import {cutOf} from '../../../loops/loop';
+import {placeOn, playedRange} from '../../../records/abLoop';
+import {stemPath} from '../../../tools/loops/stemPath';
+import {framesIn, SAMPLE_RATE} from '../support/signals';
+import type {Step} from './deck.scenes';
+import {pace, playDeck} from './playDeck';
+
+const [FIRST_BEAT, BEATS, PASSES] = [8, 8, 4];
+const LATE_MS = 140;
+const REACH = framesIn(0.002);
+
+/** How steeply the treble rises at each frame, which peaks on a drum's attack. */
+function steepness(samples: Float32Array) {
+  const sums = new Float64Array(samples.length);
+  for (let i = 1; i < samples.length; i++) {
+    sums[i] = sums[i - 1] + Math.abs(samples[i] - samples[i - 1]);
+  }
+  return sums.map((sum, i) => Math.max(0, sums[i + REACH] - 2 * sum + sums[i - REACH]) || 0);
+}
+
+/** How long after `beatSec` its attack comes: the band does not play dead on the grid. */
+function lagSec(song: Float64Array, beatSec: number) {
+  const around = song.subarray(framesIn(beatSec - 0.02), framesIn(beatSec + 0.02));
+  return around.indexOf(Math.max(...around)) / SAMPLE_RATE - 0.02;
+}
+
+/** The time near `nearSec` at which `heard` has the attack that `song` has at `songSec`. */
+function attackSec(heard: Float64Array, nearSec: number, song: Float64Array, songSec: number) {
+  const attack = song.subarray(framesIn(songSec - 0.01), framesIn(songSec + 0.02));
+  let [best, most] = [0, 0];
+  for (let at = framesIn(nearSec - 0.04); at < framesIn(nearSec + 0.04); at += 4) {
+    const from = at - framesIn(0.01);
+    const match = attack.reduce((sum, value, i) => sum + value * heard[from + i], 0);
+    [best, most] = match > most ? [at, match] : [best, most];
+  }
+  return best / SAMPLE_RATE;
+}
+
+// Beats of 500, 444.44 and 666.67 ms: the last two fall between whole milliseconds.
+for (const slug of ['night-shift-funk', 'boxcar-boogie', 'back-alley-blues']) {
+  const loop = LOOPS.find(each => each.slug === slug);
+  const beatSec = 60 / loop.bpm;
+  const beats = Array.from({length: 4 * loop.bars + 1}, (_, n) => 1000 * n * beatSec);
+  const [aMs, bMs] = [FIRST_BEAT, FIRST_BEAT + BEATS].map(n =>
+    placeOn({durationMs: Math.round(beats.at(-1)), beats}, beats[n] + LATE_MS),
+  );
+  const range = playedRange({songId: loop.id, aMs, bMs, enabled: true}, beats);
+  const [url, bassUrl] = (['band', 'bass'] as const).map(stem =>
+    fileUrl('phone', stemPath(loop, stem)),
+  );
+  const play = (...steps: Step[]) =>
+    playDeck('phone', [['load', {url, bassUrl, cut: cutOf(loop)}], ...steps]);
+
+  for (const speedPct of [50, 100, 150]) {
+    test(`two bars of ${loop.title}, marked late and snapped, keep the beat at ${speedPct} %`, async t => {
+      const song = steepness((await play(['play'], bMs / 1000)).left);
+      const heardBeatSec = (beatSec * 100) / speedPct;
+      const {left, result} = await play(
+        pace(speedPct),
+        ['setRange', range],
+        ['seek', range.aMs],
+        ['play'],
+        1,
+        ['positionMs'],
+        PASSES * BEATS * heardBeatSec,
+      );
+      const heard = steepness(left);
+      const [{atSec, ms}] = result.positions;
+      const startSec = atSec - (ms - range.aMs) / (10 * speedPct);
+      const timeOf = (n: number) => {
+        const songSec = (FIRST_BEAT + (n % BEATS)) * beatSec;
+        const lag = lagSec(song, songSec);
+        const heardLag = (lag * 100) / speedPct;
+        return (
+          attackSec(heard, startSec + n * heardBeatSec + heardLag, song, songSec + lag) - heardLag
+        );
+      };
+      const slipsMs = Array.from({length: PASSES}, (_, pass) => {
+        const seam = (pass + 1) * BEATS;
+        return 1000 * (timeOf(seam) - timeOf(seam - 1) - heardBeatSec);
+      });
+      const report = `Slips of ${slipsMs.map(slip => slip.toFixed(2)).join(', ')} ms`;
+      t.diagnostic(report);
+      assert.ok(Math.max(...slipsMs.map(Math.abs)) <= 3, report);
+    });
+  }
+}
