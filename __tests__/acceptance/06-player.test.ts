@@ -64,6 +64,7 @@ appTest('6. Half speed doubles the length at the same pitch; +2 keeps the tempo'
   const note = t => (t % 1 < 0.5 ? 0.4 * Math.sin(2 * Math.PI * 110 * t) : 0);
   await importAndPlay(page, wavUpload('Note.wav', signal(20, note)));
   await tap(page, /Open the player/);
+  await slide(page, 'Speed', 0);
   const slow = await heard(page);
   assertNear(slow.beatSec, 2, 0.04);
   assertNear(slow.cents, 0, 10);
