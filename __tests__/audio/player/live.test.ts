@@ -3,11 +3,11 @@ import {openPhoneRig} from '../../../tools/engine/phone';
 import assert from 'node:assert/strict';
 import {it, type TestContext} from 'node:test';
 import {AudioContext, AudioManager} from 'react-native-audio-api';
+import {decoder} from '../../../audio/decoding/decoder';
 import {openLiveDeck} from '../../../audio/liveDeck';
 import {bufferSec, outputDelaySec} from '../../../audio/player/speaker';
 import {DEFAULT_EFFECTS} from '../../../records/effectSlot';
 import {settleEngine} from '../../../tools/engine/phoneLibrary';
-import {floatWav} from '../../../tools/render/floatWav';
 import {between, peak} from '../support/measure';
 import {SAMPLE_RATE, tone} from '../support/signals';
 import {wavUrl} from './playDeck';
@@ -51,10 +51,9 @@ it('stays awake while a song loads, and sleeps soon after a pause', async test =
   deck.pause();
   let finishReading = () => {};
   const reading = new Promise<void>(resolve => (finishReading = resolve));
-  const wav = floatWav([tone(110, 1)], SAMPLE_RATE);
-  // A development build fetches its loops, and this fetch is as slow as the test likes.
-  test.mock.method(globalThis, 'fetch', () => reading.then(() => new Response(wav)));
-  const loaded = deck.load({url: 'http://songs.invalid/slow.wav'});
+  const {open} = decoder;
+  test.mock.method(decoder, 'open', (...args: Parameters<typeof open>) => reading.then(() => open(...args)));
+  const loaded = deck.load({url: wavUrl('phone', tone(110, 1))});
   await rig.advance(5);
   assert.equal(context.state, 'running');
   finishReading();

@@ -146,7 +146,10 @@ export function bassSmearDb(notes: Note[], out: Float32Array, rate: number) {
       const due = Math.round((1000 * at) / rate);
       // A note that starts early is not smeared, so allow for that, but not for a slow swell.
       const isBefore = (ms: number) => energy(ms - 50, ms) / energy(ms, ms + 50) < 0.25;
-      const start = range(due - 30, due + 30).filter(isBefore).pop() ?? due - 31;
+      const start =
+        range(due - 30, due + 30)
+          .filter(isBefore)
+          .pop() ?? due - 31;
       return Math.max(-40, db(energy(start - 65, start - 15) / energy(start, start + 50)));
     }),
   );
