@@ -14,33 +14,40 @@ import {ChordRootContext} from '../chords/ChordFollower';
 // Long enough for the layer on top to be painted first.
 const LAG_MS = 100;
 
+export interface ContentProps<Id, Data> {
+  id: Id;
+  data: Data;
+  /** It has been on top for a moment. Always so for plain drawings. */
+  settled: boolean;
+}
+
 interface LayersProps<Id, Data> {
   ids: readonly Id[];
   top: Id;
   /** Keep its identity while it is the same. */
   data: Data;
-  Content: ComponentType<{id: Id; data: Data}>;
+  Content: ComponentType<ContentProps<Id, Data>>;
   /** The layers measure themselves and take focus. Plain drawings can be put away more cheaply. */
   withControls?: boolean;
 }
 
-interface LayerProps<Id, Data> extends Pick<LayersProps<Id, Data>, 'data' | 'Content'> {
-  id: Id;
+interface LayerProps<Id, Data> extends ContentProps<Id, Data> {
+  Content: ComponentType<ContentProps<Id, Data>>;
   cover: StyleProp<ViewStyle>;
-  locked: boolean;
 }
 
 function LayerView<Id, Data>({
-  id,
-  data,
   Content,
   cover,
-  locked,
+  id,
+  data,
+  settled,
 }: LayerProps<Id, Data>): ReactElement {
-  const content = useMemo(() => <Content id={id} data={data} />, [Content, id, data]);
+  const content = useMemo(() => <Content {...{id, data, settled}} />, [Content, id, data, settled]);
   return (
     <View aria-hidden={Boolean(cover)} collapsable={false} style={[styles.layer, cover]}>
-      <View {...(Platform.OS === 'web' && {inert: locked})} style={styles.fill}>
+      {/* This keeps a browser's focus out. It restyles the whole layer, so it waits too. */}
+      <View {...(Platform.OS === 'web' && {inert: !settled})} style={styles.fill}>
         {content}
       </View>
     </View>
@@ -74,8 +81,7 @@ export function Layers<Id extends string | number, Data>(
                 {...{id, Content}}
                 data={drawn.data}
                 cover={id !== top && (withControls ? styles.covered : styles.putAway)}
-                // This keeps a browser's focus out. It restyles the whole layer, so it lags too.
-                locked={withControls && id !== (lagging ?? now).top}
+                settled={!withControls || id === (lagging ?? now).top}
               />
             </ChordRootContext>
           )

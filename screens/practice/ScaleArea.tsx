@@ -12,7 +12,7 @@ import {SingleView} from '../neck/SingleView';
 import {SummaryView} from '../neck/SummaryView';
 import {patternOf, type ShownPattern, usePattern, type ViewProps} from '../neck/usePattern';
 import {ZoomView} from '../neck/ZoomView';
-import {Layers} from './Layers';
+import {type ContentProps, Layers} from './Layers';
 import {PatternColumn, PatternRow} from './PatternControls';
 import {useIsTight} from './useIsTight';
 
@@ -21,27 +21,32 @@ const VIEWS = {single: SingleView, summary: SummaryView, zoom: ZoomView, fretboa
 type PatternsProps = ViewProps & {Drawing: ComponentType<ViewProps>};
 type PatternData = Omit<PatternsProps, 'shown'> & Pick<ShownPattern, 'settings' | 'octaveUpFrom'>;
 
-function OnePattern({id, data}: {id: number; data: PatternData}): ReactElement {
+function OnePattern({id, data}: ContentProps<number, PatternData>): ReactElement {
   const {Drawing, settings, octaveUpFrom, ...size} = data;
   return <Drawing {...size} shown={patternOf(settings, id, octaveUpFrom)} />;
 }
 
-function Patterns({Drawing, width, height, shown}: PatternsProps): ReactElement {
+/** Only the view on top keeps all five. */
+function Patterns({
+  Drawing,
+  width,
+  height,
+  shown,
+  all,
+}: PatternsProps & {all: boolean}): ReactElement {
   const {settings, octaveUpFrom, pattern} = shown;
   const data = useMemo(
     () => ({Drawing, width, height, settings, octaveUpFrom}),
     [Drawing, width, height, settings, octaveUpFrom],
   );
-  return <Layers ids={PATTERNS} top={pattern} data={data} Content={OnePattern} />;
+  return <Layers ids={all ? PATTERNS : [pattern]} top={pattern} data={data} Content={OnePattern} />;
 }
 
 function Pane({
   id: mode,
   data: shown,
-}: {
-  id: ScaleSelection['viewMode'];
-  data: ShownPattern;
-}): ReactElement {
+  settled,
+}: ContentProps<ScaleSelection['viewMode'], ShownPattern>): ReactElement {
   const routes = useRoutes();
   const landscape = useIsLandscape();
   const tight = useIsTight();
@@ -52,7 +57,7 @@ function Pane({
       <Sized style={styles.fill}>
         {size =>
           onePattern ? (
-            <Patterns {...size} {...{Drawing, shown}} />
+            <Patterns {...size} {...{Drawing, shown}} all={settled} />
           ) : (
             <Drawing {...size} shown={shown} />
           )
