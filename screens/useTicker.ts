@@ -1,4 +1,4 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useNavigationState, useRoute} from '@react-navigation/native';
 import {useEffect, useState, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 
@@ -7,13 +7,17 @@ function onAppStateChange(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** This screen is on top and the app is in view. */
+/** The app is in view, and this screen is on top or shows through the Analysis sheet. */
 export function useIsVisible(): boolean {
   const inView = useSyncExternalStore(
     onAppStateChange,
     () => AppState.currentState !== 'background',
   );
-  return useIsFocused() && inView;
+  const {key} = useRoute();
+  const inFront = useNavigationState(
+    ({routes}) => routes.filter(route => route.name !== 'Analysis').pop()?.key === key,
+  );
+  return inFront && inView;
 }
 
 /** Redraws the calling component every so often, while `running`. */

@@ -1,7 +1,16 @@
 import assert from 'node:assert/strict';
 import {LOOPS} from '../../loops/catalogue';
 import {chartedChordAt, watchChords} from '../../tools/browser/chords';
-import {find, importAndPlay, playLoop, slide, tap, tapWaveform} from '../../tools/browser/user';
+import {
+  find,
+  importAndPlay,
+  openLibrary,
+  playLoop,
+  slide,
+  songRow,
+  tap,
+  tapWaveform,
+} from '../../tools/browser/user';
 import {tone} from '../audio/support/signals';
 import {appTest, wavUpload} from './support';
 
@@ -77,4 +86,14 @@ appTest('no frame shows a stale chord, through seeks, speeds and A–B passes', 
     });
     assert.deepEqual(stale, []);
   }
+});
+
+appTest('the chords move on behind the Analysis sheet', async page => {
+  await openLibrary(page, 'Loops');
+  await songRow(page, 'Night Shift Funk').click();
+  await find(page, 'button', 'Keep current scale').waitFor();
+  const display = page.getByLabel(/^Chord .*, bar /);
+  const first = await display.getAttribute('aria-label');
+  await display.and(page.locator(`:not([aria-label="${first}"])`)).waitFor();
+  assert.ok(await find(page, 'button', 'Keep current scale').isVisible());
 });
