@@ -3,7 +3,7 @@ import type {Nodes} from './Nodes';
 import type {SwitchingLine} from './SwitchingLine';
 
 /** Echoes ring on untouched for a second, and are then faded. */
-const FADE = {afterSec: 1, overSec: 0.25};
+const FADE = {afterSec: 1, overSec: 0.25, stages: 1};
 /** They are 85 dB down by now. */
 export const ECHOES_END_SEC = FADE.afterSec + 10 * FADE.overSec;
 

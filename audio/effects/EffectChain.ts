@@ -23,9 +23,9 @@ interface Link {
   apply(slot: EffectSlot | undefined): void;
 }
 
-const GUARD_ENTRY = {overSec: 0.001};
+const GUARD_FADE = {overSec: 0.001, afterSec: 0, stages: 1};
 /** Its line fills first. The crossfade to the later song is short, so that it is not heard as a comb. */
-const LIMITER_ENTRY = {afterSec: 0.004, overSec: 0.003, eased: true};
+const LIMITER_FADE = {overSec: 0.003, afterSec: 0.004, stages: 8};
 const FOLLOW_MUSIC: readonly EffectKind[] = ['compressor', 'flanger', 'delay'];
 const mix = ({mixPct}: {mixPct: number}): number => mixPct / 100;
 
@@ -45,7 +45,7 @@ export class EffectChain {
   constructor(context: AudioContext, agenda: Agenda, destination: AudioNode) {
     this.nodes = new Nodes(context, agenda);
     this.input = this.nodes.bus();
-    this.guard = new Stage(this.nodes, this.input, {build: buildGuard, entry: GUARD_ENTRY});
+    this.guard = new Stage(this.nodes, this.input, {build: buildGuard, fade: GUARD_FADE});
     this.end = this.guard.output;
     this.add('filter', {build: buildFilter});
     this.add('eq', {build: buildEq});
@@ -54,7 +54,7 @@ export class EffectChain {
     this.add('flanger', {build: buildFlanger, mix});
     this.add('delay', {build: buildDelay, mix});
     this.add('reverb', {build: buildReverb, mix});
-    this.limiter = new Stage(this.nodes, this.end, {build: buildLimiter, entry: LIMITER_ENTRY});
+    this.limiter = new Stage(this.nodes, this.end, {build: buildLimiter, fade: LIMITER_FADE});
     const {output} = this.limiter;
     output.connect(destination);
     this.meters = new MeterBridge(this.nodes, output, destination, () => compressor.running);

@@ -11,18 +11,32 @@ import {
   GainNode,
 } from 'react-native-audio-api';
 import type {Agenda} from '../Agenda';
-import {ease} from '../ease';
 import {bufferSec} from '../player/speaker';
+import {ease} from './ease';
 
 const LEAST_LEAD_SEC = 0.01;
 const GLIDE_SEC = 0.008;
+const LEAP_STAGES = 8;
+/** Changes that are closer than this are a drag. */
+const DRAG_GAP_SEC = 0.03;
 
 export interface Glide {
   /** The time constant. */
   overSec?: number;
   afterSec?: number;
-  /** For a switch that may be followed by a boost. It costs too many events for a drag. */
-  eased?: boolean;
+  /** How gently it sets off: see `ease`. Left out, a leap is eased and a drag, which is costly, is not. */
+  stages?: number;
+}
+
+/** A crossfade between unlike sounds, which 50 dB of boost may follow. */
+export const SWITCH = {overSec: 0.016, stages: 24};
+
+interface Target {
+  value: number;
+  /** When its last event starts. */
+  fromSec: number;
+  /** When the glide to it was asked for. */
+  glideSec: number;
 }
 
 /**
@@ -32,7 +46,7 @@ export interface Glide {
 export class Nodes {
   private held: AudioNode[] = [];
   private drives: [AudioNode, AudioParam][] = [];
-  private readonly targets = new Map<AudioParam, {value: number; fromSec: number}>();
+  private readonly targets = new Map<AudioParam, Target>();
 
   constructor(
     readonly context: AudioContext,
@@ -56,7 +70,7 @@ export class Nodes {
 
   /** After this long a default glide is about 80 dB from its target. */
   get settleSec(): number {
-    return this.leadSec + 10 * GLIDE_SEC;
+    return this.leadSec + 11 * GLIDE_SEC;
   }
 
   /** A group that can be released on its own. */
@@ -144,29 +158,26 @@ export class Nodes {
     const now = this.context.currentTime;
     this.cancelFrom(param, now);
     param.setValueAtTime(value, now);
-    this.targets.set(param, {value, fromSec: now});
+    this.targets.set(param, {value, fromSec: now, glideSec: -Infinity});
   }
 
   /** Moves without a click. A parameter's first value is a jump, and an unchanged one is free. */
   glide(param: AudioParam, value: number, how: Glide = {}): void {
-    const {overSec = GLIDE_SEC, afterSec = 0, eased = false} = how;
-    const before = this.targets.get(param)?.value;
-    if (before === value) {
+    const before = this.targets.get(param);
+    if (before?.value === value) {
       return;
     }
-    if (before === undefined || this.isUnheard) {
+    if (!before || this.isUnheard) {
       this.set(param, value);
       return;
     }
-    const soon = this.soonSec;
-    this.cancelFrom(param, soon);
-    let fromSec = soon + afterSec;
-    if (eased) {
-      fromSec = ease(param, value, fromSec, overSec);
-    } else {
-      param.setTargetAtTime(value, fromSec, overSec);
-    }
-    this.targets.set(param, {value, fromSec});
+    const {soonSec} = this;
+    const isLeap = soonSec - before.glideSec > DRAG_GAP_SEC;
+    const {overSec = GLIDE_SEC, afterSec = 0, stages = isLeap ? LEAP_STAGES : 1} = how;
+    this.cancelFrom(param, soonSec);
+    const {sampleRate} = this.context;
+    const fromSec = ease(param, value, {atSec: soonSec + afterSec, overSec, stages, sampleRate});
+    this.targets.set(param, {value, fromSec, glideSec: soonSec});
   }
 
   /** Cuts every connection out of the group. Those into it are the caller's to cut. */

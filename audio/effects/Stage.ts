@@ -1,16 +1,18 @@
 import type {AudioNode, GainNode} from 'react-native-audio-api';
 import type {BuildEffect, Effect, Music} from './effect';
-import type {Glide, Nodes} from './Nodes';
+import {type Glide, type Nodes, SWITCH} from './Nodes';
 
 /** Effects come in this much after the limiter, which has to be in place first. */
 const ENTRY_SEC = 0.04;
+/** In time constants: a crossfade is then too far down for any boost to bring it back. */
+const GONE_AFTER = 16;
 
 export interface StageOptions<Params, Built> {
   build: BuildEffect<Params, Built>;
   /** A wet effect is added to the dry signal at this gain. Left out, it replaces the dry signal. */
   mix?: (params: Params) => number;
-  /** How it is faded in. */
-  entry?: Glide;
+  /** How it is crossfaded with the dry signal that it replaces. */
+  fade?: Required<Glide>;
   onSleep?: () => void;
 }
 
@@ -18,6 +20,7 @@ export interface StageOptions<Params, Built> {
 export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
   readonly output: AudioNode;
   private readonly dry: GainNode | null;
+  private readonly fade: (Glide & {overSec: number}) | undefined;
   private wiring: {effect: Built; send: GainNode; back: GainNode} | null = null;
   private state: 'asleep' | 'on' | 'leaving' = 'asleep';
   private cancelLeaving = (): void => {};
@@ -29,6 +32,7 @@ export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
   ) {
     this.output = nodes.bus();
     this.dry = options.mix ? null : nodes.bus();
+    this.fade = options.mix ? undefined : (options.fade ?? SWITCH);
     if (this.dry) {
       nodes.set(this.dry.gain, 1);
     }
@@ -54,7 +58,7 @@ export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
       back.connect(this.output);
     }
     const afterSec = waking ? (effect.warmUpSec ?? ENTRY_SEC) : 0;
-    const entry = options.entry ?? {afterSec, eased: dry !== null};
+    const entry = {afterSec, ...this.fade};
     nodes.glide(back.gain, options.mix?.(params) ?? 1, entry);
     nodes.glide(dry ? dry.gain : send.gain, dry ? 0 : 1, entry);
   }
@@ -68,7 +72,7 @@ export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
     this.state = 'leaving';
     effect.leave?.();
     if (dry) {
-      nodes.glide(dry.gain, 1, {eased: true});
+      nodes.glide(dry.gain, 1, this.fade);
       this.fadeOutAfter(0);
     } else {
       // Disconnecting sooner would freeze the tail, to be replayed at the next switch-on.
@@ -88,17 +92,20 @@ export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
   }
 
   private fadeOutAfter(seconds: number): void {
-    const {nodes, wiring} = this;
+    const {nodes, wiring, fade} = this;
     this.cancelLeaving();
     if (seconds > 0) {
       this.cancelLeaving = nodes.agenda.after(seconds, () => this.fadeOutAfter(0));
     } else if (wiring) {
-      nodes.glide(wiring.back.gain, 0, {eased: this.dry !== null});
-      this.cancelLeaving = nodes.agenda.after(nodes.settleSec, () => {
-        wiring.back.disconnect();
-        this.state = 'asleep';
-        this.options.onSleep?.();
-      });
+      nodes.glide(wiring.back.gain, 0, fade);
+      this.cancelLeaving = nodes.agenda.after(
+        fade ? nodes.leadSec + GONE_AFTER * fade.overSec : nodes.settleSec,
+        () => {
+          wiring.back.disconnect();
+          this.state = 'asleep';
+          this.options.onSleep?.();
+        },
+      );
     }
   }
 

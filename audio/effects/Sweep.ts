@@ -2,9 +2,9 @@ import type {AudioBuffer, AudioBufferSourceNode, AudioNode, GainNode} from 'reac
 import type {Nodes} from './Nodes';
 
 const CYCLE_FRAMES = 2048;
-/** Moving a delay time bends pitch, so it is moved slowly. */
-export const DELAY_GLIDE = {overSec: 0.15};
-const JUMP = {overSec: 0.02, eased: true};
+/** Moving a delay time bends pitch, so it is moved slowly, and all its parts in step. */
+export const DELAY_GLIDE = {overSec: 0.15, stages: 1};
+const JUMP = {overSec: 0.02, stages: 8};
 /** A jump is half done after this long. */
 export const HALF_JUMP_SEC = 2 * JUMP.overSec;
 const JUMP_SEC = 12 * JUMP.overSec;

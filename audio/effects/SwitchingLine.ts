@@ -1,6 +1,9 @@
 import type {AudioNode, DelayNode, GainNode} from 'react-native-audio-api';
 import type {Nodes} from './Nodes';
 
+/** Both sides alike, or their sum would swell in a feedback loop. */
+const CROSSFADE = {stages: 8};
+
 interface Tap {
   line: DelayNode;
   level: GainNode;
@@ -78,8 +81,8 @@ export class SwitchingLine {
     const [leaving, coming] = this.taps;
     const cleanInSec = this.cleanFromSec + wantedSec - nodes.soonSec;
     nodes.set(coming.line.delayTime, wantedSec);
-    nodes.glide(coming.level.gain, 1, {afterSec: Math.max(0, cleanInSec)});
-    nodes.glide(leaving.level.gain, 0);
+    nodes.glide(coming.level.gain, 1, {...CROSSFADE, afterSec: Math.max(0, cleanInSec)});
+    nodes.glide(leaving.level.gain, 0, CROSSFADE);
     this.taps = [coming, leaving];
     this.heardSec = wantedSec;
     if (!nodes.isUnheard) {

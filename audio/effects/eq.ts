@@ -4,7 +4,7 @@ import {EQ_BANDS, fromDb} from './curves';
 import type {Effect} from './effect';
 import type {Nodes} from './Nodes';
 
-/** Slow enough for the phone, whose biquads move once a block, and for the limiter to keep up. */
+/** A band can leap by 30 dB. */
 const BAND_GLIDE = {overSec: 0.06};
 
 export function buildEq(nodes: Nodes, input: AudioNode): Effect<ParamsOf<'eq'>> {

@@ -2,16 +2,13 @@ import type {AudioNode} from 'react-native-audio-api';
 import type {ParamsOf} from '../../records/effectTable';
 import {resonantQ, STEEPENING_Q, toDb} from './curves';
 import type {Effect} from './effect';
-import type {Nodes} from './Nodes';
+import {type Nodes, SWITCH} from './Nodes';
 
 type Params = ParamsOf<'filter'>;
 
 /** The cutoff is set as cents from here, so that it glides evenly through the octaves. */
 const CENTRE_HZ = 640;
 const SWEEP = {overSec: 0.06};
-const SWITCH = {eased: true};
-const TOP_OCTAVE_HZ = 10000;
-const LEAVING_TOP_SEC = 0.07;
 
 /** Two sections of one type, with an outlet after each. */
 function buildPath(
@@ -29,27 +26,13 @@ function buildPath(
   nodes.set(steepening.frequency, CENTRE_HZ);
   nodes.set(steepening.Q, toDb(STEEPENING_Q)); // these two types take Q in decibels
 
-  let lastHz = CENTRE_HZ;
-  let cancelRest = (): void => {};
-
-  // The phone moves a biquad once a block, and in the top octave large steps ring as a tick. So a
-  // leap down from there goes two octaves first.
-  function sweepTo(hz: number): void {
-    cancelRest();
-    lastHz = lastHz > TOP_OCTAVE_HZ && !nodes.isUnheard ? Math.max(hz, lastHz / 4) : hz;
-    const cents = 1200 * Math.log2(lastHz / CENTRE_HZ);
-    nodes.glide(resonant.detune, cents, SWEEP);
-    nodes.glide(steepening.detune, cents, SWEEP);
-    if (lastHz !== hz) {
-      cancelRest = nodes.agenda.after(LEAVING_TOP_SEC, () => sweepTo(hz));
-    }
-  }
-
   return {
     calm: () => nodes.set(resonant.Q, toDb(STEEPENING_Q)),
     update(params): void {
       const isChosen = (type === 'highpass') === (params.highPass === 1);
-      sweepTo(params.cutoffHz);
+      const cents = 1200 * Math.log2(params.cutoffHz / CENTRE_HZ);
+      nodes.glide(resonant.detune, cents, SWEEP);
+      nodes.glide(steepening.detune, cents, SWEEP);
       nodes.glide(resonant.Q, toDb(resonantQ(params)), SWEEP);
       nodes.glide(gentle.gain, isChosen && params.slopeDb === 12 ? 1 : 0, SWITCH);
       nodes.glide(steep.gain, isChosen && params.slopeDb === 24 ? 1 : 0, SWITCH);

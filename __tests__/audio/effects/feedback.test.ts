@@ -19,7 +19,7 @@ const LOOPS = [
 ] as const;
 
 describeOnEngines('feedback at its highest, through random changes', engine => {
-  for (const seed of seedsOr([1, 2])) {
+  for (const seed of seedsOr([1, 20])) {
     for (const {kind, gain, most} of LOOPS) {
       it(`${kind} stays under the sum of its passes, and dies away, seed ${seed}`, async () => {
         const random = seededRandom(seed);

@@ -51,13 +51,13 @@ export function octave(samples: Float32Array, hz: number) {
   return pass(pass(samples));
 }
 
-/** K-weighted loudness as in ITU-R BS.1770, ungated and with no fixed zero. */
-export function loudnessLu(channels: Float32Array[]) {
+/** K-weighted loudness as in ITU-R BS.1770, ungated. */
+export function loudnessLufs(channels: Float32Array[]) {
   const levels = channels.map(samples => {
     const shelved = biquad(samples, [1.5351249, -2.6916962, 1.1983928], [1, -1.6906593, 0.7324808]);
     return rms(biquad(shelved, [1, -2, 1], [1, -1.9900475, 0.9900723]));
   });
-  return toDb(Math.hypot(...levels));
+  return toDb(Math.hypot(...levels)) - 0.691;
 }
 
 /** Twice the time in which the energy still to come falls from -5 to -35 dB. */

@@ -55,7 +55,7 @@ function storm(songs, seed: number) {
         wait(1 / 60);
       }
     },
-    reset: () => steps.push(['setEffects', (slots = DEFAULT_EFFECTS)]),
+    reset: () => steps.push(['setEffects', (slots = DEFAULT_EFFECTS)], ['clearTails']),
     seek: () => steps.push(['seek', random() * 20_000]),
     speed: () => steps.push(pace(pick([50, 75, 100, 150]))),
     song() {
