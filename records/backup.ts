@@ -46,12 +46,12 @@ export type Backup = v.InferOutput<typeof backupSchema>;
 
 const anyVersionSchema = v.looseObject({version: versionSchema, settings: v.looseObject({})});
 
-function upToDate(json: unknown): unknown {
+function upToDate(json: unknown, lastSongHere: string | null): unknown {
   if (!v.is(anyVersionSchema, json)) {
     return json;
   }
   const {songs, playlists, ...settings} = migrated(
-    {...json.settings, songs: json.songs, playlists: json.playlists},
+    {...json.settings, songs: json.songs, playlists: json.playlists, lastSongHere},
     json.version,
   );
   return {...json, version: FORMAT_VERSION, songs, playlists, settings};
@@ -87,7 +87,11 @@ function plainWords({input}: v.BaseIssue<unknown>): string {
 }
 
 /** Throws an error that names the cause. `loopIds` are songs that every install has. */
-export function parseBackup(text: string, loopIds: readonly string[]): Backup {
+export function parseBackup(
+  text: string,
+  loopIds: readonly string[],
+  lastSongHere: string | null = null,
+): Backup {
   const json = jsonOf(text);
   if (!v.is(v.object({version: v.number()}), json)) {
     throw new Error(NOT_A_BACKUP);
@@ -97,7 +101,7 @@ export function parseBackup(text: string, loopIds: readonly string[]): Backup {
       `It was made by a newer version of the app (format ${json.version}). Update the app to restore it.`,
     );
   }
-  const {success, output, issues} = v.safeParse(backupSchema, upToDate(json), {
+  const {success, output, issues} = v.safeParse(backupSchema, upToDate(json, lastSongHere), {
     abortEarly: true,
     message: plainWords,
   });

@@ -10,10 +10,13 @@ function wasPlayed(song?: Fields | null): boolean {
   return song?.analysisState === 'done' || Number(song?.lastPosMs) > 0;
 }
 
-/** A backup names no last song, so it has one only if no other was ever played. */
-function isLastSong(song: Fields, {lastSongId, songs}: Fields): boolean {
+/** A backup names no last song. It is the only one that was played, or else this device's. */
+function isLastSong(song: Fields, {lastSongId, lastSongHere, songs}: Fields): boolean {
   if (lastSongId !== undefined || !Array.isArray(songs)) {
     return song.id === lastSongId;
+  }
+  if (song.id === lastSongHere && songs.filter(wasPlayed).length !== 1) {
+    return true;
   }
   return wasPlayed(song) && songs.every(other => !wasPlayed(other) || other.id === song.id);
 }

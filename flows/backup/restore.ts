@@ -11,13 +11,13 @@ const INVALID = 'Backup file invalid';
 /** Resolves to a valid backup, for the user to confirm. Nothing has changed yet. */
 export const pickBackup =
   (): Flow<Promise<Backup | null>> =>
-  async (dispatch, _, {backupFiles}) => {
+  async (dispatch, getState, {backupFiles}) => {
     const picked = await backupFiles.pick(MAX_BACKUP_BYTES).catch(error => {
       dispatch(errorShown('Could not read the file', error));
     });
     if (picked?.ok) {
       try {
-        return parseBackup(picked.text, LOOP_IDS);
+        return parseBackup(picked.text, LOOP_IDS, getState().transport.lastSongId);
       } catch (error) {
         dispatch(errorShown(INVALID, error));
       }

@@ -1,6 +1,8 @@
 // What a released version stored must open whole in every later one. Add fixtures; never edit them.
 import {readFileSync} from 'node:fs';
 import {pickBackup, restoreBackup} from '../../../flows/backup/restore';
+import {chooseSong} from '../../../flows/openSong';
+import {LOOPS} from '../../../loops/catalogue';
 import {FORMAT_VERSION} from '../../../records/migration';
 import {launch} from '../support/fakeEdge';
 import {fakeStorage} from '../support/fakeStorage';
@@ -105,4 +107,19 @@ describe.each([
     );
     expect(missing.map(song => song.title)).toEqual(imports);
   });
+});
+
+test.each([
+  ['the only song that it shows as played', 0, 'Übung'],
+  ['the song in the player, if it shows several', 2, LOOPS[5].title],
+])('the speed and pitch of a version 1 backup go to %s', async (_, playedLoops, title) => {
+  const backup = JSON.parse(fixture('backup-v1'));
+  backup.songs.slice(0, playedLoops).forEach(song => (song.lastPosMs = 1000));
+  const app = await launch();
+  await app.run(chooseSong(LOOPS[5].id));
+  app.backupFiles.nextPick = JSON.stringify(backup);
+  await app.run(restoreBackup(await app.run(pickBackup())));
+  const altered = Object.values(app.state().songs).filter(song => song.speedPct !== 100);
+  expect(altered).toMatchObject([{title, speedPct: 60, pitchSemitones: -2}]);
+  expect(app.deck.playback.speedPct).toBe(app.song(LOOPS[5].title).speedPct);
 });
