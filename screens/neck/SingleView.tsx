@@ -27,7 +27,8 @@ const Legend = memo(function LegendView({scale, labelStyle}: NeckSettings): Reac
       accessible
       role="img"
       aria-label={spoken(`Notes: ${said.join(', ')}`)}
-      style={styles.legend}
+      // On a panel, so that it is not read as belonging to the frets above.
+      style={[styles.legend, {backgroundColor: theme.panel}]}
     >
       {semitones.map((each, i) => (
         <View key={each} style={styles.entry}>
@@ -68,7 +69,7 @@ export function SingleView({width, height, shown}: ViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   column: {flex: 1, justifyContent: 'space-evenly'},
-  legend: {flexDirection: 'row', height: LEGEND_HEIGHT},
+  legend: {alignItems: 'center', borderRadius: 4, flexDirection: 'row', height: LEGEND_HEIGHT},
   entry: {alignItems: 'center', flex: 1},
   name: {fontSize: TYPE.title},
   degree: {fontSize: TYPE.detail},
