@@ -19,14 +19,8 @@ function convolve(
   return a + b;
 }
 
-/** Timers are slowed in a hidden tab, and messages are not. */
-function nextTurn(): Promise<unknown> {
-  const {port1, port2} = new MessageChannel();
-  return new Promise(resolve => {
-    port1.onmessage = resolve;
-    port2.postMessage(null);
-  });
-}
+/** Timers are slowed in a hidden tab, and reading a blob is not. */
+const nextTurn = (): Promise<unknown> => new Blob(['.']).text();
 
 /** Fills `output`, with no delay. */
 export async function resample(
