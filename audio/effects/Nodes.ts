@@ -180,6 +180,11 @@ export class Nodes {
     this.targets.set(param, {value, fromSec, glideSec: soonSec});
   }
 
+  /** For a group that has gone unrendered. Chromium would resume a glide, and jump when its time is up. */
+  finishGlides(): void {
+    this.targets.forEach(({value, glideSec}, param) => glideSec > 0 && this.set(param, value));
+  }
+
   /** Cuts every connection out of the group. Those into it are the caller's to cut. */
   release(): void {
     // The phone's plain disconnect() leaves a parameter pointing at the freed node.

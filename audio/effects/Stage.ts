@@ -16,12 +16,19 @@ export interface StageOptions<Params, Built> {
   onSleep?: () => void;
 }
 
+interface Wiring<Built> {
+  effect: Built;
+  effectNodes: Nodes;
+  send: GainNode;
+  back: GainNode;
+}
+
 /** The dry, wet and bypass wiring around one effect. */
 export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
   readonly output: AudioNode;
   private readonly dry: GainNode | null;
   private readonly fade: (Glide & {overSec: number}) | undefined;
-  private wiring: {effect: Built; send: GainNode; back: GainNode} | null = null;
+  private wiring: Wiring<Built> | null = null;
   private state: 'asleep' | 'on' | 'leaving' = 'asleep';
   private cancelLeaving = (): void => {};
 
@@ -46,11 +53,12 @@ export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
 
   turnOn(params: Params, music: Music): void {
     const {nodes, dry, options} = this;
-    const {effect, send, back} = (this.wiring ??= this.build());
+    const {effect, effectNodes, send, back} = (this.wiring ??= this.build());
     const waking = this.state === 'asleep';
     this.cancelLeaving();
     this.state = 'on';
     if (waking) {
+      effectNodes.finishGlides();
       effect.wake?.();
     }
     effect.update(params, music);
@@ -98,25 +106,24 @@ export class Stage<Params, Built extends Effect<Params> = Effect<Params>> {
       this.cancelLeaving = nodes.agenda.after(seconds, () => this.fadeOutAfter(0));
     } else if (wiring) {
       nodes.glide(wiring.back.gain, 0, fade);
-      this.cancelLeaving = nodes.agenda.after(
-        fade ? nodes.leadSec + GONE_AFTER * fade.overSec : nodes.settleSec,
-        () => {
-          wiring.back.disconnect();
-          this.state = 'asleep';
-          this.options.onSleep?.();
-        },
-      );
+      const goneSec = fade ? nodes.leadSec + GONE_AFTER * fade.overSec : nodes.settleSec;
+      this.cancelLeaving = nodes.agenda.after(goneSec, () => {
+        wiring.back.disconnect();
+        this.state = 'asleep';
+        this.options.onSleep?.();
+      });
     }
   }
 
-  private build(): {effect: Built; send: GainNode; back: GainNode} {
+  private build(): Wiring<Built> {
     const {nodes} = this;
     const [send, back] = [nodes.bus(), nodes.bus()];
     nodes.set(send.gain, this.dry ? 1 : 0);
     nodes.set(back.gain, 0);
     this.input.connect(send);
-    const effect = this.options.build(nodes.group(), send);
+    const effectNodes = nodes.group();
+    const effect = this.options.build(effectNodes, send);
     effect.output.connect(back);
-    return {effect, send, back};
+    return {effect, effectNodes, send, back};
   }
 }

@@ -66,6 +66,26 @@ describeOnEngines('every effect', engine => {
         assertNoClicks(await playTone({bpm: 120}, every(0.03, all)));
       });
 
+      it('does not click when it comes back after sleeping through a leap', async () => {
+        const at = (position: number) => ({
+          ...slot,
+          params: {
+            ...paramsAt(kind, () => position),
+            decaySec: 0.3,
+            feedbackPct: 0,
+            timeMs: 20,
+            mixPct: 100,
+            lowCutHz: 20,
+          },
+        });
+        const steps = [0.55, 1.25].flatMap((backSec, n) => [
+          {atSec: 0.2 + 2 * n, slots: [at(1 - n)]},
+          {atSec: 0.21 + 2 * n, slots: [off(at(1 - n))]},
+          {atSec: 0.2 + 2 * n + backSec, slots: [at(1 - n)]},
+        ]);
+        assertNoClicks(await playTone({slots: [at(0)]}, steps));
+      });
+
       it('does not click as each control jumps from end to end or is dragged', async () => {
         const steps: Step[] = [];
         let atSec = 0.2;
