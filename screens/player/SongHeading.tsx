@@ -1,8 +1,8 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type {ReactElement} from 'react';
-import {Pressable, StyleSheet} from 'react-native';
-import {Icon} from '../../controls/Icon';
-import {Body, Row, TARGET} from '../../Primitives';
+import {StyleSheet} from 'react-native';
+import {HeadingButton} from '../../controls/HeadingButton';
+import {Row} from '../../Primitives';
 import type {State} from '../../slices/root';
 import {selectSong} from '../../slices/selectors';
 import {useAppSelector, useRoutes} from '../hooks';
@@ -35,18 +35,13 @@ export function SongHeading({title}: {title: string}): ReactElement {
   const notes = useAppSelector(selectNotes);
   return (
     <Row>
-      <Pressable
-        role="button"
-        aria-label={`${[title, ...notes.map(note => note.text)].join(', ')}. Open the player`}
+      <HeadingButton
+        title={title}
+        icon="chevron-right"
+        label={`${[title, ...notes.map(note => note.text)].join(', ')}. Open the player`}
         onPress={() => routes.navigate('Player', undefined, {pop: true})}
-        style={({pressed}) => [styles.target, pressed && styles.pressed]}
+        style={styles.heading}
       >
-        <Row style={styles.titleRow}>
-          <Body maxFontSizeMultiplier={1.3} numberOfLines={1} style={styles.title}>
-            {title}
-          </Body>
-          <Icon name="chevron-right" size={22} />
-        </Row>
         <Row style={styles.notes}>
           {notes.map(({text, altered}) => (
             <Badge key={text} $altered={altered}>
@@ -54,16 +49,13 @@ export function SongHeading({title}: {title: string}): ReactElement {
             </Badge>
           ))}
         </Row>
-      </Pressable>
+      </HeadingButton>
       <SongBadges />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  target: {flex: 1, justifyContent: 'center', minHeight: TARGET, paddingLeft: 4},
-  pressed: {opacity: 0.6},
-  titleRow: {gap: 0},
-  title: {flexShrink: 1},
+  heading: {flex: 1},
   notes: {flexWrap: 'wrap', gap: 3},
 });
