@@ -1,11 +1,9 @@
-import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {type ReactElement, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Body} from '../Primitives';
 import {fractionOf, type SliderRange, stepped, stepsOf, valueAt} from './sliderScale';
 import {SliderBar} from './SliderBar';
-
-// Often enough to sound continuous, since the audio glides between values.
-const REPORT_EVERY_MS = 80;
+import {useDragReports} from './useDragReports';
 
 interface LabelledSliderProps {
   label: string;
@@ -26,20 +24,11 @@ export function LabelledSlider({
   onReleaseOnly,
 }: LabelledSliderProps): ReactElement {
   const [preview, setPreview] = useState<number | null>(null);
-  const drag = useRef<{value: number; timer?: ReturnType<typeof setTimeout>}>({value}).current;
-  useEffect(() => () => clearTimeout(drag.timer), [drag]);
-
-  function onDrag(fraction: number): void {
-    drag.value = valueAt(range, fraction);
-    drag.timer ??= setTimeout(() => {
-      drag.timer = undefined;
-      (onReleaseOnly ? setPreview : onChange)(drag.value);
-    }, REPORT_EVERY_MS);
-  }
+  const reports = useDragReports<number>(onReleaseOnly ? setPreview : onChange);
+  const onDrag = (fraction: number): void => reports.moved(valueAt(range, fraction));
 
   function onRelease(fraction: number): void {
-    clearTimeout(drag.timer);
-    drag.timer = undefined;
+    reports.stop();
     setPreview(null);
     onChange(valueAt(range, fraction));
   }

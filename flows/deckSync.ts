@@ -10,6 +10,11 @@ const selectPlayback = createSelector(
   (playback, tuneCents) => ({...playback, tuneCents}),
 );
 
+const selectHeardEffects = createSelector(
+  [(state: State) => state.effects, (state: State) => state.preferences.bypassEffects],
+  (slots, bypassed) => (bypassed ? slots.map(slot => ({...slot, enabled: false})) : slots),
+);
+
 const selectTempoAndBeats = createSelector([selectTempo, selectBeats], (bpm, beats) => ({
   bpm,
   beats,
@@ -27,11 +32,7 @@ export function syncDeck(store: FlowStore, deck: Deck): void {
   }
 
   watch(store, selectPlayback, playback => deck.setPlayback(playback));
-  watch(
-    store,
-    state => state.effects,
-    slots => deck.setEffects(slots),
-  );
+  watch(store, selectHeardEffects, slots => deck.setEffects(slots));
   sendForEachSong(selectTempoAndBeats, ({bpm, beats}) => deck.setTempo(bpm, beats));
   sendForEachSong(selectLoopedRange, range => deck.setRange(range));
   after(

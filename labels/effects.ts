@@ -1,7 +1,8 @@
+import {EQ_BANDS} from '../audio/effects/curves';
 import {delayTimeMs, flangerRateHz} from '../audio/effects/sync';
 import {EFFECT_PRESETS, type Preset, withPreset} from '../records/effectPresets';
 import {type EffectSlot, valuesOf} from '../records/effectSlot';
-import {type ChoiceParam, EFFECTS, paramsOf} from '../records/effectTable';
+import {type ChoiceParam, EFFECTS} from '../records/effectTable';
 import {hertzLabel, signedLabel, UNIT_LABELS} from './units';
 
 const {sec, ms, pct, db, ratio} = UNIT_LABELS;
@@ -38,9 +39,12 @@ function summaryParts(slot: EffectSlot, bpm: number | null): (string | undefined
         hertzLabel(flangerRateHz(params, bpm)),
       ];
     case 'eq':
-      return paramsOf(kind)
-        .filter(([name]) => valuesOf(slot)[name] !== 0)
-        .map(([name, {label}]) => `${label} ${signedLabel(valuesOf(slot)[name])}`);
+      return [
+        EQ_BANDS.some(({param}) => params[param] !== 0)
+          ? `${EQ_BANDS.map(({param}) => signedLabel(params[param])).join(', ')} dB`
+          : undefined,
+        params.outputDb === 0 ? undefined : `out ${db(params.outputDb)}`,
+      ];
     case 'filter':
       return [
         choiceLabel(EFFECTS.filter.params.highPass, params.highPass),
@@ -49,11 +53,21 @@ function summaryParts(slot: EffectSlot, bpm: number | null): (string | undefined
     case 'chorus':
       return [hertzLabel(params.rateHz), pct(params.mixPct)];
     case 'compressor':
-      return [db(params.thresholdDb), ratio(params.ratio)];
+      return [
+        db(params.thresholdDb),
+        ratio(params.ratio),
+        params.followsSong ? 'follows song' : undefined,
+      ];
   }
 }
 
-/** One line on how a slot is set. `bpm` is the tempo that it is synced to, or null. */
+/** How a slot is set. `bpm` is the song's tempo as heard, if it has one. */
 export function effectSummary(slot: EffectSlot, bpm: number | null): string {
-  return [presetOf(slot)?.name, ...summaryParts(slot, bpm)].filter(Boolean).join(' · ');
+  return [
+    presetOf(slot)?.name,
+    ...summaryParts(slot, slot.bpmSync ? bpm : null),
+    slot.bpmSync && bpm === null && 'no tempo',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -29,6 +29,7 @@ export const UNIT_LABELS: Record<Unit, (value: number) => string> = {
   hz: hertzLabel,
   pct: value => `${String(Math.round(value)).replace('-', '−')} %`,
   db: value => `${signedLabel(rounded(value, 1))} dB`,
+  dbSpan: value => `${rounded(value, 1)} dB`,
   ratio: value => `${rounded(value, 1)}:1`,
   q: value => `Q ${rounded(value, 2)}`,
 };

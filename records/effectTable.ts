@@ -10,7 +10,7 @@ export const EFFECT_KINDS = [
 ] as const;
 
 export type EffectKind = (typeof EFFECT_KINDS)[number];
-export type Unit = 'sec' | 'ms' | 'hz' | 'pct' | 'db' | 'ratio' | 'q';
+export type Unit = 'sec' | 'ms' | 'hz' | 'pct' | 'db' | 'dbSpan' | 'ratio' | 'q';
 
 export interface RangeParam {
   label: string;
@@ -176,7 +176,7 @@ export const EFFECTS = {
       ratio: range('Ratio', 'ratio', [1, 20], 3, 'log'),
       attackMs: range('Attack', 'ms', [1, 50], 15, 'log'),
       releaseMs: range('Release', 'ms', [60, 1000], 200, 'log'),
-      kneeDb: range('Knee', 'db', [0, 24], 6, 1),
+      kneeDb: range('Knee', 'dbSpan', [0, 24], 6, 1),
       makeupDb: range('Make-up', 'db', [0, 24], 0, 0.5),
     },
   },

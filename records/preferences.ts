@@ -7,6 +7,7 @@ export const preferencesSchema = v.object({
   snapToBeat: offUnlessSet,
   countIn: offUnlessSet,
   leftHanded: offUnlessSet,
+  bypassEffects: offUnlessSet,
   theme: v.picklist(['dark', 'light']),
 });
 
@@ -17,5 +18,6 @@ export const DEFAULT_PREFERENCES: Preferences = {
   snapToBeat: false,
   countIn: false,
   leftHanded: false,
+  bypassEffects: false,
   theme: 'dark',
 };

@@ -30,7 +30,9 @@ export function Analysis({
     <Sheet title={song?.title ?? 'No song'}>
       {state === 'running' && <Progress />}
       {(state === 'pending' || state === 'failed') && <Unfinished failed={state === 'failed'} />}
-      {song && state !== 'running' && <Result key={song.id} song={song} />}
+      {song && state !== 'running' && (
+        <Result key={song.id} song={song} first={route.params?.correct} />
+      )}
       <Row>
         {!route.params?.firstLoad && (
           <Button grow label="Close" text="Close" onPress={() => close()} />

@@ -10,7 +10,7 @@ export type Routes = {
   Settings: undefined;
   ScalePicker: undefined;
   AddToPlaylist: {songId: string};
-  Analysis: {firstLoad: true} | undefined;
+  Analysis: {firstLoad?: true; correct?: 'tempo'} | undefined;
 };
 
 /** The screens that show the neck. They are read from a music stand, with both hands on the bass. */

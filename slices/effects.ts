@@ -1,5 +1,10 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {changedSlot, DEFAULT_EFFECTS, type SlotChange} from '../records/effectSlot';
+import {
+  changedSlot,
+  DEFAULT_EFFECTS,
+  type EffectSlot,
+  type SlotChange,
+} from '../records/effectSlot';
 import type {EffectKind} from '../records/effectTable';
 
 export const effectsSlice = createSlice({
@@ -10,8 +15,13 @@ export const effectsSlice = createSlice({
       const index = state.findIndex(slot => slot.kind === payload.kind);
       state[index] = changedSlot(state[index], payload);
     },
-    effectsReset: () => DEFAULT_EFFECTS,
+    slotsReplaced: (state, {payload}: PayloadAction<EffectSlot[]>) =>
+      state.map(slot => payload.find(({kind}) => kind === slot.kind) ?? slot),
+  },
+  selectors: {
+    selectSlot: (slots, kind: EffectKind) => slots.find(slot => slot.kind === kind)!,
   },
 });
 
-export const {effectChanged, effectsReset} = effectsSlice.actions;
+export const {effectChanged, slotsReplaced} = effectsSlice.actions;
+export const {selectSlot} = effectsSlice.selectors;

@@ -141,6 +141,7 @@ appTest(
     }
     await text(page, /1\/4 · 612 ms$/).waitFor();
     await text(page, '1 bar · 0.41 Hz').waitFor();
+    await tap(page, '98 BPM. Correct the tempo');
     await tap(page, /double the tempo/);
     await reopen(page);
     await text(page, '196 BPM').waitFor();

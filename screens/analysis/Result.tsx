@@ -10,10 +10,16 @@ import {TempoCorrection} from './TempoCorrection';
 
 type Part = 'key' | 'tempo';
 
+interface ResultProps {
+  song: Song;
+  /** The correction that is open at first. */
+  first?: Part;
+}
+
 /** The key and tempo, and their corrections. Guesses are offered unasked where analysis was unsure. */
-export function Result({song}: {song: Song}): ReactElement {
+export function Result({song, first}: ResultProps): ReactElement {
   const [key, bpm] = [keyOf(song), tempoOf(song)];
-  const [open, setOpen] = useState<Part | null>(null);
+  const [open, setOpen] = useState<Part | null>(first ?? null);
   const tempo = bpm === null ? 'no steady tempo' : bpmLabel(bpm);
   const toggle = (part: Part): ReactElement => (
     <Button

@@ -1,25 +1,58 @@
 import type {ReactElement} from 'react';
-import {useTheme} from 'styled-components/native';
-import {Line, type PictureProps, Plot, trace} from './Plot';
+import {hertzLabel, UNIT_LABELS} from '../../labels/units';
+import {GAP, Row} from '../../Primitives';
+import {type Legend, Line, type PictureProps, Plot} from './Plot';
+import {type Area, evenScale, trace, xOf, yOf} from './scales';
 
-const SHOWN_SEC = 4;
-const SHOWN_MS = 38;
-const TICKS = [1, 2, 3].map(sec => ({at: sec / SHOWN_SEC, label: `${sec} s`}));
+const SECONDS = evenScale([0, 2.4], [1, 2], UNIT_LABELS.sec);
+const DELAYS = evenScale([3, 34], [10, 20, 30], UNIT_LABELS.ms);
+const VOICES: Legend = [
+  {name: 'Left', color: 'accent'},
+  {name: 'Right', color: 'attention'},
+];
 
-/** The left and right voices' delays over time. */
-export function ChorusPicture({slot, width, height}: PictureProps<'chorus'>): ReactElement {
-  const theme = useTheme();
-  const {rateHz, delayMs, depthMs} = slot.params;
-  const voice = (side: 1 | -1): string =>
-    trace({width, height}, 200, at => {
-      const swingMs = (side * depthMs * Math.cos(2 * Math.PI * rateHz * at * SHOWN_SEC)) / 2;
-      // The swing is drawn at three times its size, or it would be a few pixels.
-      return (delayMs + 3 * swingMs + 2) / (SHOWN_MS + 3);
-    });
+const STAGE_WIDTH = 96;
+const PANS = evenScale([-130, 130], [-100, 0, 100], pan => ['L', 'Dry', 'R'][pan / 100 + 1]);
+const MIXES = evenScale([0, 100], [], String);
+
+/** Each voice's delay over time; and where it stands, and how loud, beside the dry sound. */
+export function ChorusPicture({slot: {params}, ...plot}: PictureProps<'chorus'>): ReactElement {
+  const {rateHz, delayMs, depthMs, widthPct, mixPct} = params;
+  const drift = (area: Area, side: number): string =>
+    trace(area, 96, sec => delayMs + (side * depthMs * Math.cos(2 * Math.PI * rateHz * sec)) / 2);
+  const bar = (area: Area, side: number, pct: number): string =>
+    `M${xOf(area, side * widthPct) + 4 * side} ${area.height}V${yOf(area, pct)}`;
   return (
-    <Plot {...{width, height}} ticks={TICKS}>
-      <Line d={voice(-1)} />
-      <Line d={voice(1)} color={theme.attention} />
-    </Plot>
+    <Row>
+      <Plot
+        {...plot}
+        width={plot.width - STAGE_WIDTH - GAP}
+        across={SECONDS}
+        up={DELAYS}
+        legend={VOICES}
+      >
+        {area => (
+          <>
+            <Line d={drift(area, -1)} />
+            <Line d={drift(area, 1)} color="attention" />
+          </>
+        )}
+      </Plot>
+      <Plot
+        {...plot}
+        width={STAGE_WIDTH}
+        across={PANS}
+        up={MIXES}
+        note={`Above ${hertzLabel(params.lowCutHz)}`}
+      >
+        {area => (
+          <>
+            <Line d={bar(area, -1, mixPct)} width={6} />
+            <Line d={bar(area, 1, mixPct)} width={6} color="attention" />
+            <Line d={bar(area, 0, 100)} color="ink" />
+          </>
+        )}
+      </Plot>
+    </Row>
   );
 }

@@ -1,37 +1,51 @@
-import {type ReactElement, useMemo} from 'react';
-import {Path} from 'react-native-svg';
-import {useTheme} from 'styled-components/native';
+import type {ReactElement} from 'react';
+import {toDb} from '../../audio/effects/curves';
 import {delayTimeMs} from '../../audio/effects/sync';
-import {levelY, type PictureProps, Plot} from './Plot';
+import {UNIT_LABELS} from '../../labels/units';
+import {BEATS_PER_BAR} from '../../records/beats';
+import {selectHeardTempo} from '../../slices/selectors';
+import {useAppSelector} from '../hooks';
+import {Line, type PictureProps, Plot} from './Plot';
+import {type Area, evenScale, xOf, yOf} from './scales';
+import {cutDb, HIGHS_HZ, LOWS_HZ, MIDS_HZ, TAIL_LEGEND, TAIL_LEVELS} from './tails';
 
-const BEATS = 8;
-const NO_TEMPO_BEAT_MS = 500;
+const BEATS = evenScale([-0.4, 7.5], [0, 1, 2, 3, 4, 5, 6, 7], beat =>
+  String((beat % BEATS_PER_BAR) + 1),
+);
+const SECONDS = evenScale([-0.2, 4.3], [0, 1, 2, 3, 4], UNIT_LABELS.sec);
 
 /** The dry sound and its echoes, on two bars of beats or, with no tempo, on seconds. */
-export function DelayPicture({slot, bpm, width, height}: PictureProps<'delay'>): ReactElement {
-  const theme = useTheme();
+export function DelayPicture({slot, ...plot}: PictureProps<'delay'>): ReactElement {
+  const bpm = useAppSelector(selectHeardTempo);
   const {params} = slot;
-  const stepBeats =
-    delayTimeMs(params, slot.bpmSync ? bpm : null) /
-    (bpm === null ? NO_TEMPO_BEAT_MS : 60_000 / bpm);
-  const ticks = useMemo(
-    () =>
-      Array.from({length: BEATS}, (_, beat) => ({
-        at: (beat + 0.5) / BEATS,
-        label: bpm === null ? `${(beat * NO_TEMPO_BEAT_MS) / 1000} s` : String((beat % 4) + 1),
-      })),
-    [bpm],
-  );
-  const bar = (beat: number, level: number): string =>
-    `M${(width * (beat + 0.5)) / BEATS} ${levelY(height, 0)}V${levelY(height, Math.sqrt(level))}`;
-  const echoes = Array.from({length: Math.floor((BEATS - 0.6) / stepBeats)}, (_, i) =>
-    bar((i + 1) * stepBeats, (params.mixPct / 100) * (params.feedbackPct / 100) ** i),
-  );
-  const strokeWidth = Math.max(1, Math.min(9, (0.6 * width * stepBeats) / BEATS));
+  const across = bpm === null ? SECONDS : BEATS;
+  const step = (delayTimeMs(params, slot.bpmSync ? bpm : null) / 1000) * ((bpm ?? 60) / 60);
+
+  function bars(area: Area): ReactElement {
+    const width = Math.max(1, Math.min(4, (xOf(area, step) - xOf(area, 0)) / 4));
+    /** One register of every echo, beside the other two. */
+    function echoes(hz: number, side: number): string {
+      const passDb = cutDb(params.lowCutHz / hz) + cutDb(hz / params.toneHz);
+      let db = toDb(params.mixPct / 100) + passDb;
+      let path = '';
+      for (let at = step; across.at(at) < 1 && TAIL_LEVELS.at(db) > 0; at += step) {
+        path += `M${xOf(area, at) + side * width} ${area.height}V${yOf(area, db)}`;
+        db += toDb(params.feedbackPct / 100) + passDb;
+      }
+      return path;
+    }
+    return (
+      <>
+        <Line d={echoes(LOWS_HZ, -1)} color="track" width={width} />
+        <Line d={echoes(MIDS_HZ, 0)} width={width} />
+        <Line d={echoes(HIGHS_HZ, 1)} color="attention" width={width} />
+        <Line d={`M${xOf(area, 0)} 0V${area.height}`} color="ink" width={2 * width} />
+      </>
+    );
+  }
   return (
-    <Plot {...{width, height, ticks}}>
-      <Path d={bar(0, 1)} stroke={theme.ink} strokeWidth={strokeWidth} />
-      <Path d={echoes.join('')} stroke={theme.accent} strokeWidth={strokeWidth} />
+    <Plot {...plot} across={across} up={TAIL_LEVELS} legend={TAIL_LEGEND}>
+      {bars}
     </Plot>
   );
 }

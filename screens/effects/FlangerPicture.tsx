@@ -1,30 +1,56 @@
 import type {ReactElement} from 'react';
-import {flangerRateHz} from '../../audio/effects/sync';
+import {beatsPerSweep} from '../../audio/effects/sync';
 import {flangerResponseDb} from '../../audio/effects/wetCurves';
-import {selectTempo} from '../../slices/selectors';
+import {beatAt} from '../../records/beats';
+import type {EffectSlot} from '../../records/effectSlot';
+import {selectBeats, selectTempo} from '../../slices/selectors';
 import {useAppSelector, useReadouts} from '../hooks';
 import {useIsVisible, useTicker} from '../useTicker';
-import {hertzAxis, Line, type PictureProps, Plot, trace} from './Plot';
+import {type Legend, Line, type PictureProps, Plot} from './Plot';
+import {type Area, decibelScale, hertzScale, trace} from './scales';
 
-const {hzAt, ticks} = hertzAxis(40, 2500);
-const levelOf = (db: number): number => (db + 18) / 30;
+const HERTZ = hertzScale([40, 2500], [100, 300, 1000]);
+const LEVELS = decibelScale([-18, 12], [10, 0, -10]);
+const LEGEND: Legend = [
+  {name: 'Now', color: 'accent'},
+  {name: 'End of sweep', color: 'track'},
+];
 
-/** The comb as it sweeps: with the song's bars when synced, and at its own rate when not. */
-export function FlangerPicture({slot, width, height}: PictureProps<'flanger'>): ReactElement {
+interface CombProps {
+  area: Area;
+  slot: EffectSlot<'flanger'>;
+}
+
+const comb = ({area, slot}: CombProps, sweep: number): string =>
+  trace(area, 120, hz => flangerResponseDb(slot.params, sweep, hz));
+
+/** With the song's beats when synced, and at its own rate when not. */
+function SweptComb({heard, ...props}: CombProps & {heard: boolean}): ReactElement {
   const readouts = useReadouts();
-  const songBpm = useAppSelector(selectTempo);
+  const [bpm, beats] = [useAppSelector(selectTempo), useAppSelector(selectBeats)];
   const playing = useAppSelector(state => state.transport.playing);
-  const {params} = slot;
-  const moving = useIsVisible() && slot.enabled && playing;
+  const moving = useIsVisible() && heard && playing;
   useTicker(moving, 80);
-  const bpm = slot.bpmSync ? songBpm : null;
-  const seconds = moving ? (bpm === null ? Date.now() : readouts.positionMs()) / 1000 : 0;
-  const sweep = (1 - Math.cos(2 * Math.PI * seconds * flangerRateHz(params, bpm))) / 2;
+  const {params, bpmSync} = props.slot;
+  function sweepsMade(): number {
+    if (!bpmSync || bpm === null) {
+      return (Date.now() / 1000) * params.rateHz;
+    }
+    const ms = readouts.positionMs();
+    return (beats ? beatAt(beats, ms) : (ms * bpm) / 60_000) / beatsPerSweep(params);
+  }
+  return <Line d={comb(props, moving ? (1 - Math.cos(2 * Math.PI * sweepsMade())) / 2 : 0)} />;
+}
+
+export function FlangerPicture({slot, ...plot}: PictureProps<'flanger'>): ReactElement {
   return (
-    <Plot {...{width, height, ticks}} rule={levelOf(0)}>
-      <Line
-        d={trace({width, height}, 140, at => levelOf(flangerResponseDb(params, sweep, hzAt(at))))}
-      />
+    <Plot {...plot} across={HERTZ} up={LEVELS} legend={LEGEND}>
+      {area => (
+        <>
+          <Line d={comb({area, slot}, 1)} color="track" width={1} />
+          <SweptComb {...{area, slot}} heard={plot.heard} />
+        </>
+      )}
     </Plot>
   );
 }

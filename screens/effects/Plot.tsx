@@ -1,103 +1,165 @@
-import {memo, type ReactElement, type ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Svg, {Path, Text} from 'react-native-svg';
+import Svg, {G, Path, Text} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import type {Size} from '../../controls/Sized';
+import type {Palette} from '../../Palette';
 import {DRAWING_FONT} from '../../Primitives';
 import type {EffectSlot} from '../../records/effectSlot';
 import type {EffectKind} from '../../records/effectTable';
+import type {Area, Scale} from './scales';
 
-const CAPTIONS_HEIGHT = 16;
+const LETTERING = 12;
+const ROW = 17;
+const SCALE_WIDTH = 38;
 
 export interface PictureProps<Kind extends EffectKind = EffectKind> extends Size {
   slot: EffectSlot<Kind>;
-  /** The tempo as heard, if the song has one. */
-  bpm: number | null;
+  /** On, and not bypassed. */
+  heard: boolean;
 }
 
-/** `at` runs from 0 on the left to 1 on the right. */
-export interface Tick {
-  at: number;
-  label: string;
-}
-
-/** Where a level from 0 (the floor) to 1 (the top) is drawn. */
-export function levelY(height: number, level: number): number {
-  return 1 + (height - CAPTIONS_HEIGHT - 2) * (1 - Math.max(0, Math.min(1, level)));
-}
-
-/** A line through `levelAt(0…1)`; `filled` closes it along the floor. */
-export function trace(
-  {width, height}: Size,
-  points: number,
-  levelAt: (at: number) => number,
-  filled = false,
-): string {
-  let path = filled ? `M0 ${levelY(height, 0)}L` : 'M';
-  for (let i = 0; i <= points; i++) {
-    path += `${Math.round((10 * width * i) / points) / 10} ${Math.round(10 * levelY(height, levelAt(i / points))) / 10} `;
-  }
-  return filled ? `${path}V${levelY(height, 0)}Z` : path;
-}
-
-/** A logarithmic axis of frequency. */
-export function hertzAxis(
-  lowHz: number,
-  highHz: number,
-): {hzAt(at: number): number; ticks: Tick[]} {
-  const marks = {30: '30', 100: '100 Hz', 300: '300', 1000: '1 kHz', 3000: '3k', 10000: '10k'};
-  return {
-    hzAt: at => lowHz * (highHz / lowHz) ** at,
-    ticks: Object.entries(marks)
-      .map(([hz, label]) => ({at: Math.log(Number(hz) / lowHz) / Math.log(highHz / lowHz), label}))
-      .filter(({at}) => at > 0 && at < 1),
-  };
-}
+/** Names a picture's lines by their colours. */
+export type Legend = readonly {name: string; color: keyof Palette}[];
 
 interface GridProps extends Size {
-  ticks: readonly Tick[];
-  /** The level of the one horizontal rule. */
-  rule?: number;
+  area: Area;
+  legend?: Legend;
 }
 
-const Grid = memo(function GridView({width, height, ticks, rule = 0}: GridProps): ReactElement {
+const Grid = memo(function GridView({width, height, area, legend}: GridProps): ReactElement {
   const theme = useTheme();
-  const lines = ticks.map(({at}) => `M${at * width} 0V${levelY(height, 0)}`).join('');
+  const [left, top] = [width - area.width, height - ROW - area.height];
+  const columns = area.across.ticks.map(({at, label}) => ({label, x: left + at * area.width}));
+  const rows = area.up.ticks.map(({at, label}) => ({label, y: top + (1 - at) * area.height}));
+  const lines = [
+    ...columns.map(({x}) => `M${x} ${top}v${area.height}`),
+    ...rows.map(({y}) => `M${left} ${y}H${width}`),
+    `M${left} ${top}v${area.height}H${width}`,
+  ];
   return (
     <Svg aria-hidden {...{width, height}} style={StyleSheet.absoluteFill}>
-      <Path d={`${lines}M0 ${levelY(height, rule)}H${width}`} stroke={theme.rule} />
-      {ticks.map(({at, label}) => (
-        <Text
-          key={at}
-          x={at * width}
-          y={height - 2}
-          fill={theme.faintInk}
-          fontFamily={DRAWING_FONT}
-          fontSize={12}
-          textAnchor="middle"
-        >
-          {label}
-        </Text>
-      ))}
+      <Path d={lines.join('')} fill="none" stroke={theme.rule} />
+      <G fill={theme.faintInk} fontFamily={DRAWING_FONT} fontSize={LETTERING}>
+        {columns.map(({x, label}) => (
+          <Text key={x} x={x} y={height - 3} textAnchor="middle">
+            {label}
+          </Text>
+        ))}
+        {rows.map(({y, label}) => (
+          <Text key={y} x={left - 4} y={Math.max(LETTERING, y + 4)} textAnchor="end">
+            {label}
+          </Text>
+        ))}
+        {legend?.map(({name, color}, index) => {
+          const x = left + index * Math.min(90, area.width / legend.length);
+          return (
+            <G key={name}>
+              <Path d={`M${x} 7h10`} stroke={theme[color]} strokeWidth={4} />
+              <Text x={x + 13} y={11}>
+                {name}
+              </Text>
+            </G>
+          );
+        })}
+      </G>
     </Svg>
   );
 });
 
-export function Plot({children, ...grid}: GridProps & {children: ReactNode}): ReactElement {
+interface PlotProps extends Size {
+  across: Scale;
+  up: Scale;
+  heard: boolean;
+  legend?: Legend;
+  /** Figures that have no shape, in place of a legend or after it. */
+  note?: string;
+  children(area: Area): ReactNode;
+  /** Views below and above the drawing. */
+  renderUnder?(area: Area): ReactNode;
+  renderOver?(area: Area): ReactNode;
+}
+
+/** Draws between two scales. The drawing is pale while the effect is not heard. */
+export function Plot(props: PlotProps): ReactElement {
+  const {width, height, across, up, legend, note} = props;
+  const {faintInk} = useTheme();
+  const left = up.ticks.length > 0 ? SCALE_WIDTH : 0;
+  const top = legend || note !== undefined ? ROW : 0;
+  const area = useMemo(
+    () => ({width: width - left, height: height - top - ROW, across, up}),
+    [width, height, left, top, across, up],
+  );
   return (
-    // Two drawings, so that the captions are not set again each time the curve moves.
-    <View style={{width: grid.width, height: grid.height}}>
-      <Grid {...grid} />
-      <Svg aria-hidden width={grid.width} height={grid.height} style={StyleSheet.absoluteFill}>
-        {children}
-      </Svg>
+    // Several drawings, so that the lettering is not set again each time a curve moves.
+    <View style={{width, height}}>
+      <Grid {...{width, height, area, legend}} />
+      {note !== undefined && <Note color={faintInk} text={note} width={width} />}
+      <View style={[styles.area, {left, top, width: area.width, height: area.height}]}>
+        {props.renderUnder?.(area)}
+        <Layer area={area} opacity={props.heard ? 1 : 0.45}>
+          {props.children(area)}
+        </Layer>
+        {props.renderOver?.(area)}
+      </View>
     </View>
   );
 }
 
-export function Line({d, color}: {d: string; color?: string}): ReactElement {
-  const {accent} = useTheme();
+const Note = memo(function NoteView({
+  text,
+  color,
+  width,
+}: {
+  text: string;
+  color: string;
+  width: number;
+}): ReactElement {
   return (
-    <Path d={d} fill="none" stroke={color ?? accent} strokeWidth={2.5} strokeLinejoin="round" />
+    <Svg aria-hidden width={width} height={ROW} style={StyleSheet.absoluteFill}>
+      <Text
+        x={width}
+        y={11}
+        fill={color}
+        fontFamily={DRAWING_FONT}
+        fontSize={LETTERING}
+        textAnchor="end"
+      >
+        {text}
+      </Text>
+    </Svg>
+  );
+});
+
+interface LayerProps {
+  area: Area;
+  opacity: number;
+  children: ReactNode;
+}
+
+export function Layer({area: {width, height}, opacity, children}: LayerProps): ReactElement {
+  return (
+    <Svg aria-hidden {...{width, height}} style={[StyleSheet.absoluteFill, {opacity}]}>
+      {children}
+    </Svg>
   );
 }
+
+interface LineProps {
+  d: string;
+  color?: keyof Palette;
+  width?: number;
+}
+
+export function Line({d, color = 'accent', width = 2.5}: LineProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <Path d={d} fill="none" stroke={theme[color]} strokeWidth={width} strokeLinejoin="round" />
+  );
+}
+
+export function Fill({d, color = 'accent'}: Omit<LineProps, 'width'>): ReactElement {
+  return <Path d={d} fill={useTheme()[color]} fillOpacity={0.35} />;
+}
+
+const styles = StyleSheet.create({area: {position: 'absolute'}});

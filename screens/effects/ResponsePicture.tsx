@@ -1,51 +1,73 @@
-import {memo, type ReactElement} from 'react';
-import {Path} from 'react-native-svg';
-import {useTheme} from 'styled-components/native';
-import {eqResponseDb, filterResponseDb} from '../../audio/effects/curves';
-import type {Size} from '../../controls/Sized';
-import {hertzAxis, Line, type PictureProps, Plot, trace} from './Plot';
-import {useMeters} from './useMeters';
+import type {ReactElement} from 'react';
+import {EQ_BANDS, eqResponseDb, filterResponseDb, fromDb, toDb} from '../../audio/effects/curves';
+import {EFFECTS} from '../../records/effectTable';
+import {CurvePoint, type Travel} from './CurvePoint';
+import {Fill, Line, type PictureProps, Plot} from './Plot';
+import {type Area, decibelScale, filled, hertzScale, trace} from './scales';
+import {Spectrum} from './Spectrum';
 
-const {hzAt, ticks} = hertzAxis(20, 20000);
-const BANDS = 60;
-const SPECTRUM_DB = {floor: -90, top: -20};
+// So narrow that the closest two points are a thumb apart on a small phone.
+const EQ_HERTZ = hertzScale(
+  [50, 9000],
+  EQ_BANDS.map(band => band.hz),
+);
+const EQ_LEVELS = decibelScale([-17, 17], [12, 6, 0, -6, -12]);
+const EQ_POINTS = EQ_BANDS.map(({param: name, hz}) => ({
+  left: EQ_HERTZ.at(hz),
+  up: {...EQ_LEVELS, name, param: EFFECTS.eq.params[name]},
+}));
 
-const Spectrum = memo(function SpectrumView(size: Size): ReactElement | null {
-  const {track} = useTheme();
-  const spectrum = useMeters()?.spectrum();
-  if (!spectrum) {
-    return null;
-  }
-  const {binsDb, topHz} = spectrum;
-  const binAt = (at: number): number =>
-    Math.min(binsDb.length - 1, Math.round((hzAt(at) / topHz) * binsDb.length));
-  const levelAt = (at: number): number => {
-    const [from, to] = [binAt(at - 0.5 / BANDS), binAt(at + 0.5 / BANDS)];
-    let loudest = SPECTRUM_DB.floor;
-    for (let bin = from; bin <= to; bin += 1 + ((to - from) >> 4)) {
-      loudest = binsDb[bin] > loudest ? binsDb[bin] : loudest;
-    }
-    return (loudest - SPECTRUM_DB.floor) / (SPECTRUM_DB.top - SPECTRUM_DB.floor);
-  };
+const FILTER_HERTZ = hertzScale([16, 25000], [30, 100, 300, 1000, 3000, 10000]);
+const FILTER_LEVELS = decibelScale([-30, 22], [12, 0, -12, -24]);
+const CUTOFF: Travel = {...FILTER_HERTZ, name: 'cutoffHz', param: EFFECTS.filter.params.cutoffHz};
+/** The gain at the cutoff is Q, so the point lies on the curve. */
+const RESONANCE: Travel = {
+  at: q => FILTER_LEVELS.at(toDb(q)),
+  valueAt: at => fromDb(FILTER_LEVELS.valueAt(at)),
+  name: 'q',
+  param: EFFECTS.filter.params.q,
+};
+
+const spectrum = (area: Area): ReactElement => <Spectrum area={area} />;
+
+/** The bands' curve. Output is left to the summary, since it would carry the points off the scale. */
+export function EqualizerPicture({slot: {params}, ...plot}: PictureProps<'eq'>): ReactElement {
+  const bands = {...params, outputDb: 0};
   return (
-    <Path testID="spectrum" d={trace(size, BANDS, levelAt, true)} fill={track} opacity={0.45} />
+    <Plot
+      {...plot}
+      across={EQ_HERTZ}
+      up={EQ_LEVELS}
+      renderUnder={spectrum}
+      renderOver={area =>
+        EQ_POINTS.map(({left, up}) => (
+          <CurvePoint key={up.name} kind="eq" across={left} {...{area, up}} />
+        ))
+      }
+    >
+      {area => {
+        const curve = trace(area, 60, hz => eqResponseDb(bands, hz));
+        return (
+          <>
+            <Fill d={filled(area, curve, 0)} />
+            <Line d={curve} />
+          </>
+        );
+      }}
+    </Plot>
   );
-});
+}
 
-/** The equalizer's or the filter's curve, over the live spectrum. */
-export function ResponsePicture({
-  slot,
-  width,
-  height,
-}: PictureProps<'eq' | 'filter'>): ReactElement {
-  const [floorDb, topDb] = slot.kind === 'eq' ? [-24, 24] : [-40, 20];
-  const levelOf = (db: number): number => (db - floorDb) / (topDb - floorDb);
-  const dbAt = (hz: number): number =>
-    slot.kind === 'eq' ? eqResponseDb(slot.params, hz) : filterResponseDb(slot.params, hz);
+export function FilterPicture({slot: {params}, ...plot}: PictureProps<'filter'>): ReactElement {
   return (
-    <Plot {...{width, height, ticks}} rule={levelOf(0)}>
-      <Spectrum {...{width, height}} />
-      <Line d={trace({width, height}, 120, at => levelOf(dbAt(hzAt(at))))} />
+    <Plot
+      {...plot}
+      across={FILTER_HERTZ}
+      up={FILTER_LEVELS}
+      renderUnder={spectrum}
+      renderOver={area => <CurvePoint kind="filter" area={area} across={CUTOFF} up={RESONANCE} />}
+    >
+      {area => <Line d={trace(area, 160, hz => filterResponseDb(params, hz))} />}
     </Plot>
   );
 }

@@ -1,29 +1,37 @@
 import type {ReactElement} from 'react';
-import {Path} from 'react-native-svg';
-import {useTheme} from 'styled-components/native';
-import {FLOOR_DB, reverbEnvelopeDb} from '../../audio/effects/wetCurves';
-import {Line, levelY, type PictureProps, Plot, trace} from './Plot';
+import {toDb} from '../../audio/effects/curves';
+import {reverbEnvelopeDb} from '../../audio/effects/wetCurves';
+import {UNIT_LABELS} from '../../labels/units';
+import {Fill, Line, type PictureProps, Plot} from './Plot';
+import {type Area, evenScale, xOf, yOf} from './scales';
+import {cutDb, HIGHS_HZ, LOWS_HZ, MIDS_HZ, TAIL_LEGEND, TAIL_LEVELS} from './tails';
 
-const SHOWN_SEC = 3.2;
-const TICKS = [1, 2, 3].map(sec => ({at: sec / SHOWN_SEC, label: `${sec} s`}));
+const SECONDS = evenScale([-0.06, 2.8], [0, 1, 2], UNIT_LABELS.sec);
+const POINTS = 16;
 
-/** The dry sound, then the tail's body, and its highs dying first. */
-export function ReverbPicture({slot, width, height}: PictureProps<'reverb'>): ReactElement {
-  const theme = useTheme();
-  const {params} = slot;
-  const mixDb = 20 * Math.log10(params.mixPct / 100);
-  const tail = (hz: number, filled: boolean): string =>
-    trace(
-      {width, height},
-      128,
-      at => 1 - (reverbEnvelopeDb(params, at * SHOWN_SEC, hz) + mixDb) / FLOOR_DB,
-      filled,
-    );
+/** The dry sound, the gap, and the tail. */
+export function ReverbPicture({slot: {params}, ...plot}: PictureProps<'reverb'>): ReactElement {
+  const startSec = params.preDelayMs / 1000;
+  function tail(area: Area, hz: number): string {
+    const gainDb = toDb(params.mixPct / 100) + cutDb(params.lowCutHz / hz);
+    let path = `M${xOf(area, startSec)} ${area.height + 2}`;
+    for (let i = 0; i <= POINTS; i++) {
+      const sec = startSec + params.decaySec * (i / POINTS) ** 2;
+      path += `L${xOf(area, sec)} ${yOf(area, reverbEnvelopeDb(params, sec, hz) + gainDb)}`;
+    }
+    return path;
+  }
   return (
-    <Plot {...{width, height}} ticks={TICKS}>
-      <Path d={tail(500, true)} fill={theme.accent} opacity={0.8} />
-      <Line d={tail(8000, false)} color={theme.attention} />
-      <Line d={`M1 ${levelY(height, 0)}V0`} color={theme.ink} />
+    <Plot {...plot} across={SECONDS} up={TAIL_LEVELS} legend={TAIL_LEGEND}>
+      {area => (
+        <>
+          <Fill d={tail(area, MIDS_HZ)} />
+          <Line d={tail(area, LOWS_HZ)} color="track" />
+          <Line d={tail(area, HIGHS_HZ)} color="attention" />
+          <Line d={tail(area, MIDS_HZ)} />
+          <Line d={`M${xOf(area, 0) - 1} 0V${area.height}`} color="ink" />
+        </>
+      )}
     </Plot>
   );
 }

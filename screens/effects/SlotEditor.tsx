@@ -1,96 +1,60 @@
-import {type ComponentType, memo, type ReactElement} from 'react';
-import {useWindowDimensions} from 'react-native';
+import type {ReactElement} from 'react';
+import styled from 'styled-components/native';
 import {Button} from '../../controls/Button';
-import {Sized} from '../../controls/Sized';
 import {Segments} from '../../controls/Segments';
+import {resetEffects} from '../../flows/effects';
 import {presetOf} from '../../labels/effects';
-import {GAP, Stack} from '../../Primitives';
+import {Detail, GAP, Stack} from '../../Primitives';
 import {EFFECT_PRESETS, type Preset, withPreset} from '../../records/effectPresets';
-import {defaultSlot, valuesOf} from '../../records/effectSlot';
+import {defaultSlot} from '../../records/effectSlot';
 import {type EffectKind, infoOf, paramsOf} from '../../records/effectTable';
-import {effectChanged} from '../../slices/effects';
-import {useAppDispatch} from '../hooks';
-import {ChorusPicture} from './ChorusPicture';
-import {CompressorPicture} from './CompressorPicture';
-import {DelayPicture} from './DelayPicture';
-import {FlangerPicture} from './FlangerPicture';
+import {effectChanged, selectSlot} from '../../slices/effects';
+import {selectTempo} from '../../slices/selectors';
+import {useAppDispatch, useAppSelector} from '../hooks';
 import {ParamField} from './ParamField';
-import type {PictureProps} from './Plot';
-import {ResponsePicture} from './ResponsePicture';
-import {ReverbPicture} from './ReverbPicture';
 import {SyncControls} from './SyncControls';
 
-const PICTURES: {[Kind in EffectKind]: ComponentType<PictureProps<Kind>>} = {
-  reverb: ReverbPicture,
-  delay: DelayPicture,
-  flanger: FlangerPicture,
-  eq: ResponsePicture,
-  filter: ResponsePicture,
-  chorus: ChorusPicture,
-  compressor: CompressorPicture,
-};
+const Fields = styled(Stack)`
+  padding: 4px 0 ${2 * GAP}px;
+`;
 
-function Picture<Kind extends EffectKind>(props: PictureProps<Kind>): ReactElement {
-  const Chosen: ComponentType<PictureProps<Kind>> = PICTURES[props.slot.kind];
-  return <Chosen {...props} />;
-}
+const Purpose = styled(Detail)`
+  padding: 0 ${GAP}px;
+`;
 
-const Presets = memo(function PresetsView({
-  kind,
-  bpmSync,
-  chosen,
-}: {
-  kind: EffectKind;
-  bpmSync: boolean;
-  chosen?: string;
-}): ReactElement {
+function Presets({kind, bpmSync}: {kind: EffectKind; bpmSync: boolean}): ReactElement {
   const dispatch = useAppDispatch();
+  const chosen = useAppSelector(state => presetOf(selectSlot(state, kind)));
   const presets: Preset[] = EFFECT_PRESETS[kind];
   return (
     <Segments
       label="Presets"
-      textSize={15}
       segments={presets.map(({name}, value) => ({value, label: name}))}
-      value={presets.findIndex(({name}) => name === chosen)}
+      value={chosen && presets.indexOf(chosen)}
       onChange={index =>
         dispatch(effectChanged(withPreset({...defaultSlot(kind), bpmSync}, presets[index])))
       }
     />
   );
-});
+}
 
-export function SlotEditor({slot, bpm}: Pick<PictureProps, 'slot' | 'bpm'>): ReactElement {
+/** Each part reads its own value, so that a drag redraws one field. */
+export function SlotEditor({kind}: {kind: EffectKind}): ReactElement {
   const dispatch = useAppDispatch();
-  const {width, height} = useWindowDimensions();
-  const sideBySide = width > height && width >= 640;
-  const {kind, bpmSync} = slot;
-  const {name: title, outOfPlay} = infoOf(kind);
-  const unused = outOfPlay?.[bpmSync && bpm !== null ? 'synced' : 'manual'];
+  const bpmSync = useAppSelector(state => selectSlot(state, kind).bpmSync);
+  const hasTempo = useAppSelector(state => selectTempo(state) !== null);
+  const {name: title, purpose, outOfPlay} = infoOf(kind);
+  const unused = outOfPlay?.[bpmSync && hasTempo ? 'synced' : 'manual'];
   const reset = `Reset ${title.toLowerCase()}`;
-  const column = sideBySide && {flex: 1};
   return (
-    <Stack style={{flexDirection: sideBySide ? 'row' : 'column', paddingBottom: 2 * GAP}}>
-      <Stack style={column}>
-        <Sized style={{height: 104, marginHorizontal: GAP}}>
-          {size => <Picture {...size} {...{slot, bpm}} />}
-        </Sized>
-        <Presets {...{kind, bpmSync}} chosen={presetOf(slot)?.name} />
-        {outOfPlay && <SyncControls kind={kind} on={bpmSync} />}
-      </Stack>
-      <Stack style={column}>
-        {paramsOf(kind).map(
-          ([name, param]) =>
-            name !== unused && (
-              <ParamField key={name} {...{kind, name, param}} value={valuesOf(slot)[name]} />
-            ),
-        )}
-        <Button
-          destructive
-          label={reset}
-          text={reset}
-          onPress={() => dispatch(effectChanged(defaultSlot(kind)))}
-        />
-      </Stack>
-    </Stack>
+    <Fields>
+      <Purpose>{purpose}</Purpose>
+      <Presets {...{kind, bpmSync}} />
+      {outOfPlay && <SyncControls kind={kind} on={bpmSync} />}
+      {paramsOf(kind).map(
+        ([name, param]) => name !== unused && <ParamField key={name} {...{kind, name, param}} />,
+      )}
+      <Button destructive label={reset} text={reset} onPress={() => dispatch(resetEffects(kind))} />
+    </Fields>
   );
 }

@@ -19,12 +19,13 @@ const selectNotes = createSelector(
   [
     selectPlace,
     (state: State) => state.effects.filter(slot => slot.enabled).length,
+    (state: State) => state.preferences.bypassEffects,
     (state: State) => selectSong(state)?.tuneCents !== undefined,
   ],
-  (place, effectsOn, tuned) =>
+  (place, effectsOn, bypassed, tuned) =>
     [
       place !== null && {text: place, altered: false},
-      effectsOn > 0 && {text: `FX ${effectsOn}`, altered: true},
+      effectsOn > 0 && {text: bypassed ? 'FX bypassed' : `FX ${effectsOn}`, altered: !bypassed},
       tuned && {text: 'A440', altered: true},
     ].filter(note => !!note),
 );

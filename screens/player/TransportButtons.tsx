@@ -39,7 +39,11 @@ export function TransportButtons({withSkipBack}: {withSkipBack?: boolean}): Reac
         />
       )}
       {!onEffects && (
-        <Button label="Effects" icon="tune-vertical" onPress={() => routes.navigate('Effects')} />
+        <Button
+          label="Effects"
+          icon="tune-vertical"
+          onPress={() => routes.navigate('Effects', undefined, {pop: true})}
+        />
       )}
     </Row>
   );

@@ -68,7 +68,12 @@ function expectVersion2(app) {
     bpmGuesses: [99, 148],
   });
   const {preferences, scale, effects, pedals} = app.state();
-  expect(preferences).toMatchObject({snapToBeat: true, countIn: true, leftHanded: true});
+  expect(preferences).toMatchObject({
+    snapToBeat: true,
+    countIn: true,
+    leftHanded: true,
+    bypassEffects: true,
+  });
   expect(scale.octaveUpFrom).toBe(2);
   expect(effects.find(slot => slot.kind === 'flanger').params.bars).toBe(4);
   expect(effects.find(slot => slot.kind === 'compressor').params.followsSong).toBe(1);

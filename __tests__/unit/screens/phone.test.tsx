@@ -141,3 +141,28 @@ test('a screen reader hides a note', async () => {
   fireEvent(screen.getByLabelText('C, E string, fret 8'), 'accessibilityTap');
   expect(app.state().scale.hiddenNotes).toEqual(['E:8']);
 });
+
+test("a screen reader works an effect's points, in a head that the list pins", async () => {
+  await go('Effects');
+  const step = label =>
+    fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
+      nativeEvent: {actionName: 'increment'},
+    });
+  const paramsOf = kind => app.deck.effects.find(slot => slot.kind === kind).params;
+  fireEvent.press(screen.getByLabelText(/^Equalizer,/));
+  await layOut();
+  step('250 Hz point');
+  expect(paramsOf('eq').gain250Db).toBe(0.5);
+  fireEvent.press(screen.getByLabelText(/^Filter,/));
+  await layOut();
+  step('Cutoff point');
+  step('Resonance point');
+  expect(paramsOf('filter')).toMatchObject({cutoffHz: 951, q: 0.761});
+
+  const {children, stickyHeaderIndices} = screen.UNSAFE_root.findAll(
+    node => node.props.stickyHeaderIndices,
+  )[0].props;
+  expect(stickyHeaderIndices.map(index => children.flat()[index].key)).toEqual(
+    app.deck.effects.map(({kind}) => `${kind} head`),
+  );
+});
