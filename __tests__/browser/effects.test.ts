@@ -237,9 +237,12 @@ for (const [width, height] of [
         const shown = async () => (await head.innerHTML()).replaceAll(/(Flat|Quarter) · /g, '');
         for (const [, {label}] of paramsOf(kind).filter(([, param]) => !param.choices)) {
           const [slider, before] = [find(page, 'slider', label), await shown()];
-          await slider.press('ArrowUp');
+          await slider.evaluate(element => {
+            element.scrollIntoView({block: 'nearest'});
+            element.focus({preventScroll: true});
+          });
+          await page.keyboard.press('ArrowUp');
           assert.notEqual(await shown(), before, `${name} ${label}`);
-          await slider.evaluate(element => element.scrollIntoView({block: 'nearest'}));
           assert.ok(await isOnTop(slider), `${name} ${label} is covered`);
           assert.ok(await isOnTop(find(page, 'switch', name)), `${name} has left`);
           assert.ok(await isOnTop(head), `${name}'s picture is covered`);

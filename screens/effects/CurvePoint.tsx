@@ -1,7 +1,7 @@
 import {memo, type ReactElement, useLayoutEffect, useRef, useState} from 'react';
 import {Animated, StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
-import {useStore} from 'react-redux';
+import {shallowEqual, useStore} from 'react-redux';
 import {useTheme} from 'styled-components/native';
 import {adjustable} from '../../controls/assistive';
 import {fractionOf, stepped, valueAt} from '../../controls/sliderScale';
@@ -74,11 +74,12 @@ export const CurvePoint = memo(function CurvePointView({
   const [place] = useState(() => new Animated.ValueXY(placeOf(stored())));
   const heldFrom = useRef<Values | null>(null);
   useLayoutEffect(() => {
-    let shown: Values;
+    let shown = {x: NaN, y: NaN};
     function follow(): void {
-      if (!heldFrom.current && stored() !== shown) {
-        shown = stored();
-        place.setValue(placeOf(shown));
+      const next = placeOf(stored());
+      if (!heldFrom.current && !shallowEqual(next, shown)) {
+        shown = next;
+        place.setValue(next);
       }
     }
     follow();
@@ -115,6 +116,7 @@ export const CurvePoint = memo(function CurvePointView({
       const values = dragged(event);
       heldFrom.current = null;
       reports.stop();
+      place.setValue(placeOf(values));
       change(values);
     },
   });

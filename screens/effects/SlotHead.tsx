@@ -22,12 +22,9 @@ interface SlotHeadProps {
 
 function Names({kind, open, onPress}: Omit<SlotHeadProps, 'pictureHeight'>): ReactElement {
   const theme = useTheme();
-  const summary = useAppSelector(state =>
-    effectSummary(selectSlot(state, kind), selectHeardTempo(state)),
-  );
-  const bypassed = useAppSelector(
-    state => state.preferences.bypassEffects && selectSlot(state, kind).enabled,
-  );
+  const slot = useAppSelector(state => selectSlot(state, kind));
+  const summary = effectSummary(slot, useAppSelector(selectHeardTempo));
+  const bypassed = useAppSelector(state => state.preferences.bypassEffects) && slot.enabled;
   const name = EFFECT_NAMES[kind];
   return (
     <Pressable
