@@ -13,6 +13,7 @@ import {
   text,
 } from '../../tools/browser/user';
 import {between, centsBetween, frequencyHz, levelDb, peak} from '../audio/support/measure';
+import {minorCadence} from '../audio/support/music';
 import {tone} from '../audio/support/signals';
 import {appTest, assertNear, reopen, wavUpload} from './support';
 
@@ -63,6 +64,16 @@ appTest('files that cannot be played are named, and the music plays on', async (
   assertNear(centsBetween(frequencyHz(await listen(page, 1)), 220), 0, 1);
   // Chromium's own note on being asked for a part of an empty file.
   faults.splice(0, Infinity, ...faults.filter(fault => !fault.includes('RANGE_NOT_SATISFIABLE')));
+});
+
+appTest('the closed Aids row offers to tune a flat song, and says when it is tuned', async page => {
+  const inTune = minorCadence(98, 8);
+  const flat = inTune.map((_, i) => inTune[Math.round(i * 2 ** (-40 / 1200))]);
+  await importAndPlay(page, wavUpload('Flat.wav', flat));
+  await tap(page, /Open the player/);
+  await tap(page, /^Aids, Tune to A440/);
+  await tap(page, /^Tune to A440 \((3[5-9]|4[0-5]) cents flat\)$/, 'switch');
+  await find(page, 'button', 'Aids, A440').waitFor();
 });
 
 appTest('rapid seeks never leave two copies playing', async page => {
