@@ -5,7 +5,7 @@ export function channelsOf(buffer: AudioBuffer): Float32Array[] {
   return Array.from({length: buffer.numberOfChannels}, (_, n) => buffer.getChannelData(n));
 }
 
-/** One buffer, because two stretched sources would drift apart. */
+/** One buffer, so that band and bass are stretched around the same attacks. */
 export function joinStems(stems: Sound[]): Sound {
   const frames = Math.min(...stems.map(stem => stem.frames));
   const {sampleRate} = stems[0].buffer;

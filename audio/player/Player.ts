@@ -6,7 +6,7 @@ import type {Deck, DeckListener, Loaded, Measured} from '../contract';
 import type {Meters, Playback, Range, Samples, Track} from '../contract';
 import {countBefore} from './CountIn';
 import {isSamePace, paceOf} from './course';
-import type {Song, Span} from './song';
+import type {DecodedSong, Span} from './song';
 import {SongLoader} from './SongLoader';
 import {openStretcher} from './stretcher';
 import {type Cue, type Surroundings, Transport} from './Transport';
@@ -18,8 +18,8 @@ export class Player implements Deck {
   /** Made with the first song. */
   private transport: Transport | undefined;
   /** Null with no song, and while it is set aside to make room for the next. */
-  private song: Song | null = null;
-  private shape: Pick<Song, 'span' | 'repeats'> = NO_SONG;
+  private song: DecodedSong | null = null;
+  private shape: Pick<DecodedSong, 'span' | 'repeats'> = NO_SONG;
   private range: Span | null = null;
   private pausedFrame = 0;
   /** Whether to play once a song that is set aside is back. */
@@ -154,7 +154,7 @@ export class Player implements Deck {
     });
   }
 
-  private hold(song: Song | null): void {
+  private hold(song: DecodedSong | null): void {
     this.song = song;
     this.transport?.stretcher.hold(song?.buffer ?? null);
     this.sendMix();

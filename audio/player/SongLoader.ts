@@ -2,27 +2,27 @@ import type {AudioContext} from 'react-native-audio-api';
 import {MAX_SONG_MS} from '../../records/songLimits';
 import type {Agenda} from '../Agenda';
 import type {Loaded, Measured, Track} from '../contract';
-import {decodeSong, freeSong, openSong, type Song} from './song';
+import {decodeSong, freeSong, openSong, type DecodedSong} from './song';
 
 /** The player, as the loader sees it. */
 export interface SongHolder {
-  /** Resolves once the song could be played. */
-  prepare(song: Song): Promise<void>;
+  /** Resolves once a song could be played. */
+  prepare(): Promise<void>;
   /** Another song, or none, paused at its start. */
-  replace(song: Song | null): void;
+  replace(song: DecodedSong | null): void;
   /**
    * Stops reading the song, so that its memory can go. Its place, its range and whether it is
    * playing are kept for `bringBack`.
    */
   setAside(): void;
   /** The song that was set aside, decoded again. */
-  bringBack(song: Song): void;
+  bringBack(song: DecodedSong): void;
 }
 
 interface Held {
   track: Track;
   /** Null while it is set aside. */
-  song: Song | null;
+  song: DecodedSong | null;
 }
 
 const SUPERSEDED: Loaded = {ok: false, reason: 'superseded'};
@@ -40,7 +40,7 @@ export class SongLoader {
   private line: Promise<unknown> = Promise.resolve();
   private held: Held | null = null;
   /** Songs that the player has let go of, and that a fading voice may still read. */
-  private readonly fading = new Set<Song>();
+  private readonly fading = new Set<DecodedSong>();
 
   constructor(
     private readonly context: AudioContext,
@@ -115,9 +115,13 @@ export class SongLoader {
   }
 
   /** A song that is not handed over is freed. */
-  private async handOver(song: Song, isWanted: () => boolean, give: () => void): Promise<boolean> {
+  private async handOver(
+    song: DecodedSong,
+    isWanted: () => boolean,
+    give: () => void,
+  ): Promise<boolean> {
     try {
-      await this.holder.prepare(song);
+      await this.holder.prepare();
       if (isWanted()) {
         give();
       }
@@ -130,7 +134,7 @@ export class SongLoader {
   }
 
   private async makeRoom(neededMs: number): Promise<void> {
-    const isCrowded = (...songs: (Song | null | undefined)[]): boolean =>
+    const isCrowded = (...songs: (DecodedSong | null | undefined)[]): boolean =>
       songs.reduce((ms, song) => ms + 1000 * (song?.buffer.duration ?? 0), neededMs) > ROOM_MS;
     const {held} = this;
     if (held?.song && isCrowded(held.song)) {
@@ -156,7 +160,7 @@ export class SongLoader {
     }
   }
 
-  private freeOnceFaded(song: Song): void {
+  private freeOnceFaded(song: DecodedSong): void {
     this.fading.add(song);
     if (this.context.state === 'running') {
       this.agenda.after(FADE_MS / 1000, () => this.free(song, 0));
@@ -165,7 +169,7 @@ export class SongLoader {
     }
   }
 
-  private async free(song: Song, afterMs: number): Promise<void> {
+  private async free(song: DecodedSong, afterMs: number): Promise<void> {
     if (this.fading.delete(song)) {
       await freeSong(song, afterMs);
     }

@@ -1,7 +1,7 @@
 import type {AudioContext} from 'react-native-audio-api';
 import type {Agenda} from '../Agenda';
 import {type Count, CountIn} from './CountIn';
-import {type Course, cueFields, frameAt, type Pace, timeAt} from './course';
+import {type Course, cueFields, frameAt, isPlain, type Pace, timeAt} from './course';
 import type {Output} from './Output';
 import type {Span} from './song';
 import {bufferSec, outputDelaySec} from './speaker';
@@ -129,9 +129,9 @@ export class Transport {
     return context.currentTime + bufferSec(context);
   }
 
-  private readySec({rate, cents}: Pace): number {
+  private readySec(pace: Pace): number {
     const {context, isLive} = this.around;
-    const waitSec = rate === 1 && cents === 0 ? READY_SEC.plain : READY_SEC.stretched;
+    const waitSec = isPlain(pace) ? READY_SEC.plain : READY_SEC.stretched;
     return isLive || context.currentTime > 0 ? this.soonSec() + waitSec : 0;
   }
 
@@ -147,7 +147,8 @@ export class Transport {
     if (loop) {
       this.watchLoop(course, loop, loop.end);
     } else {
-      this.watch(timeAt(course, cue.end) + RING_OUT_SEC + this.delaySec(), this.listener.onEnd);
+      const lateSec = this.delaySec() + (isPlain(cue) ? 0 : RING_OUT_SEC);
+      this.watch(timeAt(course, cue.end) + lateSec, this.listener.onEnd);
     }
   }
 

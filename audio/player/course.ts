@@ -19,6 +19,10 @@ export function paceOf({speedPct, pitchSemitones, tuneCents = 0}: Playback): Pac
   return {rate: speedPct / 100, cents: 100 * pitchSemitones + tuneCents};
 }
 
+export function isPlain({rate, cents}: Pace): boolean {
+  return rate === 1 && cents === 0;
+}
+
 export function isSamePace(a: Pace, b: Pace): boolean {
   return a.rate === b.rate && a.cents === b.cents;
 }

@@ -5,11 +5,10 @@ import {channelsOf, joinStems} from '../decoding/channels';
 import {decoder} from '../decoding/decoder';
 import type {Sound, SoundFile} from '../decoding/decoderContract';
 
-/** A decoded track. Nothing writes to its buffer, which sources and `samples` share. */
-export interface Song {
+/** A decoded track. Nothing writes to its buffer, which the stretcher and `samples` share. */
+export interface DecodedSong {
   /** Mono or stereo. With a stem: band left and right, then bass left and right. */
   buffer: AudioBuffer;
-  hasStem: boolean;
   repeats: boolean;
   /** The part of the buffer that is the song. */
   span: Span;
@@ -22,7 +21,7 @@ export interface Span {
   end: number;
 }
 
-export type Decoded = {ok: true; song: Song; durationMs: number} | Refusal;
+export type Decoded = {ok: true; song: DecodedSong; durationMs: number} | Refusal;
 /** A track whose length is known, and which takes no memory yet. */
 export type Opened = {ok: true; durationMs: number; decode(): Promise<Decoded>} | Refusal;
 
@@ -32,7 +31,7 @@ const LIMIT_SEC = MAX_SONG_MS / 1000 + 0.5;
 
 const msOf = (seconds: number): number => Math.min(MAX_SONG_MS, Math.round(seconds * 1000));
 
-async function songOf({buffer, frames}: Sound, {bassUrl, cut}: Track): Promise<Decoded> {
+async function songOf({buffer, frames}: Sound, {cut}: Track): Promise<Decoded> {
   const {sampleRate} = buffer;
   const start = cut ? Math.round(cut.startSec * sampleRate) : 0;
   const end = cut ? start + Math.round(cut.lengthSec * sampleRate) : frames;
@@ -42,7 +41,6 @@ async function songOf({buffer, frames}: Sound, {bassUrl, cut}: Track): Promise<D
   }
   const song = {
     buffer,
-    hasStem: bassUrl !== undefined,
     repeats: cut !== undefined,
     span: {start, end},
     samples: {sampleRate, channels: channelsOf(buffer).map(each => each.subarray(start, end))},
@@ -86,7 +84,7 @@ export async function decodeSong(context: AudioContext, track: Track): Promise<D
 }
 
 /** Gives the memory back without waiting for the garbage collector. */
-export function freeSong(song: Song, afterMs = 0): Promise<void> {
+export function freeSong(song: DecodedSong, afterMs = 0): Promise<void> {
   song.samples.isFreed = true;
   return decoder.free(song.buffer, afterMs);
 }

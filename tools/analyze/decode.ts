@@ -3,13 +3,13 @@ import {statSync} from 'node:fs';
 import {pathToFileURL} from 'node:url';
 import {AudioContext} from 'react-native-audio-api';
 import type {Track} from '../../audio/contract';
-import {decodeSong, type Song} from '../../audio/player/song';
-import {cutOf, type Loop} from '../../loops/loop';
+import {decodeSong, type DecodedSong} from '../../audio/player/song';
+import type {Loop} from '../../loops/loop';
 import {MAX_SONG_MINUTES} from '../../records/songLimits';
 import {SAMPLE_RATE} from '../engine/rig';
-import {stemPath} from '../loops/stemPath';
+import {trackOf} from '../loops/stemPath';
 
-async function decode(track: Track, sampleRate: number): Promise<Song> {
+async function decode(track: Track, sampleRate: number): Promise<DecodedSong> {
   const context = new AudioContext({sampleRate});
   const decoded = await decodeSong(context, track).finally(() => context.close());
   if (!decoded.ok) {
@@ -23,16 +23,13 @@ async function decode(track: Track, sampleRate: number): Promise<Song> {
 }
 
 /** Decodes as the app does, on the phone's engine. */
-export async function decodeFile(path: string): Promise<Song> {
+export async function decodeFile(path: string): Promise<DecodedSong> {
   if (!statSync(path, {throwIfNoEntry: false})?.isFile()) {
     throw new Error('There is no such file.');
   }
   return decode({url: pathToFileURL(path).href}, SAMPLE_RATE);
 }
 
-export function decodeLoop(loop: Loop, sampleRate = SAMPLE_RATE): Promise<Song> {
-  const [url, bassUrl] = (['band', 'bass'] as const).map(
-    stem => pathToFileURL(stemPath(loop, stem)).href,
-  );
-  return decode({url, bassUrl, cut: cutOf(loop)}, sampleRate);
+export function decodeLoop(loop: Loop, sampleRate = SAMPLE_RATE): Promise<DecodedSong> {
+  return decode(trackOf(loop), sampleRate);
 }

@@ -27,26 +27,22 @@ function tapOutput(native: OfflineAudioContext): {
 }
 
 /** An offline context renders faster than a message reaches its worklet, which answers each. */
-function watchWorklets(): () => Promise<void> {
-  const {postMessage} = MessagePort.prototype;
-  const unanswered = new Map<MessagePort, number>();
-  let onAnswered = (): void => {};
-  const isIdle = (): boolean => [...unanswered.values()].every(count => count === 0);
-  MessagePort.prototype.postMessage = function (this: MessagePort, ...args: unknown[]) {
-    if (!unanswered.has(this)) {
-      this.addEventListener('message', () => {
-        unanswered.set(this, (unanswered.get(this) ?? 0) - 1);
-        onAnswered();
-      });
+function watchWorklets(): () => Promise<unknown> {
+  const answers: Promise<unknown>[] = [];
+  globalThis.AudioWorkletNode = class extends AudioWorkletNode {
+    constructor(...args: ConstructorParameters<typeof AudioWorkletNode>) {
+      super(...args);
+      const {port} = this;
+      const post = port.postMessage.bind(port) as (...all: unknown[]) => void;
+      const waiting: ((answer: unknown) => void)[] = [];
+      port.addEventListener('message', answer => waiting.shift()?.(answer));
+      port.postMessage = (...all: unknown[]) => {
+        answers.push(new Promise(resolve => waiting.push(resolve)));
+        post(...all);
+      };
     }
-    unanswered.set(this, (unanswered.get(this) ?? 0) + 1);
-    Reflect.apply(postMessage, this, args);
   };
-  return () =>
-    new Promise(resolve => {
-      onAnswered = () => void (isIdle() && resolve());
-      onAnswered();
-    });
+  return () => Promise.all(answers.splice(0));
 }
 
 function openChromiumRig(seconds: number): Rig {

@@ -1,11 +1,9 @@
 import {describeOnEngines, fileUrl} from '../support/engines';
 import assert from 'node:assert/strict';
-import {join} from 'node:path';
 import {it} from 'node:test';
 import {LOOPS} from '../../../loops/catalogue';
-import {cutOf, stemFile} from '../../../loops/loop';
 import {DEFAULT_EFFECTS} from '../../../records/effectSlot';
-import {ROOT} from '../../../tools/engine/paths';
+import {trackOf} from '../../../tools/loops/stemPath';
 import {between, differenceDb, peak} from '../support/measure';
 import {framesIn, noise, SAMPLE_RATE} from '../support/signals';
 import type {Step} from './deck.scenes';
@@ -65,12 +63,9 @@ describeOnEngines('Count-in', engine => {
 
     it(`leads into a loop's first beat at ${speedPct} %`, async () => {
       const [loop] = LOOPS;
-      const [url, bassUrl] = (['band', 'bass'] as const).map(stem =>
-        fileUrl(engine, join(ROOT, 'loops/audio', stemFile(loop, stem))),
-      );
       const beatMs = 60_000 / loop.bpm;
       const {left} = await playDeck(engine, [
-        ['load', {url, bassUrl, cut: cutOf(loop)}],
+        ['load', trackOf(loop, path => fileUrl(engine, path))],
         ['setTempo', loop.bpm, [0, beatMs]],
         pace(speedPct),
         0.1,
@@ -121,8 +116,9 @@ describeOnEngines('Count-in', engine => {
       const {left} = await playDeck(engine, [
         ...song(),
         ['setEffects', EFFECTS.map(slot => ({...slot, enabled}))],
+        ['play'],
+        0.3,
         ['seek', 1200],
-        0.1,
         ['play', true],
         2.1,
       ]);
