@@ -1,3 +1,5 @@
+import type {ReactNode} from 'react';
+
 export interface Adjustment {
   label: string;
   /** The value in words. */
@@ -13,4 +15,19 @@ export interface SliderBarProps extends Adjustment {
   /** The finger is moving. */
   onDrag(fraction: number): void;
   onRelease(fraction: number): void;
+}
+
+export interface Place {
+  x: number;
+  y: number;
+}
+
+export interface GripProps {
+  /** Where its middle is while nobody holds it. */
+  at: Place;
+  onGrab(): void;
+  /** The finger is this far from where it began. Returns where the grip goes. */
+  onDrag(by: Place): Place;
+  onRelease(by: Place): Place;
+  children: ReactNode;
 }

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {useTheme} from 'styled-components/native';
 import {Icon} from '../../controls/Icon';
@@ -20,6 +20,23 @@ interface SlotHeadProps {
   onPress(): void;
 }
 
+// A drag changes the summary beside these many times a second.
+const Chevron = memo(Icon);
+const Name = memo(function NameView({
+  name,
+  bypassed,
+}: {
+  name: string;
+  bypassed: boolean;
+}): ReactElement {
+  return (
+    <Row style={styles.name}>
+      <Heading>{name}</Heading>
+      {bypassed && <Badge $altered>Bypassed</Badge>}
+    </Row>
+  );
+});
+
 function Names({kind, open, onPress}: Omit<SlotHeadProps, 'pictureHeight'>): ReactElement {
   const theme = useTheme();
   const slot = useAppSelector(state => selectSlot(state, kind));
@@ -34,12 +51,9 @@ function Names({kind, open, onPress}: Omit<SlotHeadProps, 'pictureHeight'>): Rea
       onPress={onPress}
       style={({pressed}) => [styles.heading, pressed && {backgroundColor: theme.panel}]}
     >
-      <Icon name={open ? 'chevron-up' : 'chevron-down'} />
+      <Chevron name={open ? 'chevron-up' : 'chevron-down'} />
       <View style={styles.words}>
-        <Row style={styles.name}>
-          <Heading>{name}</Heading>
-          {bypassed && <Badge $altered>Bypassed</Badge>}
-        </Row>
+        <Name {...{name, bypassed}} />
         <Detail maxFontSizeMultiplier={1.3} style={open && styles.twoLines}>
           {summary}
         </Detail>

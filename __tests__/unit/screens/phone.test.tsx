@@ -2,7 +2,8 @@
 import 'react-native-gesture-handler/jestSetup';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Platform, StyleSheet} from 'react-native';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {GestureDetector, GestureHandlerRootView} from 'react-native-gesture-handler';
+import {fireGestureHandler} from 'react-native-gesture-handler/jest-utils';
 import {Provider} from 'react-redux';
 import {ThemeProvider} from 'styled-components/native';
 import {keepAwake} from '../../../device/keepAwake';
@@ -142,7 +143,7 @@ test('a screen reader hides a note', async () => {
   expect(app.state().scale.hiddenNotes).toEqual(['E:8']);
 });
 
-test("a screen reader works an effect's points, in a head that the list pins", async () => {
+test("a screen reader and a finger work an effect's points, in a head that the list pins", async () => {
   await go('Effects');
   const step = label =>
     fireEvent(screen.getByLabelText(label), 'accessibilityAction', {
@@ -158,6 +159,9 @@ test("a screen reader works an effect's points, in a head that the list pins", a
   step('Cutoff point');
   step('Resonance point');
   expect(paramsOf('filter')).toMatchObject({cutoffHz: 951, q: 0.761});
+  const {gesture} = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
+  await act(() => fireGestureHandler(gesture, [{}, {translationX: -500, translationY: -500}]));
+  expect(paramsOf('filter')).toMatchObject({cutoffHz: 20, q: 8});
 
   const {children, stickyHeaderIndices} = screen.UNSAFE_root.findAll(
     node => node.props.stickyHeaderIndices,
