@@ -97,7 +97,7 @@ export function Plot(props: PlotProps): ReactElement {
       {note !== undefined && <Note color={faintInk} text={note} width={width} />}
       <View style={[styles.area, {left, top, width: area.width, height: area.height}]}>
         {props.renderUnder?.(area)}
-        <Layer area={area} opacity={props.heard ? 1 : 0.45}>
+        <Layer area={area} opacity={props.heard ? 1 : 0.55}>
           {props.children(area)}
         </Layer>
         {props.renderOver?.(area)}
