@@ -7,7 +7,7 @@ import {Row, Stack} from '../../Primitives';
 import type {Song} from '../../records/song';
 import {steppedTempo, tappedTempo, withTap} from '../../records/tempoCorrection';
 import {useAppDispatch, useAppSelector} from '../hooks';
-import {TempoButton, TempoButtons} from '../player/TempoButtons';
+import {TempoButton, TempoButtons} from './TempoButtons';
 
 function TapTempo({song}: {song: Song}): ReactElement {
   const dispatch = useAppDispatch();
