@@ -69,7 +69,7 @@ class Attacks {
  private:
   static constexpr int CELL = 32, STEP = 1024, KEPT = 128, CELLS = 128;
   /// In cells: a level is taken over SPAN, and compared with the highest in the HOLD before it.
-  static constexpr int SPAN = 12, HOLD = 40;
+  static constexpr int SPAN = 8, HOLD = 40;
   /// In frames: of two attacks closer than this, the stronger counts.
   static constexpr int APART = 1500;
   /// The leaps of the four bands, multiplied, must pass this.
@@ -118,13 +118,16 @@ class Attacks {
     // still while a hit comes in out of silence, which would otherwise be placed early.
     const float floor = 1e-4f * total(highest(cell_, SPAN + 1)) + 1e-6f;
     const Quad leap = most((after + floor) / (before + floor), Quad{} + 1);
-    const float low = leap[0] * leap[1], strength = low * leap[2] * leap[3];
+    const float low = leap[0] * leap[1], high = leap[2] * leap[3];
+    // Where the band is not quite together, the one to land on time is the drummer's loudest hit.
+    const Quad rise = most(after - at(levels_, cell_ - 2 * SPAN), Quad{});
+    const float strength = std::sqrt(std::sqrt(low)) * high * (rise[2] + rise[3] + 1e-9f);
     const Frame frame = (cell_ - 2 * SPAN + 1) * CELL;
     if (best_ > 0 && frame >= candidate_.at + APART) {
       found_[count_++ % KEPT] = candidate_;
       best_ = 0;
     }
-    if (frame >= first_ && strength > std::max(best_, LEAP)) {
+    if (frame >= first_ && low * high > LEAP && strength > best_) {
       best_ = strength;
       candidate_ = {frame + CELL / 2, std::clamp((std::log2(low) - 1) / 4, 0.f, 1.f)};
     }
