@@ -53,7 +53,7 @@ export function Settings(): ReactElement {
         <Detail>
           The loops are played with the FluidR3 soundfont by Frank Wen and Toby Smithe (MIT). Sound
           is by react-native-audio-api from Software Mansion (MIT), with FFmpeg (LGPL) on phones and
-          Signalsmith Stretch (MIT) in browsers. Icons are Material Design Icons from Pictogrammers
+          Mediabunny (MPL 2.0) in browsers. Icons are Material Design Icons from Pictogrammers
           (Apache 2.0).
         </Detail>
       </Form>

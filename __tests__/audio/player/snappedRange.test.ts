@@ -1,10 +1,9 @@
-import {fileUrl} from '../support/engines';
+import '../support/engines';
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {LOOPS} from '../../../loops/catalogue';
-import {cutOf} from '../../../loops/loop';
 import {placeOn, playedRange} from '../../../records/abLoop';
-import {stemPath} from '../../../tools/loops/stemPath';
+import {trackOf} from '../../../tools/loops/stemPath';
 import {framesIn, SAMPLE_RATE} from '../support/signals';
 import type {Step} from './deck.scenes';
 import {pace, playDeck} from './playDeck';
@@ -49,11 +48,7 @@ for (const slug of ['night-shift-funk', 'boxcar-boogie', 'back-alley-blues']) {
     placeOn({durationMs: Math.round(beats.at(-1)), beats}, beats[n] + LATE_MS),
   );
   const range = playedRange({songId: loop.id, aMs, bMs, enabled: true}, beats);
-  const [url, bassUrl] = (['band', 'bass'] as const).map(stem =>
-    fileUrl('phone', stemPath(loop, stem)),
-  );
-  const play = (...steps: Step[]) =>
-    playDeck('phone', [['load', {url, bassUrl, cut: cutOf(loop)}], ...steps]);
+  const play = (...steps: Step[]) => playDeck('phone', [['load', trackOf(loop)], ...steps]);
 
   for (const speedPct of [50, 100, 150]) {
     test(`two bars of ${loop.title}, marked late and snapped, keep the beat at ${speedPct} %`, async t => {
