@@ -111,6 +111,15 @@ class Attacks {
     return level;
   }
 
+  /// How far the power rises from the 2 ms before a cell to the 2 ms from it on.
+  Quad edgeAt(Frame cell) {
+    Quad rise{};
+    for (int n = 0; n < 3; ++n) {
+      rise += at(powers_, cell + n) - at(powers_, cell - 1 - n);
+    }
+    return most(rise, Quad{});
+  }
+
   /// Of the level that ends one span ago.
   void judge() {
     const Quad after = at(levels_, cell_ - SPAN), before = highest(cell_ - 2 * SPAN, HOLD);
@@ -119,9 +128,9 @@ class Attacks {
     const float floor = 1e-4f * total(highest(cell_, SPAN + 1)) + 1e-6f;
     const Quad leap = most((after + floor) / (before + floor), Quad{} + 1);
     const float low = leap[0] * leap[1], high = leap[2] * leap[3];
-    // Where the band is not quite together, the one to land on time is the drummer's loudest hit.
-    const Quad rise = most(after - at(levels_, cell_ - 2 * SPAN), Quad{});
-    const float strength = std::sqrt(std::sqrt(low)) * high * (rise[2] + rise[3] + 1e-9f);
+    // Where the band is not quite together, what lands on time is the sharpest edge in the treble.
+    const Quad edge = edgeAt(cell_ - 2 * SPAN + 1);
+    const float strength = std::sqrt(std::sqrt(low) * high) * (0.2f * edge[2] + edge[3] + 1e-9f);
     const Frame frame = (cell_ - 2 * SPAN + 1) * CELL;
     if (best_ > 0 && frame >= candidate_.at + APART) {
       found_[count_++ % KEPT] = candidate_;
