@@ -1,25 +1,21 @@
 import {openPhoneRig} from '../engine/phone';
 import {existsSync} from 'node:fs';
-import {join, resolve} from 'node:path';
+import {resolve} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import type {Track} from '../../audio/contract';
 import {createDeck} from '../../audio/createDeck';
 import {lookAheadSec} from '../../audio/effects/limiter';
 import {LOOPS} from '../../loops/catalogue';
-import {cutOf, stemFile} from '../../loops/loop';
 import type {Beats} from '../../records/beats';
 import {MAX_SONG_MINUTES} from '../../records/songLimits';
-import {ROOT} from '../engine/paths';
 import {SAMPLE_RATE, type Stereo} from '../engine/rig';
+import {trackOf} from '../loops/stemPath';
 import type {Job} from './job';
 
 function findSong(song: string, folders: string[]): {track: Track; bpm: number | null} {
   const loop = LOOPS.find(each => each.id === song);
   if (loop) {
-    const [url, bassUrl] = (['band', 'bass'] as const).map(
-      stem => pathToFileURL(join(ROOT, 'loops/audio', stemFile(loop, stem))).href,
-    );
-    return {track: {url, bassUrl, cut: cutOf(loop)}, bpm: loop.bpm};
+    return {track: trackOf(loop), bpm: loop.bpm};
   }
   const path = folders.map(folder => resolve(folder, song)).find(existsSync);
   if (!path) {

@@ -54,30 +54,30 @@ for (const slug of ['night-shift-funk', 'boxcar-boogie', 'back-alley-blues']) {
     test(`two bars of ${loop.title}, marked late and snapped, keep the beat at ${speedPct} %`, async t => {
       const song = steepness((await play(['play'], bMs / 1000)).left);
       const heardBeatSec = (beatSec * 100) / speedPct;
-      const {left, result} = await play(
-        pace(speedPct),
-        ['setRange', range],
-        ['seek', range.aMs],
-        ['play'],
-        1,
-        ['positionMs'],
-        PASSES * BEATS * heardBeatSec,
-      );
-      const heard = steepness(left);
-      const [{atSec, ms}] = result.positions;
-      const startSec = atSec - (ms - range.aMs) / (10 * speedPct);
-      const timeOf = (n: number) => {
-        const songSec = (FIRST_BEAT + (n % BEATS)) * beatSec;
-        const lag = lagSec(song, songSec);
-        const heardLag = (lag * 100) / speedPct;
-        return (
-          attackSec(heard, startSec + n * heardBeatSec + heardLag, song, songSec + lag) - heardLag
+      /** Plays from a beat before A, and tells how late the nth beat from A is heard. */
+      const lateness = async (looped: typeof range, beatCount: number) => {
+        const {left} = await play(
+          pace(speedPct),
+          ['setRange', looped],
+          ['seek', beats[FIRST_BEAT - 1]],
+          ['play'],
+          (beatCount + 2) * heardBeatSec,
         );
+        const heard = steepness(left);
+        return (n: number) => {
+          const songSec = (FIRST_BEAT + (n % BEATS)) * beatSec;
+          const lag = lagSec(song, songSec);
+          const dueSec = (n + 1) * heardBeatSec + (lag * 100) / speedPct;
+          return attackSec(heard, dueSec, song, songSec + lag) - dueSec;
+        };
       };
-      const slipsMs = Array.from({length: PASSES}, (_, pass) => {
-        const seam = (pass + 1) * BEATS;
-        return 1000 * (timeOf(seam) - timeOf(seam - 1) - heardBeatSec);
-      });
+      // Against the same beats with no range: a band's hits lie milliseconds apart, and keep that
+      // spacing at any speed, so which of them is taken for the beat would otherwise count too.
+      const straight = await lateness(null, BEATS);
+      const looped = await lateness(range, PASSES * BEATS);
+      const slipsMs = Array.from({length: PASSES}, (_, pass) => (pass + 1) * BEATS)
+        .flatMap(seam => [seam - 1, seam])
+        .map(n => 1000 * (looped(n) - straight(n % BEATS)));
       const report = `Slips of ${slipsMs.map(slip => slip.toFixed(2)).join(', ')} ms`;
       t.diagnostic(report);
       assert.ok(Math.max(...slipsMs.map(Math.abs)) <= 3, report);
