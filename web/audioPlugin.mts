@@ -1,5 +1,5 @@
 import type {Plugin} from 'vite';
-import {workletFiles} from './workletFiles.ts';
+import {workletFiles} from './workletFiles.mts';
 
 /** Serves and emits the stretcher's worklet. */
 export function audioPlugin(root: string): Plugin {

@@ -2,7 +2,7 @@ import type {AudioContext} from 'react-native-audio-api';
 import type {Message} from '../../stretcher/browser/worklet';
 import type {Stretcher} from './stretcherContract';
 
-/** Beside the page: see web/workletFiles.ts. */
+/** Beside the page: see web/workletFiles.mts. */
 const urlOf = (name: string): string => new URL(`stretcher/${name}`, document.baseURI).href;
 
 export async function openStretcher(library: AudioContext): Promise<Stretcher> {

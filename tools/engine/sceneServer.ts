@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import {createServer, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {buffer} from 'node:stream/consumers';
-import {workletFiles} from '../../web/workletFiles';
+import {workletFiles} from '../../web/workletFiles.mts';
 import {ROOT} from './paths';
 
 /** What the loopback server answers with, by URL path. A POST adds to it. */

@@ -52,7 +52,9 @@ it('stays awake while a song loads, and sleeps soon after a pause', async test =
   let finishReading = () => {};
   const reading = new Promise<void>(resolve => (finishReading = resolve));
   const {open} = decoder;
-  test.mock.method(decoder, 'open', (...args: Parameters<typeof open>) => reading.then(() => open(...args)));
+  test.mock.method(decoder, 'open', (...args: Parameters<typeof open>) =>
+    reading.then(() => open(...args)),
+  );
   const loaded = deck.load({url: wavUrl('phone', tone(110, 1))});
   await rig.advance(5);
   assert.equal(context.state, 'running');

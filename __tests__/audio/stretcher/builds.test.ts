@@ -72,7 +72,9 @@ for (const [target, libc, ...flags] of [
 ]) {
   it(`compiles for ${target} with libc++, without a warning`, onLinux, () => {
     const libcHeaders = dirname(ensureInstalled(libc, `/usr/${target}/include/stdio.h`));
-    const libcxx = dirname(ensureInstalled('libc++-19-dev', '/usr/lib/llvm-19/include/c++/v1/vector'));
+    const libcxx = dirname(
+      ensureInstalled('libc++-19-dev', '/usr/lib/llvm-19/include/c++/v1/vector'),
+    );
     const react = join(ROOT, 'node_modules/react-native/ReactCommon');
     const others = [
       libcxx,
