@@ -17,6 +17,7 @@ const STYLE: CSSProperties = {
   top: -TARGET / 2,
   touchAction: 'none',
   width: TARGET,
+  willChange: 'transform',
 };
 
 /** In a browser, the gesture library measures the page and Animated redraws, both on every move. */
@@ -36,6 +37,8 @@ export function Grip({at, onGrab, onDrag, onRelease, children}: GripProps): Reac
     if (!held.current && event.button === 0) {
       const {pointerId, clientX: x, clientY: y} = event;
       held.current = {pointerId, from: {x, y}, by: {x: 0, y: 0}};
+      // No mouse events follow then, which the page's responder system would take up at every move.
+      event.preventDefault();
       event.currentTarget.setPointerCapture(pointerId);
       onGrab();
     }

@@ -1,7 +1,7 @@
 import {useEffect, useRef} from 'react';
 
 // Often enough to sound continuous, since the audio glides between values.
-const REPORT_EVERY_MS = 80;
+const REPORT_EVERY_MS = 100;
 
 interface DragReports<Value> {
   moved(value: Value): void;

@@ -1,4 +1,4 @@
-import type {ComponentType, ReactElement} from 'react';
+import {type ComponentType, memo, type ReactElement, useDeferredValue} from 'react';
 import type {Size} from '../../controls/Sized';
 import type {EffectKind} from '../../records/effectTable';
 import {selectSlot} from '../../slices/effects';
@@ -26,8 +26,11 @@ function Picture<Kind extends EffectKind>(props: PictureProps<Kind>): ReactEleme
   return <Chosen {...props} />;
 }
 
+const SteadyPicture = memo(Picture);
+
 export function SlotPicture({kind, ...size}: Size & {kind: EffectKind}): ReactElement {
-  const slot = useAppSelector(state => selectSlot(state, kind));
+  // Drawn in a turn of its own, so that a drag's change to the sound and to the picture share no frame.
+  const slot = useDeferredValue(useAppSelector(state => selectSlot(state, kind)));
   const bypassed = useAppSelector(state => state.preferences.bypassEffects);
-  return <Picture {...size} slot={slot} heard={slot.enabled && !bypassed} />;
+  return <SteadyPicture {...size} slot={slot} heard={slot.enabled && !bypassed} />;
 }
