@@ -12,6 +12,8 @@ import {REFUSALS} from './loadSong';
 
 /** A change to the library takes time in proportion to its size, so files join it in batches. */
 const BATCH_MS = 1000;
+/** What a recorder leaves when it is stopped at once. No protected song is this small. */
+const BARE_HEADER_BYTES = 512;
 
 type CheckedFile = PickedSong & Pick<Song, 'durationMs' | 'availability'>;
 
@@ -35,6 +37,9 @@ async function check(picked: PickedSong, {deck, songFiles}: Services): Promise<C
     }
     if (!beginsLikeAudio(await file.head())) {
       throw new Error('It is not audio.');
+    }
+    if (picked.fileSize > 0 && picked.fileSize <= BARE_HEADER_BYTES) {
+      throw new Error('It holds no sound.');
     }
     return {...picked, durationMs: 0, availability: 'unplayable'};
   } finally {

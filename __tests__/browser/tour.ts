@@ -33,7 +33,7 @@ export async function tour(page, theme, look) {
 
   await importSongs(page, [
     wavUpload(`A Band - ${LONG}.wav`, tone(220, 2)),
-    wavUpload('Empty.wav', []),
+    {name: 'Locked.m4a', mimeType: 'audio/mp4', buffer: Buffer.from('    ftyp'.padEnd(2000))},
     {name: 'Letter.m4a', mimeType: 'audio/mp4', buffer: Buffer.from('Dear bassist')},
   ]);
   await text(page, /1 file could not be used/).waitFor();

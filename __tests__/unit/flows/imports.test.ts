@@ -84,6 +84,14 @@ test('a mixed import says what became of every file, and keeps access only to th
   expect(app.songFiles.openCopies).toBe(0);
 });
 
+test('a header with no sound after it is named and not added', async () => {
+  const app = await withImports({'a.mp3': {}});
+  app.disk['take 1.wav'] = {reason: 'undecodable', head: 'RIFF', fileSize: 44};
+  await pick(app, 'take 1.wav');
+  expect(said(app)).toEqual(['1 file could not be used', 'take 1.wav: It holds no sound.']);
+  expect(imports(app)).toHaveLength(1);
+});
+
 test('a file of a known name and size revives its entry, says so, and is analysed afresh', async () => {
   const app = await withImports({'a.mp3': {}});
   const {id} = app.song('a');

@@ -15,7 +15,7 @@ export function fakeSongFiles(disk) {
     async pick() {
       const songs = files.nextPick.map(fileName => ({
         fileName,
-        fileSize: disk[fileName]?.head === '' ? 0 : 1000,
+        fileSize: disk[fileName]?.head === '' ? 0 : (disk[fileName]?.fileSize ?? 1000),
         libraryRef: `ref:${fileName}`,
       }));
       songs.forEach(song => granted.add(song.libraryRef));
