@@ -6,8 +6,8 @@ namespace stretcher {
 
 using Block = std::array<std::array<float, BLOCK>, 2>;
 
-/// Keeps stretched sound within ±1. Turning phases undoes a loud master's limiting, and its peaks
-/// grow by several decibels. Sound that stays under full scale is left as it is.
+/// Keeps sound within ±1, past which the phone crackles. A loud MP3 or a surround mix can pass that,
+/// and turning phases undoes a master's limiting. Sound that stays within it is left as it is.
 class Ceiling {
  public:
   void reset(const Block &first) {
@@ -18,7 +18,7 @@ class Ceiling {
   /// Turns `block` down as far as it, and the one that follows it, need.
   void apply(Block &block, const Block &next) {
     const float allowed = allowedFor(next), limit = std::min(allowed_, allowed);
-    hold_ = limit <= gain_ ? HOLD : std::max(0, hold_ - 1);
+    hold_ = limit < 1 && limit <= gain_ ? HOLD : std::max(0, hold_ - 1);
     const float goal = std::min(limit, hold_ > 0 ? gain_ : gain_ + RECOVERY);
     if (gain_ < 1 || goal < 1) {
       for (auto &channel : block) {
@@ -38,14 +38,13 @@ class Ceiling {
   static constexpr float RECOVERY = 0.0015f;
 
   static float allowedFor(const Block &block) {
-    constexpr float TOP = 0.999f;
-    float peak = TOP;
+    float peak = 0;
     for (const auto &channel : block) {
       for (const float sample : channel) {
         peak = std::max(peak, std::abs(sample));
       }
     }
-    return TOP / peak;
+    return peak > 1 ? 0.999f / peak : 1;
   }
 
   float gain_ = 1, allowed_ = 1;

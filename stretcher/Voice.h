@@ -88,16 +88,9 @@ class Voice {
   static constexpr Frame CUSHION = 8192;
 
   void render(Block &block, Frame own, bool bassMuted) {
-    const bool isFirst = !hasSounded_;
-    hasSounded_ = true;
-    if (isFirst) {
+    if (!hasSounded_) {
+      hasSounded_ = true;
       bass_ = bassMuted ? 0 : FADE;
-    }
-    if (cue_.isPlain()) {
-      mix(block, own, bassMuted);
-      return;
-    }
-    if (isFirst) {
       mix(next_, own, bassMuted);
       ceiling_.reset(next_);
     }

@@ -8,6 +8,7 @@ import {
   differenceDb,
   frequencyHz,
   peak,
+  toneLevelDb,
 } from '../support/measure';
 import {noise, seededRandom, signal, tone} from '../support/signals';
 import type {Step} from './deck.scenes';
@@ -32,6 +33,14 @@ describeOnEngines('Speed and pitch', engine => {
     const {left, right} = await playDeck(engine, [load(engine, ...song), ['play'], 1]);
     assert.equal(differenceDb(left, song[0]), -Infinity);
     assert.equal(differenceDb(right, song[1]), -Infinity);
+  });
+
+  it('turns a song that passes full scale down, without clipping or crackle', async () => {
+    const song = signal(2, time => Math.min(1.4, 2 * time) * Math.sin(2 * Math.PI * 55 * time));
+    const {left} = await playDeck(engine, [load(engine, song), ['play'], 1.9]);
+    assert.deepEqual(clickTimes(left), []);
+    assert.ok(peak(left) > 0.99 && peak(left) <= 1, `peaks at ${peak(left)}`);
+    assert.ok(toneLevelDb(between(left, 0.9), 165) < -40);
   });
 
   // On the phone every setting is tried with one of the tones. The benchmark tries all with all.
