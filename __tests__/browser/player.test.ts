@@ -49,7 +49,7 @@ appTest('files that cannot be played are named, and the music plays on', async (
     {
       name: 'Locked.m4a',
       mimeType: 'audio/mp4',
-      buffer: Buffer.from('\0\0\0\x18ftypM4P ' + '\0'.repeat(64)),
+      buffer: Buffer.from('\0\0\0\x18ftypM4P ' + '\0'.repeat(2000)),
     },
   ]);
   await text(page, /2 files could not be used/).click();
