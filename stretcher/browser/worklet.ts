@@ -31,7 +31,7 @@ class StretcherProcessor extends AudioWorkletProcessor {
   private readonly floats: Float32Array;
   private readonly fields: Float64Array;
   private song: Float32Array[] = [];
-  private songBefore: Float32Array[] | null = null;
+  private before: {song: Float32Array[]; silentFrom: number} | null = null;
   private songId = 0;
   private silentFrom = 0;
   private bassMuted = false;
@@ -69,7 +69,7 @@ class StretcherProcessor extends AudioWorkletProcessor {
   private take(message: Message): void {
     switch (message.kind) {
       case 'hold':
-        this.songBefore = this.song;
+        this.before = {song: this.song, silentFrom: this.silentFrom};
         this.song = message.channels;
         this.songId++;
         return this.dropFadedSong();
@@ -86,15 +86,15 @@ class StretcherProcessor extends AudioWorkletProcessor {
   }
 
   private dropFadedSong(): void {
-    if (currentFrame >= this.silentFrom) {
-      this.songBefore = null;
+    if (this.before && currentFrame >= this.before.silentFrom) {
+      this.before = null;
     }
   }
 
   private copy(songId: number, to: number, channel: number, from: number, count: number): void {
     const {floats} = this;
     const age = this.songId - songId;
-    const samples = age === 0 ? this.song[channel] : age === 1 && this.songBefore?.[channel];
+    const samples = age === 0 ? this.song[channel] : age === 1 && this.before?.song[channel];
     // Sample by sample, since `subarray` would leave garbage on this thread.
     for (let i = 0, at = to / 4; i < count; i++) {
       floats[at + i] = samples ? samples[from + i] : 0;
