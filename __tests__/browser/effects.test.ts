@@ -242,6 +242,10 @@ for (const [width, height] of [
             element.focus({preventScroll: true});
           });
           await page.keyboard.press('ArrowUp');
+          // The picture follows in a turn of its own.
+          for (let tries = 0; tries < 50 && (await shown()) === before; tries++) {
+            await page.waitForTimeout(20);
+          }
           assert.notEqual(await shown(), before, `${name} ${label}`);
           assert.ok(await isOnTop(slider), `${name} ${label} is covered`);
           assert.ok(await isOnTop(find(page, 'switch', name)), `${name} has left`);
