@@ -8,7 +8,7 @@ type Drag = {marker: Marker; ms: number} | null;
 
 const DragContext = createContext<[Drag, (drag: Drag) => void]>([null, () => {}]);
 
-/** Holds a marker's drag. The store hears of it on release, since each new range restarts a source. */
+/** Holds a marker's drag. The store hears of it on release, since each new range cues the song afresh. */
 export function MarkerDrag({children}: {children: ReactNode}): ReactElement {
   return <DragContext value={useState<Drag>(null)}>{children}</DragContext>;
 }

@@ -50,7 +50,7 @@ export function PositionSlider({
 }): ReactElement {
   const dispatch = useAppDispatch();
   const playheadMs = usePlayhead(250);
-  // The deck seeks on release: each seek starts a new source.
+  // The deck seeks on release: each seek is a fade and a new start.
   const [draggedMs, setDraggedMs] = useState<number | null>(null);
   const time = timeLabel(draggedMs ?? playheadMs);
   return (
