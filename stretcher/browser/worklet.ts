@@ -35,6 +35,7 @@ class StretcherProcessor extends AudioWorkletProcessor {
   private songId = 0;
   private silentFrom = 0;
   private bassMuted = false;
+  private nextFrame = 0;
 
   constructor({processorOptions}: {processorOptions: {code: ArrayBuffer}}) {
     super();
@@ -57,7 +58,10 @@ class StretcherProcessor extends AudioWorkletProcessor {
   process(_: unknown, outputs: Float32Array[][]): boolean {
     const left = outputs[0][0];
     const right = outputs[0][1];
-    const at = this.wasm.render(currentFrame, Number(this.bassMuted)) / 4;
+    // Chromium leaves `currentFrame` as it was for a block if the page is busy with the graph.
+    const now = Math.max(currentFrame, this.nextFrame);
+    this.nextFrame = now + left.length;
+    const at = this.wasm.render(now, Number(this.bassMuted)) / 4;
     for (let i = 0; i < left.length; i++) {
       left[i] = this.floats[at + i];
       right[i] = this.floats[at + left.length + i];
